@@ -1,0 +1,46 @@
+/** Packages that publish ES modules, JSX or Flow, which Jest cannot load untransformed. */
+const UNTRANSPILED_APP_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@gorhom',
+  '@sentry',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+];
+
+const appProject = {
+  displayName: 'app',
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/{src,__tests__}/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_APP_PACKAGES.join('|')})`],
+};
+
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/{contract,server,dev,scripts}/**/*.test.ts'],
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+};
+
+module.exports = {
+  projects: [appProject, nodeProject],
+  testTimeout: 60_000,
+};

@@ -1,0 +1,64 @@
+import type { Coordinates } from '@noshwheel/contract';
+import type { ComponentType, ReactElement, Ref } from 'react';
+
+export interface MapRegion extends Coordinates {
+  latitudeDelta: number;
+  longitudeDelta: number;
+}
+
+export interface MapPin extends Coordinates {
+  id: string;
+  title: string;
+  accessibilityLabel: string;
+  color: string;
+}
+
+export interface PinMapProps {
+  /** Read once, on mount. */
+  initialRegion: MapRegion;
+  pins: MapPin[];
+  /** Called when the map comes to rest, whether or not a gesture moved it. */
+  onCenterChange: (center: Coordinates) => void;
+  onPinPress: (pinId: string) => void;
+  ref?: Ref<PinMapHandle>;
+}
+
+export interface PinMapHandle {
+  showRegion(region: MapRegion): void;
+}
+
+export interface WebPageProps {
+  /** Only HTTPS pages load; any other initial URL calls `onError`. */
+  url: string;
+  onLoadEnd: () => void;
+  /** Called when the page fails to load or its render process terminates. */
+  onError: () => void;
+  onCanGoBackChange: (canGoBack: boolean) => void;
+  ref?: Ref<WebPageHandle>;
+}
+
+export interface WebPageHandle {
+  goBack(): void;
+}
+
+export interface SkeletonProps {
+  /** A tree of plain `View` elements. Each leaf is drawn as a placeholder block. */
+  children: ReactElement;
+  color: string;
+  highlightColor: string;
+  isAnimated: boolean;
+}
+
+export interface PhotoProps {
+  url: string;
+  onError: () => void;
+}
+
+/** `PinMap`, `WebPage` and `Photo` fill their parent. */
+export interface PlatformComponents {
+  /** Null when this build cannot show a map: on Android without a Google Maps key. */
+  PinMap: ComponentType<PinMapProps> | null;
+  WebPage: ComponentType<WebPageProps>;
+  Skeleton: ComponentType<SkeletonProps>;
+  Photo: ComponentType<PhotoProps>;
+}

@@ -1,0 +1,71 @@
+import type { Coordinates } from '@noshwheel/contract';
+
+import type { PlatformComponents } from './PlatformComponents';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** `denied` can be requested again; `blocked` changes only in the system settings. */
+export type LocationPermission = 'precise' | 'approximate' | 'denied' | 'blocked' | 'servicesOff';
+
+export type PositionFailure = 'denied' | 'servicesOff' | 'timeout';
+
+export type PositionResult =
+  { status: 'success'; coordinates: Coordinates } | { status: PositionFailure };
+
+export interface LocationService {
+  /** Never shows a prompt. */
+  checkPermission(): Promise<LocationPermission>;
+  /** Shows the system prompt unless the permission is already granted or blocked. */
+  requestPermission(): Promise<LocationPermission>;
+  /** Resolves within 10 s and never rejects. */
+  getCurrentPosition(): Promise<PositionResult>;
+  /** Opens the system page that holds this app's permissions. */
+  openPermissionSettings(): Promise<void>;
+  /** Opens the system page that is closest to the device-wide location switch. */
+  openLocationSettings(): Promise<void>;
+}
+
+export interface NetworkService {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOffline: boolean) => void): () => void;
+}
+
+export interface HapticsService {
+  /** Throttled, so it can be called at every segment boundary. */
+  triggerTick(): void;
+  triggerSuccess(): void;
+}
+
+export interface SoundService {
+  /** Returns a function that stops the clip. A playback failure is silent. */
+  playSpinSound(): () => void;
+}
+
+export interface LinkingService {
+  /** Rejects when no installed app handles `url`. */
+  openUrl(url: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
+
+export interface CrashReporter {
+  captureError(error: unknown): void;
+}
+
+/** Everything that only a phone provides. The entry point passes an implementation to `App`. */
+export interface Services {
+  apiBaseUrl: string;
+  storage: KeyValueStorage;
+  location: LocationService;
+  network: NetworkService;
+  haptics: HapticsService;
+  sound: SoundService;
+  linking: LinkingService;
+  crashReporter: CrashReporter;
+  /** Cryptographically secure. */
+  getRandomBytes: (byteCount: number) => Uint8Array;
+  components: PlatformComponents;
+}
