@@ -1,0 +1,23 @@
+/** `endMinute` is exclusive. */
+export interface MinuteRange {
+  startMinute: number;
+  endMinute: number;
+}
+
+/** Sorts `ranges`, joins those that overlap or touch, and drops empty ones. */
+export function mergeRanges(ranges: readonly MinuteRange[]): MinuteRange[] {
+  const sortedRanges = ranges
+    .filter(range => range.startMinute < range.endMinute)
+    .sort((first, second) => first.startMinute - second.startMinute);
+
+  const mergedRanges: MinuteRange[] = [];
+  for (const { startMinute, endMinute } of sortedRanges) {
+    const previousRange = mergedRanges.at(-1);
+    if (previousRange && startMinute <= previousRange.endMinute) {
+      previousRange.endMinute = Math.max(previousRange.endMinute, endMinute);
+    } else {
+      mergedRanges.push({ startMinute, endMinute });
+    }
+  }
+  return mergedRanges;
+}
