@@ -29,3 +29,12 @@ export type CategoryAlias = z.infer<typeof categoryAliasSchema>;
 export function getCategoryLabel(alias: CategoryAlias): string {
   return alias.charAt(0).toUpperCase() + alias.slice(1);
 }
+
+/** The categories that `asian` also covers. */
+export const ASIAN_CATEGORY_ALIASES: readonly CategoryAlias[] = [
+  'chinese',
+  'japanese',
+  'korean',
+  'sushi',
+  'thai',
+];

@@ -12,6 +12,17 @@ export const errorCodeSchema = z.enum([
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
+export const HTTP_STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
+  invalid_query: 400,
+  unsupported_filter: 400,
+  zip_not_found: 404,
+  restaurant_not_found: 404,
+  route_not_found: 404,
+  rate_limited: 429,
+  internal_error: 500,
+  source_unavailable: 503,
+};
+
 export const errorResponseSchema = z.object({
   error: z.object({ code: errorCodeSchema, message: z.string() }),
 });

@@ -1,6 +1,7 @@
 export * from './categories';
 export * from './coordinates';
 export * from './errors';
+export * from './health';
 export * from './limits';
 export * from './restaurant';
 export * from './searchQuery';

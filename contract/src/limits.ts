@@ -1,5 +1,8 @@
 export const MAX_RADIUS_METERS = 40_000;
 
+/** `radiusMeters` of a search that omits it: 5 miles. */
+export const DEFAULT_RADIUS_METERS = 8_045;
+
 /** Default and maximum `limit` of a search. */
 export const PAGE_SIZE = 20;
 
