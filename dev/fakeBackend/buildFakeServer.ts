@@ -1,0 +1,35 @@
+import type { FastifyInstance } from 'fastify';
+
+import { type FakeSource, SCENARIOS } from './FakeSource';
+import { ApiError } from '../../server/src/ApiError';
+import { buildServer } from '../../server/src/buildServer';
+
+const RESTAURANT_ROUTE_PATTERN = /^\/(search|place)\b/;
+const MALFORMED_BODY = { results: [{ name: 42 }] };
+
+/** Builds the real server over `source`, and adds `PUT /dev/scenario/:name`. */
+export function buildFakeServer(source: FakeSource, getNow?: () => Date): FastifyInstance {
+  const server = buildServer({ source, getNow, rateLimitPerMinute: Number.MAX_SAFE_INTEGER });
+
+  // A source's types rule out a malformed response, so this scenario replaces the body instead.
+  server.addHook('preSerialization', async (request, _reply, body) =>
+    source.scenario === 'malformed' && RESTAURANT_ROUTE_PATTERN.test(request.url)
+      ? MALFORMED_BODY
+      : body,
+  );
+
+  server.put<{ Params: { name: string } }>('/dev/scenario/:name', async ({ params }) => {
+    const scenario = SCENARIOS.find(name => name === params.name);
+    if (!scenario) {
+      const message = `name must be one of ${SCENARIOS.join(', ')}, received ${params.name}`;
+      throw new ApiError('invalid_query', message);
+    }
+    source.scenario = scenario;
+    return { scenario };
+  });
+
+  // Requests of the timeout scenario never finish, and would block the shutdown.
+  server.addHook('preClose', async () => server.server.closeAllConnections());
+
+  return server;
+}

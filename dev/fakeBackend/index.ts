@@ -1,0 +1,65 @@
+import type { OptionalFilter, Restaurant } from '@noshwheel/contract';
+
+import { buildFakeServer } from './buildFakeServer';
+import { FakeSource, type Scenario } from './FakeSource';
+
+export type { Scenario };
+
+export interface FakeBackendOptions {
+  /** Default: an ephemeral port. */
+  port?: number;
+  getNow?: () => Date;
+}
+
+export interface FakeBackend {
+  readonly url: string;
+  /** The path and query of each request received, oldest first. */
+  readonly requestUrls: string[];
+  /** Affects `/search` and `/place`. In the `empty` scenario, `/place` responds with 404. */
+  setScenario(scenario: Scenario): void;
+  setSupportedFilters(filters: OptionalFilter[]): void;
+  /** Replaces fields of a record in every later response. Filters apply to the new values. */
+  overrideRestaurant(providerId: string, fields: Partial<Restaurant>): void;
+  unlistRestaurant(providerId: string): void;
+  /** Reverts the four methods above and empties `requestUrls`. */
+  reset(): void;
+  /** Also ends requests in flight. */
+  close(): Promise<void>;
+}
+
+/**
+ * Starts the real API server over the fake source, on the loopback interface.
+ *
+ * Under Jest's fake timers, Fastify starts only with
+ * `doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']`.
+ */
+export async function startFakeBackend({
+  port = 0,
+  getNow,
+}: FakeBackendOptions = {}): Promise<FakeBackend> {
+  const source = new FakeSource();
+  const server = buildFakeServer(source, getNow);
+
+  const requestUrls: string[] = [];
+  server.addHook('onRequest', async request => {
+    requestUrls.push(request.url);
+  });
+
+  return {
+    url: await server.listen({ host: '127.0.0.1', port }),
+    requestUrls,
+    setScenario(scenario) {
+      source.scenario = scenario;
+    },
+    setSupportedFilters(filters) {
+      source.supportedFilters = filters;
+    },
+    overrideRestaurant: (providerId, fields) => source.overrideRestaurant(providerId, fields),
+    unlistRestaurant: providerId => source.unlistRestaurant(providerId),
+    reset() {
+      source.reset();
+      requestUrls.length = 0;
+    },
+    close: () => server.close(),
+  };
+}
