@@ -1,0 +1,1 @@
+export { createCatalogSource, type CatalogSourceOptions } from './createCatalogSource';

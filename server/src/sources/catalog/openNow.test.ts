@@ -1,0 +1,147 @@
+import { createCatalogSource } from '.';
+import { evaluateSchedule } from './schedule';
+import {
+  createCatalogCriteria,
+  createCatalogRestaurant,
+  createDailySchedule,
+} from '../../../test/catalogFixtures';
+import { createTestDatabase } from '../../../test/testDatabase';
+
+let database;
+let source;
+
+beforeAll(async () => {
+  database = await createTestDatabase();
+  source = createCatalogSource(database);
+});
+
+afterAll(async () => {
+  await source.close();
+  await database.drop();
+});
+
+const createContext = timestamp => ({ now: new Date(timestamp), clientKey: 'client' });
+
+async function searchNames(timestamp, criteria = {}) {
+  const page = await source.searchRestaurants(
+    createCatalogCriteria(criteria),
+    createContext(timestamp),
+  );
+  return page.results.map(result => result.name).sort();
+}
+
+const createLocalRange = (start, end) => ({
+  startMinute: Date.parse(`${start}Z`) / 60_000,
+  endMinute: Date.parse(`${end}Z`) / 60_000,
+});
+
+describe('weekly hours', () => {
+  const lunch = createCatalogRestaurant({ name: 'Lunch', schedule: createDailySchedule(11, 15) });
+
+  beforeAll(() =>
+    database.seed([
+      lunch,
+      createCatalogRestaurant({ name: 'Late', schedule: createDailySchedule(18, 26) }),
+      createCatalogRestaurant({ name: 'Never', schedule: { openRanges: [], datedPeriod: null } }),
+      createCatalogRestaurant({ name: 'Unknown', schedule: null }),
+    ]),
+  );
+
+  it.each([
+    ['2027-01-08T10:59:59-05:00', []],
+    ['2027-01-08T11:00:00-05:00', ['Lunch']],
+    ['2027-01-08T15:00:00-05:00', []],
+    ['2027-01-09T00:30:00-05:00', ['Late']],
+    ['2027-01-11T01:59:59-05:00', ['Late']],
+    ['2027-07-09T11:00:00-04:00', ['Lunch']],
+  ])('at %s finds %j', async (timestamp, expectedNames) => {
+    expect(await searchNames(timestamp)).toEqual(expectedNames);
+  });
+
+  it('adds unknown hours but no closed restaurant with includeUnknownHours', async () => {
+    const names = await searchNames('2027-01-08T12:00:00-05:00', { includeUnknownHours: true });
+
+    expect(names).toEqual(['Lunch', 'Unknown']);
+  });
+
+  it('gets a closed restaurant with its next opening time', async () => {
+    const context = createContext('2027-01-08T21:40:00-05:00');
+
+    const restaurant = await source.getRestaurant(lunch.providerId, context);
+
+    expect(restaurant.isClosed).toBe(true);
+    expect(restaurant.openIntervals[0].opensAt).toBe('2027-01-09T11:00:00-05:00');
+  });
+});
+
+describe('dated hours', () => {
+  const seasonal = createCatalogRestaurant({
+    name: 'Seasonal',
+    schedule: {
+      openRanges: [createLocalRange('2027-01-08T11:00', '2027-01-08T15:00')],
+      datedPeriod: createLocalRange('2027-01-01T00:00', '2027-02-01T00:00'),
+    },
+  });
+
+  beforeAll(() => database.seed([seasonal]));
+
+  it.each([
+    ['open on a listed date', '2027-01-08', false, ['Seasonal']],
+    ['closed a week later', '2027-01-15', true, []],
+    ['hidden after the period', '2027-02-05', false, []],
+    ['included as unknown after the period', '2027-02-05', true, ['Seasonal']],
+  ])('is %s', async (_title, date, includeUnknownHours, expectedNames) => {
+    const names = await searchNames(`${date}T12:00:00-05:00`, { includeUnknownHours });
+
+    expect(names).toEqual(expectedNames);
+  });
+
+  it('has null openIntervals after the period', async () => {
+    const restaurant = await source.getRestaurant(seasonal.providerId, createContext('2027-02-05'));
+
+    expect(restaurant).toMatchObject({ isClosed: false, openIntervals: null });
+  });
+});
+
+describe('time zones', () => {
+  it('evaluates each restaurant of one search in its own time zone', async () => {
+    const schedule = createDailySchedule(11, 15);
+    await database.seed([
+      createCatalogRestaurant({ name: 'Eastern', timeZone: 'America/New_York', schedule }),
+      createCatalogRestaurant({ name: 'Central', timeZone: 'America/Chicago', schedule }),
+    ]);
+
+    expect(await searchNames('2027-01-08T15:30:00-05:00')).toEqual(['Central']);
+  });
+
+  it('uses the local weekday', async () => {
+    const schedule = { openRanges: [{ startMinute: 0, endMinute: 1_440 }], datedPeriod: null };
+    await database.seed([
+      createCatalogRestaurant({ name: 'Monday', timeZone: 'Pacific/Guam', schedule }),
+      createCatalogRestaurant({ name: 'Still Sunday', timeZone: 'Pacific/Honolulu', schedule }),
+    ]);
+
+    expect(await searchNames('2027-01-10T20:00:00Z')).toEqual(['Monday']);
+  });
+
+  it.each([
+    ['America/New_York', '2027-03-14T07:00:00Z'],
+    ['America/New_York', '2027-11-07T06:00:00Z'],
+    ['America/St_Johns', '2027-11-07T04:30:00Z'],
+    ['Europe/Berlin', '2027-10-31T01:00:00Z'],
+  ])('agrees with isClosed around the clock change in %s at %s', async (timeZone, changeAt) => {
+    const restaurants = [1, 1.5, 2, 2.5, 3]
+      .flatMap(hour => [createDailySchedule(18, 24 + hour), createDailySchedule(hour, 12)])
+      .map(schedule => createCatalogRestaurant({ timeZone, schedule }));
+    await database.seed(restaurants);
+
+    for (let minute = -90; minute <= 90; minute += 10) {
+      const now = new Date(Date.parse(changeAt) + minute * 60_000);
+      const expectedNames = restaurants
+        .filter(({ schedule }) => !evaluateSchedule(schedule, timeZone, now).isClosed)
+        .map(({ name }) => name);
+
+      expect(await searchNames(now)).toEqual(expectedNames.sort());
+    }
+  });
+});

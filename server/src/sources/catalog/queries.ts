@@ -1,0 +1,73 @@
+import type { QueryConfig } from 'pg';
+
+import { formatCube } from './restaurantRow';
+import type { SearchCriteria } from '../RestaurantSource';
+
+/**
+ * Selects `expression` as the column `result` of one row, or no row before the first import. One
+ * round trip thereby distinguishes "no match" from "no catalog".
+ */
+function selectIfCatalogExists(expression: string): string {
+  return `SELECT (${expression}) AS result WHERE EXISTS (SELECT FROM search_groups)`;
+}
+
+// Each group is one nearest-first index scan, which stops when it has enough rows for the page or
+// leaves the bounding box. Ordering the scan by provider_id too would disable the index, so it
+// fetches ties and the page is sorted afterwards. Local minute 0 is a Thursday.
+const SEARCH_SQL = selectIfCatalogExists(`
+  WITH matching_groups AS MATERIALIZED (
+    SELECT id, get_local_minute(time_zone, $1) AS local_minute
+    FROM search_groups
+    WHERE category = ANY ($4) AND (has_hours OR $5) AND bounds && cube_enlarge($2, $3, 3)
+  ),
+  page AS (
+    SELECT DISTINCT distance_meters, provider_id
+    FROM matching_groups, LATERAL (
+      SELECT provider_id, location <-> $2 AS distance_meters
+      FROM search_entries
+      WHERE group_id = matching_groups.id
+        AND location <@ cube_enlarge($2, $3, 3)
+        AND coalesce(
+          CASE
+            WHEN dated_period IS NULL THEN open_minutes @> (local_minute + 3 * 1440) % (7 * 1440)
+            WHEN dated_period @> local_minute THEN open_minutes @> local_minute
+          END,
+          $5
+        )
+      ORDER BY distance_meters
+      FETCH FIRST ($6::integer + $7::integer) ROWS WITH TIES
+    ) AS nearest_entries
+    WHERE distance_meters <= $3
+    ORDER BY distance_meters, provider_id
+    OFFSET $6 LIMIT $7
+  )
+  SELECT coalesce(json_agg(page_rows ORDER BY distance_meters, provider_id), '[]')
+  FROM (page JOIN restaurants USING (provider_id)) AS page_rows
+`);
+
+const RESTAURANT_SQL = selectIfCatalogExists(
+  'SELECT to_json(restaurants) FROM restaurants WHERE provider_id = $1',
+);
+
+export const HEALTH_QUERY: QueryConfig = { text: selectIfCatalogExists('true') };
+
+/** Selects one row more than `limit`, which shows whether another page follows. */
+export function buildSearchQuery(criteria: SearchCriteria, now: Date): QueryConfig {
+  return {
+    name: 'search_restaurants',
+    text: SEARCH_SQL,
+    values: [
+      now.toISOString(),
+      formatCube(criteria.center),
+      criteria.radiusMeters,
+      criteria.categories.length > 0 ? criteria.categories : ['all'],
+      criteria.includeUnknownHours,
+      criteria.offset,
+      criteria.limit + 1,
+    ],
+  };
+}
+
+export function buildRestaurantQuery(providerId: string): QueryConfig {
+  return { name: 'get_restaurant', text: RESTAURANT_SQL, values: [providerId] };
+}

@@ -1,0 +1,103 @@
+import {
+  convertToEarthCenteredPoint,
+  type CategoryAlias,
+  type Coordinates,
+  type Restaurant,
+} from '@noshwheel/contract';
+
+import { evaluateSchedule, type Schedule } from './schedule';
+import type { MinuteRange } from '../../openingHours/ranges';
+
+/** A restaurant as the catalog stores it. */
+export interface CatalogRestaurant extends Coordinates {
+  providerId: string;
+  name: string;
+  categoryTitles: string[];
+  categoryAliases: CategoryAlias[];
+  address: string | null;
+  phone: string | null;
+  providerUrl: string;
+  timeZone: string;
+  /** Null when the hours are unknown. */
+  schedule: Schedule | null;
+}
+
+/** A row of the `restaurants` table, with cubes and ranges in PostgreSQL's text format. */
+export interface RestaurantRow {
+  provider_id: string;
+  name: string;
+  category_titles: string[];
+  category_aliases: CategoryAlias[];
+  latitude: number;
+  longitude: number;
+  location: string;
+  address: string | null;
+  phone: string | null;
+  provider_url: string;
+  time_zone: string;
+  open_minutes: string | null;
+  dated_period: string | null;
+}
+
+export function formatCube(coordinates: Coordinates): string {
+  return convertToEarthCenteredPoint(coordinates).join(',');
+}
+
+function formatRange({ startMinute, endMinute }: MinuteRange): string {
+  return `[${startMinute},${endMinute})`;
+}
+
+function parseRanges(text: string): MinuteRange[] {
+  return Array.from(text.matchAll(/\[(\d+),(\d+)\)/g), match => ({
+    startMinute: Number(match[1]),
+    endMinute: Number(match[2]),
+  }));
+}
+
+function parseSchedule(row: RestaurantRow): Schedule | null {
+  if (row.open_minutes === null) {
+    return null;
+  }
+  const [datedPeriod = null] = parseRanges(row.dated_period ?? '');
+  return { openRanges: parseRanges(row.open_minutes), datedPeriod };
+}
+
+export function convertToRow({ schedule, ...restaurant }: CatalogRestaurant): RestaurantRow {
+  return {
+    provider_id: restaurant.providerId,
+    name: restaurant.name,
+    category_titles: restaurant.categoryTitles,
+    category_aliases: restaurant.categoryAliases,
+    latitude: restaurant.latitude,
+    longitude: restaurant.longitude,
+    location: formatCube(restaurant),
+    address: restaurant.address,
+    phone: restaurant.phone,
+    provider_url: restaurant.providerUrl,
+    time_zone: restaurant.timeZone,
+    open_minutes: schedule ? `{${schedule.openRanges.map(formatRange).join(',')}}` : null,
+    dated_period: schedule?.datedPeriod ? formatRange(schedule.datedPeriod) : null,
+  };
+}
+
+export function convertToRestaurant(row: RestaurantRow, now: Date): Restaurant {
+  const { isClosed, openIntervals } = evaluateSchedule(parseSchedule(row), row.time_zone, now);
+  return {
+    providerId: row.provider_id,
+    name: row.name,
+    categoryTitles: row.category_titles,
+    categoryAliases: row.category_aliases,
+    rating: null,
+    reviewCount: null,
+    priceLevel: null,
+    latitude: row.latitude,
+    longitude: row.longitude,
+    address: row.address,
+    phone: row.phone,
+    providerUrl: row.provider_url,
+    imageUrl: null,
+    isClosed,
+    openIntervals,
+    fetchedAt: now.toISOString(),
+  };
+}

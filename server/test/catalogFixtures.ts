@@ -1,0 +1,63 @@
+import type { Coordinates } from '@noshwheel/contract';
+
+import type { CatalogRestaurant } from '../src/sources/catalog/restaurantRow';
+import type { Schedule } from '../src/sources/catalog/schedule';
+import type { SearchCriteria } from '../src/sources/RestaurantSource';
+
+export const BOSTON: Coordinates = { latitude: 42.3576, longitude: -71.0684 };
+
+const METERS_PER_DEGREE_OF_LATITUDE_IN_BOSTON = 111_080;
+const MINUTES_PER_WEEK = 7 * 24 * 60;
+
+let lastNodeId = 0;
+
+export function getPointNorthOfBoston(distanceMeters: number): Coordinates {
+  const latitude = BOSTON.latitude + distanceMeters / METERS_PER_DEGREE_OF_LATITUDE_IN_BOSTON;
+  return { ...BOSTON, latitude };
+}
+
+/** An `endHour` above 24 runs past midnight. */
+export function createDailySchedule(startHour: number, endHour: number): Schedule {
+  // Day -1 is the previous Sunday, whose hours can reach into Monday.
+  const openRanges = [-1, 0, 1, 2, 3, 4, 5, 6]
+    .map(weekday => ({
+      startMinute: Math.max((weekday * 24 + startHour) * 60, 0),
+      endMinute: Math.min((weekday * 24 + endHour) * 60, MINUTES_PER_WEEK),
+    }))
+    .filter(range => range.startMinute < range.endMinute);
+  return { openRanges, datedPeriod: null };
+}
+
+/** Creates an always-open restaurant in Boston with a unique id. */
+export function createCatalogRestaurant(
+  overrides: Partial<CatalogRestaurant> = {},
+): CatalogRestaurant {
+  lastNodeId += 1;
+  return {
+    providerId: `osm-node-${lastNodeId}`,
+    name: `Restaurant ${lastNodeId}`,
+    categoryTitles: ['Restaurant'],
+    categoryAliases: [],
+    ...BOSTON,
+    address: null,
+    phone: null,
+    providerUrl: `https://www.openstreetmap.org/node/${lastNodeId}`,
+    timeZone: 'America/New_York',
+    schedule: createDailySchedule(0, 24),
+    ...overrides,
+  };
+}
+
+/** Creates the criteria of an unfiltered first page within 8 km of Boston. */
+export function createCatalogCriteria(overrides: Partial<SearchCriteria> = {}): SearchCriteria {
+  return {
+    center: BOSTON,
+    radiusMeters: 8_000,
+    categories: [],
+    priceLevels: [],
+    includeUnknownHours: false,
+    offset: 0,
+    limit: 20,
+    ...overrides,
+  };
+}
