@@ -1,0 +1,33 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import type { Services } from '../Services';
+import { getApiBaseUrl } from './apiBaseUrl';
+import { crashReporter } from './crashReporter';
+import { createHapticsService } from './haptics';
+import { linkingService } from './linking';
+import { createLocationService } from './location';
+import { createNetworkService } from './network';
+import { Photo } from './Photo';
+import { isMapAvailable, PinMap } from './PinMap';
+import { getRandomBytes } from './randomBytes';
+import { Skeleton } from './Skeleton';
+import { createSoundService } from './sound';
+import { WebPage } from './WebPage';
+
+/** Installed apps keep their lists under this name, so it must never change. */
+const DATABASE_NAME = 'noshwheel';
+
+export function createNativeServices(): Services {
+  return {
+    apiBaseUrl: getApiBaseUrl(),
+    storage: createAsyncStorage(DATABASE_NAME),
+    location: createLocationService(),
+    network: createNetworkService(),
+    haptics: createHapticsService(),
+    sound: createSoundService(),
+    linking: linkingService,
+    crashReporter,
+    getRandomBytes,
+    components: { PinMap: isMapAvailable() ? PinMap : null, WebPage, Skeleton, Photo },
+  };
+}

@@ -1,0 +1,5 @@
+import { httpsUrlSchema } from '@noshwheel/contract';
+
+export function isHttpsUrl(url: string): boolean {
+  return httpsUrlSchema.safeParse(url).success;
+}

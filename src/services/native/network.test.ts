@@ -1,0 +1,35 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import { createNetworkService } from './network';
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+it.each([
+  [{ type: 'none', isConnected: false }, true],
+  [{ type: 'wifi', isConnected: true, isInternetReachable: false }, false],
+  [{ type: 'unknown', isConnected: null }, false],
+  [{ type: 'unknown', isConnected: false }, false],
+])('reports the state %j as isOffline %s', (state, expectedIsOffline) => {
+  const listener = jest.fn();
+  NetInfo.addEventListener.mockImplementationOnce(onChange => onChange(state));
+
+  createNetworkService().subscribe(listener);
+
+  expect(listener.mock.calls).toEqual([[expectedIsOffline]]);
+});
+
+it("returns the library's unsubscribe function", () => {
+  const unsubscribe = jest.fn();
+  NetInfo.addEventListener.mockReturnValueOnce(unsubscribe);
+
+  expect(createNetworkService().subscribe(jest.fn())).toBe(unsubscribe);
+});
+
+it('disables reachability polling', () => {
+  createNetworkService();
+
+  const [configuration] = NetInfo.configure.mock.lastCall;
+  expect(configuration.reachabilityShouldRun()).toBe(false);
+});
