@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch_background">#3F1569</color>
+</resources>
