@@ -1,3 +1,5 @@
+const hermesEslintRules = require('./scripts/hermesEslintRules');
+
 const APP_FILES = ['App.tsx', 'index.js', 'src/**'];
 const TEST_FILES = ['**/*.test.*', '__tests__/**', 'server/test/**'];
 
@@ -94,6 +96,11 @@ module.exports = {
           },
         ],
       },
+    },
+    {
+      files: [...APP_FILES, 'contract/**'],
+      excludedFiles: TEST_FILES,
+      rules: hermesEslintRules,
     },
     {
       files: ['server/**', 'dev/**', 'scripts/**', 'bench/**', 'e2e/**', ...TEST_FILES],

@@ -1,0 +1,43 @@
+import { spawnSync } from 'node:child_process';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { runInTemporaryDirectory } from './toolchain';
+
+function checkSettingsFile(settingsPath) {
+  return spawnSync(process.execPath, [require.resolve('./checkReleaseSettings')], {
+    env: { ENVFILE: settingsPath },
+    encoding: 'utf8',
+  });
+}
+
+function checkSettings(settingsText) {
+  return runInTemporaryDirectory(async directory => {
+    const settingsPath = path.join(directory, '.env');
+    await writeFile(settingsPath, settingsText);
+    return checkSettingsFile(settingsPath);
+  });
+}
+
+const EXPECTED_FAILURE = {
+  status: 1,
+  stderr: expect.stringMatching(/^error: API_URL in .+ must be an HTTPS URL/),
+};
+
+it.each(['API_URL=https://api.example.com', 'API_URL="https://api.example.com/v1"'])(
+  'succeeds for %s',
+  async settingsText => {
+    expect(await checkSettings(settingsText)).toMatchObject({ status: 0 });
+  },
+);
+
+it.each(['API_URL=', 'API_URL=http://api.example.com', '# API_URL=https://api.example.com'])(
+  'fails for %s',
+  async settingsText => {
+    expect(await checkSettings(settingsText)).toMatchObject(EXPECTED_FAILURE);
+  },
+);
+
+it('fails when the settings file does not exist', () => {
+  expect(checkSettingsFile('.env.missing')).toMatchObject(EXPECTED_FAILURE);
+});
