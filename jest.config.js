@@ -27,7 +27,7 @@ const nodeProject = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{contract,server,dev,scripts}/**/*.test.ts'],
   transform: {
-    '\\.[jt]s$': [
+    '\\.m?[jt]s$': [
       'babel-jest',
       {
         configFile: false,
@@ -38,6 +38,8 @@ const nodeProject = {
       },
     ],
   },
+  // These two publish only ES modules.
+  transformIgnorePatterns: ['node_modules/(?!osm-pbf-parser-node|@rapideditor/country-coder)'],
 };
 
 module.exports = {
