@@ -6,7 +6,7 @@ import { type PhonePlatform, runInTemporaryDirectory, runReactNativeCli } from '
 
 interface PackageManifest {
   dependencies?: Record<string, string>;
-  codegenConfig?: { name: string };
+  codegenConfig?: { name: string; includesGeneratedCode?: boolean };
 }
 
 interface CliConfig {
@@ -23,6 +23,12 @@ function hasNativeCode(packageName: string): boolean {
     existsSync(path.join(packageDirectory, 'android')) ||
     readdirSync(packageDirectory).some(fileName => fileName.endsWith('.podspec'))
   );
+}
+
+/** Returns undefined for a library that has no spec or that publishes its generated code. */
+function getCodegenSpecName(packageName: string): string | undefined {
+  const { codegenConfig } = readPackageManifest(`node_modules/${packageName}`);
+  return codegenConfig?.includesGeneratedCode ? undefined : codegenConfig?.name;
 }
 
 /** Returns the app's dependencies that contain native code, other than React Native itself. */
@@ -53,7 +59,7 @@ export function findLibrariesWithoutCodegenOutput(
     const outputPaths = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' });
 
     return libraries.filter(library => {
-      const specName = readPackageManifest(`node_modules/${library}`).codegenConfig?.name;
+      const specName = getCodegenSpecName(library);
       return (
         specName !== undefined && !outputPaths.some(outputPath => outputPath.includes(specName))
       );
