@@ -7,18 +7,20 @@ import {
 } from '@noshwheel/contract';
 
 import { listCellsNear } from './grid';
-import { findSampleRecord, generateCellRecords, type SampleRecord } from './sampleRecords';
-import { getNauticalTimeZone } from './schedules';
-import { calculateOpenStatus } from '../../server/src/openingHours/calculateOpenStatus';
+import { findListing, generateCellListings } from './sampleListings';
 import { SourceRateLimitError, SourceUnavailableError } from '../../server/src/sources/errors';
-import { matchesAny } from '../../server/src/sources/matchesAny';
+import {
+  buildRestaurant,
+  type Listing,
+  matchesAny,
+  selectWithinRadius,
+} from '../../server/src/sources/listing';
 import type {
   RequestContext,
   RestaurantSource,
   SearchCriteria,
   SearchPage,
 } from '../../server/src/sources/RestaurantSource';
-import { selectWithinRadius } from '../../server/src/sources/selectWithinRadius';
 
 export const SCENARIOS = [
   'normal',
@@ -59,17 +61,17 @@ export class FakeSource implements RestaurantSource {
   async searchRestaurants(criteria: SearchCriteria, { now }: RequestContext): Promise<SearchPage> {
     await this.simulateFailure();
 
-    const records = listCellsNear(criteria.center, criteria.radiusMeters)
-      .flatMap(generateCellRecords)
-      .filter(record => this.isListed(record))
-      .map(record => this.applyOverrides(record));
+    const listings = listCellsNear(criteria.center, criteria.radiusMeters)
+      .flatMap(generateCellListings)
+      .filter(listing => this.isListed(listing))
+      .map(listing => this.applyOverrides(listing));
     const pageEnd = criteria.offset + criteria.limit;
 
     const matches: SearchResult[] = [];
-    for (const record of selectWithinRadius(records, criteria)) {
-      const restaurant = this.buildRestaurant(record, now);
+    for (const { listing, distanceMeters } of selectWithinRadius(listings, criteria)) {
+      const restaurant = this.applyOverrides(buildRestaurant(listing, now));
       if (matchesCriteria(restaurant, criteria)) {
-        matches.push({ ...restaurant, distanceMeters: record.distanceMeters });
+        matches.push({ ...restaurant, distanceMeters });
       }
       if (matches.length > pageEnd) {
         break;
@@ -81,8 +83,10 @@ export class FakeSource implements RestaurantSource {
   async getRestaurant(providerId: string, { now }: RequestContext): Promise<Restaurant | null> {
     await this.simulateFailure();
 
-    const record = findSampleRecord(providerId);
-    return record && this.isListed(record) ? this.buildRestaurant(record, now) : null;
+    const listing = findListing(providerId);
+    return listing && this.isListed(listing)
+      ? this.applyOverrides(buildRestaurant(listing, now))
+      : null;
   }
 
   async checkHealth(): Promise<void> {}
@@ -107,7 +111,7 @@ export class FakeSource implements RestaurantSource {
   private async simulateFailure(): Promise<void> {
     switch (this.scenario) {
       case 'rateLimited':
-        throw new SourceRateLimitError(RETRY_AFTER_SECONDS);
+        throw new SourceRateLimitError('scenario is rateLimited', RETRY_AFTER_SECONDS);
       case 'unavailable':
         throw new SourceUnavailableError('scenario is unavailable');
       case 'timeout':
@@ -116,19 +120,13 @@ export class FakeSource implements RestaurantSource {
     }
   }
 
-  private isListed({ providerId }: SampleRecord): boolean {
+  private isListed({ providerId }: Listing): boolean {
     return this.scenario !== 'empty' && !this.unlistedIds.has(providerId);
   }
 
-  private applyOverrides<Value extends SampleRecord | Restaurant>(value: Value): Value {
+  /** Applies to a listing for its coordinates, and again to the restaurant for its open status. */
+  private applyOverrides<Value extends Listing | Restaurant>(value: Value): Value {
     const fields = this.overridesById.get(value.providerId);
     return fields ? { ...value, ...fields } : value;
-  }
-
-  private buildRestaurant({ schedule, ...fields }: SampleRecord, now: Date): Restaurant {
-    const openStatus = schedule
-      ? calculateOpenStatus(schedule, getNauticalTimeZone(fields.longitude), now)
-      : { isClosed: false, openIntervals: null };
-    return this.applyOverrides({ ...fields, ...openStatus, fetchedAt: now.toISOString() });
   }
 }

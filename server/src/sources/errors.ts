@@ -3,12 +3,13 @@ export class SourceUnavailableError extends Error {
   override readonly name = 'SourceUnavailableError';
 }
 
+/** `message` is logged and sent to the client, so the same restriction applies. */
 export class SourceRateLimitError extends Error {
   override readonly name = 'SourceRateLimitError';
   readonly retryAfterSeconds: number;
 
-  constructor(retryAfterSeconds: number) {
-    super(`source rate limit exceeded, retry after ${retryAfterSeconds} s`);
+  constructor(message: string, retryAfterSeconds: number) {
+    super(message);
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }

@@ -5,11 +5,10 @@ import {
   getCategoryLabel,
   PRICE_LEVELS,
   type PriceLevel,
-  type Restaurant,
 } from '@noshwheel/contract';
 
 import { type Cell, getPointInCell, isValidCell } from './grid';
-import { SCHEDULE_GROUPS } from './schedules';
+import { getNauticalTimeZone, SCHEDULE_GROUPS } from './schedules';
 import { createSeededRandom, type SeededRandom } from './seededRandom';
 import {
   NAME_ADJECTIVES,
@@ -19,27 +18,22 @@ import {
   STREET_SUFFIXES,
 } from './vocabulary';
 import type { GetDayRanges } from '../../server/src/openingHours/calculateOpenStatus';
+import type { Listing } from '../../server/src/sources/listing';
 
 const PROVIDER_ID_PATTERN = /^sample-(\d+)-(\d+)-\d+$/;
-const UNKNOWN_HOURS_RECORDS_PER_CELL = 8;
+const UNKNOWN_HOURS_LISTINGS_PER_CELL = 8;
 const MISSING_FIELD_PROBABILITY = 0.08;
 const WEIGHTED_PRICE_LEVELS = [1, 1, 1, 1, 2, 2, 2, 2, 3, 3, 4, null] as const;
 
-/** The fields of a restaurant that do not depend on the time, and its schedule. */
-export interface SampleRecord extends Omit<Restaurant, 'isClosed' | 'openIntervals' | 'fetchedAt'> {
-  /** Null when the hours are unknown. */
-  schedule: GetDayRanges | null;
-}
-
-interface RecordTemplate {
+interface ListingTemplate {
   category: CategoryAlias;
   priceLevel: PriceLevel | null;
   schedule: GetDayRanges | null;
 }
 
 /** Gives each category, and pizza at each price level, a schedule group that covers every hour. */
-function generateTemplates(random: SeededRandom): RecordTemplate[] {
-  function generateGroup(category: CategoryAlias, priceLevel?: PriceLevel): RecordTemplate[] {
+function generateTemplates(random: SeededRandom): ListingTemplate[] {
+  function generateGroup(category: CategoryAlias, priceLevel?: PriceLevel): ListingTemplate[] {
     return random.selectItem(SCHEDULE_GROUPS).map(schedule => ({
       category,
       priceLevel: priceLevel ?? random.selectItem(WEIGHTED_PRICE_LEVELS),
@@ -51,7 +45,7 @@ function generateTemplates(random: SeededRandom): RecordTemplate[] {
   return [
     ...PRICE_LEVELS.flatMap(priceLevel => generateGroup('pizza', priceLevel)),
     ...otherCategories.flatMap(category => generateGroup(category)),
-    ...Array.from({ length: UNKNOWN_HOURS_RECORDS_PER_CELL }, () => ({
+    ...Array.from({ length: UNKNOWN_HOURS_LISTINGS_PER_CELL }, () => ({
       category: random.selectItem(CATEGORY_ALIASES),
       priceLevel: random.selectItem(WEIGHTED_PRICE_LEVELS),
       schedule: null,
@@ -69,8 +63,8 @@ function generateAddress(random: SeededRandom): string {
   return `${random.generateInteger(1, 999)} ${street}`;
 }
 
-/** Returns the same records on each call with the same cell. */
-export function generateCellRecords(cell: Cell): SampleRecord[] {
+/** Returns the same listings on each call with the same cell. */
+export function generateCellListings(cell: Cell): Listing[] {
   const idPrefix = `sample-${cell.row}-${cell.column}`;
   const random = createSeededRandom(idPrefix);
 
@@ -94,16 +88,17 @@ export function generateCellRecords(cell: Cell): SampleRecord[] {
       phone: hasPhone ? `+13105550${random.generateInteger(100, 199)}` : null,
       providerUrl: `https://example.com/${providerId}`,
       imageUrl: null,
+      timeZone: getNauticalTimeZone(point.longitude),
       schedule,
     };
   });
 }
 
-export function findSampleRecord(providerId: string): SampleRecord | undefined {
+export function findListing(providerId: string): Listing | undefined {
   const match = PROVIDER_ID_PATTERN.exec(providerId);
   const cell = match && { row: Number(match[1]), column: Number(match[2]) };
   if (!cell || !isValidCell(cell)) {
     return undefined;
   }
-  return generateCellRecords(cell).find(record => record.providerId === providerId);
+  return generateCellListings(cell).find(listing => listing.providerId === providerId);
 }

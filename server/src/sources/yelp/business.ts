@@ -1,0 +1,76 @@
+import {
+  coordinatesSchema,
+  httpsUrlSchema,
+  priceLevelSchema,
+  restaurantSchema,
+} from '@noshwheel/contract';
+import { z } from 'zod';
+
+import { convertFromYelpAliases } from './categories';
+import { createSchedule, specialHoursSchema, weeklyHoursSchema } from './hours';
+import { createLenientArraySchema } from './lenientArray';
+import type { GetDayRanges } from '../../openingHours/calculateOpenStatus';
+import { findTimeZone } from '../../openingHours/findTimeZone';
+import type { Listing } from '../listing';
+
+const PERMANENTLY_CLOSED_SCHEDULE: GetDayRanges = () => [];
+
+const textSchema = z.string().trim().min(1);
+
+/** One currency symbol for each level. */
+const priceSchema = z
+  .string()
+  .transform(price => [...price].length)
+  .pipe(priceLevelSchema);
+
+/** Selects the 600×400 variant instead of the 1000 px original. */
+const imageUrlSchema = httpsUrlSchema.transform(url => url.replace(/\/o\.jpg$/, '/l.jpg'));
+
+/** A business needs the first four fields. Any other invalid field counts as absent. */
+const businessSchema = z.object({
+  id: textSchema,
+  name: textSchema,
+  coordinates: coordinatesSchema,
+  url: httpsUrlSchema,
+  is_closed: z.boolean().catch(false),
+  rating: restaurantSchema.shape.rating.catch(null),
+  review_count: restaurantSchema.shape.reviewCount.catch(null),
+  price: priceSchema.nullable().catch(null),
+  phone: textSchema.nullable().catch(null),
+  image_url: imageUrlSchema.nullable().catch(null),
+  location: z
+    .object({ display_address: createLenientArraySchema(textSchema) })
+    .catch({ display_address: [] }),
+  categories: createLenientArraySchema(z.object({ alias: textSchema, title: textSchema })),
+  // The search endpoint sends business_hours, and the details endpoint the other two.
+  business_hours: weeklyHoursSchema,
+  hours: weeklyHoursSchema,
+  special_hours: specialHoursSchema,
+});
+
+/** Returns null when `value` lacks a field that every restaurant must have. */
+export function parseBusiness(value: unknown): Listing | null {
+  const business = businessSchema.safeParse(value).data;
+  if (!business) {
+    return null;
+  }
+
+  return {
+    providerId: business.id,
+    name: business.name,
+    categoryTitles: business.categories.map(({ title }) => title),
+    categoryAliases: convertFromYelpAliases(business.categories.map(({ alias }) => alias)),
+    rating: business.rating,
+    reviewCount: business.review_count,
+    priceLevel: business.price,
+    ...business.coordinates,
+    address: business.location.display_address.join(', ') || null,
+    phone: business.phone,
+    providerUrl: business.url,
+    imageUrl: business.image_url,
+    timeZone: findTimeZone(business.coordinates),
+    schedule: business.is_closed
+      ? PERMANENTLY_CLOSED_SCHEDULE
+      : createSchedule([...business.business_hours, ...business.hours], business.special_hours),
+  };
+}

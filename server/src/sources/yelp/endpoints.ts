@@ -1,0 +1,98 @@
+import { PRICE_LEVELS } from '@noshwheel/contract';
+import { z } from 'zod';
+
+import { parseBusiness } from './business';
+import { convertToYelpAliases } from './categories';
+import type { SendRequest } from './http';
+import { createResponseError, getErrorCode } from './responseErrors';
+import type { Listing } from '../listing';
+import type { SearchCriteria } from '../RestaurantSource';
+
+/** Yelp's maximum `limit`. */
+const BATCH_SIZE = 50;
+/** Yelp's maximum `offset + limit`. */
+const MAX_BUSINESS_COUNT = 240;
+const UNLISTED_ERROR_CODES = ['BUSINESS_NOT_FOUND', 'BUSINESS_UNAVAILABLE'];
+
+/** Excludes `/`, `.`, `?` and `%`, and by its length the names of sibling endpoints such as `search`. */
+export const BUSINESS_ID_PATTERN = /^[\w-]{22}$/;
+
+const searchBodySchema = z.object({ businesses: z.array(z.unknown()), total: z.number().catch(0) });
+const migrationBodySchema = z.object({
+  error: z.object({ new_business_id: z.string().regex(BUSINESS_ID_PATTERN) }),
+});
+
+export interface BatchRequest {
+  /** Equal for equivalent criteria. */
+  path: string;
+  offset: number;
+  limit: number;
+}
+
+export interface Batch {
+  listings: Listing[];
+  isLast: boolean;
+}
+
+export function createBatchRequest(criteria: SearchCriteria, batchIndex: number): BatchRequest {
+  const { center, radiusMeters, categories, priceLevels } = criteria;
+  const offset = batchIndex * BATCH_SIZE;
+  const limit = Math.min(BATCH_SIZE, MAX_BUSINESS_COUNT - offset);
+  const query = new URLSearchParams({
+    latitude: String(center.latitude),
+    longitude: String(center.longitude),
+    radius: String(radiusMeters),
+    categories: convertToYelpAliases(categories).join(','),
+    open_now: 'true',
+    sort_by: 'distance',
+    offset: String(offset),
+    limit: String(limit),
+  });
+  // Any value excludes the businesses without a price, so "all prices" sends none.
+  if (priceLevels.length > 0 && priceLevels.length < PRICE_LEVELS.length) {
+    query.set('price', priceLevels.toSorted().join(','));
+  }
+  return { path: `/v3/businesses/search?${query}`, offset, limit };
+}
+
+export async function fetchBatch(
+  { path, offset, limit }: BatchRequest,
+  sendRequest: SendRequest,
+): Promise<Batch> {
+  const response = await sendRequest(path);
+  const body = searchBodySchema.safeParse(response.body).data;
+  if (response.status !== 200 || !body) {
+    throw createResponseError(response);
+  }
+
+  // `total` can be wrong and a batch can be short, so neither marks the end on its own.
+  const businessCount = body.businesses.length;
+  const isExhausted =
+    businessCount === 0 || (businessCount < limit && offset + limit >= body.total);
+  return {
+    listings: body.businesses.flatMap(business => parseBusiness(business) ?? []),
+    isLast: isExhausted || offset + limit >= MAX_BUSINESS_COUNT,
+  };
+}
+
+/** `businessId` must match `BUSINESS_ID_PATTERN`. Resolves to null when Yelp does not list it. */
+export async function fetchBusiness(
+  businessId: string,
+  sendRequest: SendRequest,
+): Promise<Listing | null> {
+  let response = await sendRequest(`/v3/businesses/${businessId}`);
+  const migration = migrationBodySchema.safeParse(response.body).data;
+  if (migration) {
+    response = await sendRequest(`/v3/businesses/${migration.error.new_business_id}`);
+  }
+
+  if (UNLISTED_ERROR_CODES.includes(getErrorCode(response))) {
+    return null;
+  }
+  const listing = parseBusiness(response.body);
+  if (response.status !== 200 || !listing) {
+    throw createResponseError(response);
+  }
+  // The app finds its saved entry by the id that it requested, also after a migration.
+  return { ...listing, providerId: businessId };
+}
