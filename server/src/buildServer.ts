@@ -7,7 +7,7 @@ import fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { ApiError } from './ApiError';
 import { getClientKey } from './clientKey';
 import { handleError, handleUnknownRoute } from './errorHandlers';
-import { createLoggingOptions, type LogStream } from './logging';
+import { createLoggerConfig, type LoggingOptions } from './logging';
 import { registerRoutes } from './routes';
 import type { RestaurantSource } from './sources/RestaurantSource';
 
@@ -24,7 +24,7 @@ export interface ServerOptions {
   /** Addresses and CIDR ranges whose X-Forwarded-For header is trusted. Default: none. */
   trustedProxies?: string[];
   /** Logging is off without it. */
-  logStream?: LogStream;
+  logging?: LoggingOptions;
 }
 
 /** A response depends on the current time, and its URL holds the user's position. */
@@ -37,10 +37,10 @@ export function buildServer({
   getNow = () => new Date(),
   rateLimitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE,
   trustedProxies,
-  logStream,
+  logging,
 }: ServerOptions): FastifyInstance {
   const server = fastify({
-    ...(logStream && createLoggingOptions(logStream)),
+    ...(logging && createLoggerConfig(logging)),
     trustProxy: trustedProxies,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     // The router reports these errors before any hook runs.

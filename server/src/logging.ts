@@ -4,11 +4,13 @@ import {
   type FastifyRequest,
   type FastifyServerOptions,
   LogController,
+  type LogLevel,
 } from 'fastify';
 
-export interface LogStream {
-  /** Receives one line of JSON for each log entry. */
-  write(line: string): void;
+export interface LoggingOptions {
+  level: LogLevel;
+  /** Receives one line of JSON for each entry. Default: standard output. */
+  stream?: { write(line: string): void };
 }
 
 /** Replaces Fastify's two entries for each request with one. */
@@ -39,11 +41,11 @@ function serializeError(error: FastifyError): { type: string; message: string; s
   return { type: error.name, message: error.code ?? 'redacted', stack: stackFrames.join('\n') };
 }
 
-export function createLoggingOptions(
-  stream: LogStream,
+export function createLoggerConfig(
+  options: LoggingOptions,
 ): Pick<FastifyServerOptions, 'logger' | 'logController'> {
   return {
-    logger: { stream, serializers: { req: serializeRequest, err: serializeError } },
+    logger: { ...options, serializers: { req: serializeRequest, err: serializeError } },
     logController: new RequestLogController(),
   };
 }

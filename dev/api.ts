@@ -1,0 +1,32 @@
+import type { AddressInfo } from 'node:net';
+
+import cors from '@fastify/cors';
+
+import { buildFakeServer } from './fakeBackend/buildFakeServer';
+import { FakeSource } from './fakeBackend/FakeSource';
+import { buildServer } from '../server/src/buildServer';
+import { exitWithStartupError } from '../server/src/lifecycle';
+import { loadEnvironment, parseSettings } from '../server/src/settings';
+import { createConfiguredSource } from '../server/src/sources/createConfiguredSource';
+
+// Reachable from an Android emulator and from a phone on the same network.
+const DEFAULT_HOST = '0.0.0.0';
+const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
+async function startDevApi(): Promise<void> {
+  const settings = parseSettings({ HOST: DEFAULT_HOST, ...loadEnvironment() });
+  const { rateLimitPerMinute, trustedProxies } = settings;
+  const source = createConfiguredSource(settings) ?? new FakeSource();
+  const server =
+    source instanceof FakeSource
+      ? buildFakeServer(source)
+      : buildServer({ source, rateLimitPerMinute, trustedProxies, logging: { level: 'warn' } });
+
+  await server.register(cors, { origin: PREVIEW_ORIGIN_PATTERN, methods: ['GET', 'PUT'] });
+  await server.listen({ host: settings.host, port: settings.port });
+
+  const { port } = server.server.address() as AddressInfo;
+  console.log(`API: http://localhost:${port} (source: ${source.info.attributionText})`);
+}
+
+startDevApi().catch(exitWithStartupError);
