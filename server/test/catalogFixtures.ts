@@ -1,5 +1,7 @@
 import type { Coordinates } from '@noshwheel/contract';
 
+import { MINUTES_PER_WEEK } from '../src/openingHours/localTime';
+import { sliceRanges } from '../src/openingHours/ranges';
 import type { CatalogRestaurant } from '../src/sources/catalog/restaurantRow';
 import type { Schedule } from '../src/sources/catalog/schedule';
 import type { SearchCriteria } from '../src/sources/RestaurantSource';
@@ -7,7 +9,6 @@ import type { SearchCriteria } from '../src/sources/RestaurantSource';
 export const BOSTON: Coordinates = { latitude: 42.3576, longitude: -71.0684 };
 
 const METERS_PER_DEGREE_OF_LATITUDE_IN_BOSTON = 111_080;
-const MINUTES_PER_WEEK = 7 * 24 * 60;
 
 let lastNodeId = 0;
 
@@ -19,13 +20,11 @@ export function getPointNorthOfBoston(distanceMeters: number): Coordinates {
 /** An `endHour` above 24 runs past midnight. */
 export function createDailySchedule(startHour: number, endHour: number): Schedule {
   // Day -1 is the previous Sunday, whose hours can reach into Monday.
-  const openRanges = [-1, 0, 1, 2, 3, 4, 5, 6]
-    .map(weekday => ({
-      startMinute: Math.max((weekday * 24 + startHour) * 60, 0),
-      endMinute: Math.min((weekday * 24 + endHour) * 60, MINUTES_PER_WEEK),
-    }))
-    .filter(range => range.startMinute < range.endMinute);
-  return { openRanges, datedPeriod: null };
+  const ranges = [-1, 0, 1, 2, 3, 4, 5, 6].map(weekday => ({
+    startMinute: (weekday * 24 + startHour) * 60,
+    endMinute: (weekday * 24 + endHour) * 60,
+  }));
+  return { openRanges: sliceRanges(ranges, 0, MINUTES_PER_WEEK), datedPeriod: null };
 }
 
 /** Creates an always-open restaurant in Boston with a unique id. */

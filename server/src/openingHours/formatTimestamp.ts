@@ -1,7 +1,7 @@
 import { getLocalDay } from './localDay';
 import { getUtcOffset, MINUTES_PER_DAY } from './localTime';
 
-function formatHoursAndMinutes(minuteCount: number): string {
+export function formatHoursAndMinutes(minuteCount: number): string {
   const hours = String(Math.floor(minuteCount / 60)).padStart(2, '0');
   const minutes = String(minuteCount % 60).padStart(2, '0');
   return `${hours}:${minutes}`;

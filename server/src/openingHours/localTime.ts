@@ -5,6 +5,7 @@ import { tzOffset } from '@date-fns/tz';
 
 export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_DAY = 24 * 60;
+export const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 // Intl takes microseconds for one offset, and a page of results needs hundreds.

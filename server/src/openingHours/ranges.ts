@@ -21,3 +21,17 @@ export function mergeRanges(ranges: readonly MinuteRange[]): MinuteRange[] {
   }
   return mergedRanges;
 }
+
+/** Returns the parts of `ranges` in the `minuteCount` minutes from `origin`, relative to it. */
+export function sliceRanges(
+  ranges: readonly MinuteRange[],
+  origin: number,
+  minuteCount: number,
+): MinuteRange[] {
+  return ranges
+    .filter(range => range.endMinute > origin && range.startMinute < origin + minuteCount)
+    .map(range => ({
+      startMinute: Math.max(range.startMinute - origin, 0),
+      endMinute: Math.min(range.endMinute - origin, minuteCount),
+    }));
+}

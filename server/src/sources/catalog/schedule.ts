@@ -3,7 +3,7 @@ import type { Restaurant } from '@noshwheel/contract';
 import { calculateOpenStatus } from '../../openingHours/calculateOpenStatus';
 import type { LocalDay } from '../../openingHours/localDay';
 import { getLocalMinute, MINUTES_PER_DAY } from '../../openingHours/localTime';
-import type { MinuteRange } from '../../openingHours/ranges';
+import { sliceRanges, type MinuteRange } from '../../openingHours/ranges';
 
 export interface Schedule {
   /** Minutes since Monday 00:00 when `datedPeriod` is null, otherwise local minutes. */
@@ -20,12 +20,7 @@ function isKnownAt({ datedPeriod }: Schedule, localMinute: number): boolean {
 
 function getDayRanges({ openRanges, datedPeriod }: Schedule, day: LocalDay): MinuteRange[] {
   const midnight = (datedPeriod ? day.epochDay : day.weekday) * MINUTES_PER_DAY;
-  return openRanges
-    .filter(range => range.endMinute > midnight && range.startMinute < midnight + MINUTES_PER_DAY)
-    .map(range => ({
-      startMinute: Math.max(range.startMinute - midnight, 0),
-      endMinute: Math.min(range.endMinute - midnight, MINUTES_PER_DAY),
-    }));
+  return sliceRanges(openRanges, midnight, MINUTES_PER_DAY);
 }
 
 export function evaluateSchedule(
