@@ -15,6 +15,9 @@ const DEFAULT_RATE_LIMIT_PER_MINUTE = 120;
 const MAX_RATE_COUNTER_COUNT = 100_000;
 const REQUEST_RECEIVE_TIMEOUT_MS = 10_000;
 
+// A page is about 25 KB, for which a zlib stream costs more than the compression itself.
+const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
+
 export interface ServerOptions {
   /** The server closes the source when it closes. */
   source: RestaurantSource;
@@ -68,6 +71,7 @@ export function buildServer({
   server.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
     globalDecompression: false,
   });
   server.register(registerRoutes, { source, getNow });
