@@ -14,7 +14,8 @@ const DEFAULT_HOST = '0.0.0.0';
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 async function startDevApi(): Promise<void> {
-  const settings = parseSettings({ HOST: DEFAULT_HOST, ...loadEnvironment() });
+  const environment = loadEnvironment();
+  const settings = parseSettings({ ...environment, HOST: environment.HOST || DEFAULT_HOST });
   const { rateLimitPerMinute, trustedProxies } = settings;
   const source = createConfiguredSource(settings) ?? new FakeSource();
   const server =
