@@ -27,7 +27,7 @@ export interface RequestContext {
 }
 
 export interface SearchPage {
-  /** Open at `now`, inside the radius, unique and nearest first. Full unless it is the last page. */
+  /** Open at `now`, inside the radius, unique and nearest first. Full except on the last page. */
   results: SearchResult[];
   hasMore: boolean;
 }

@@ -14,7 +14,7 @@ const BATCH_SIZE = 50;
 const MAX_BUSINESS_COUNT = 240;
 const UNLISTED_ERROR_CODES = ['BUSINESS_NOT_FOUND', 'BUSINESS_UNAVAILABLE'];
 
-/** Excludes `/`, `.`, `?` and `%`, and by its length the names of sibling endpoints such as `search`. */
+/** Excludes URL syntax and, by its length, the names of sibling endpoints such as `search`. */
 export const BUSINESS_ID_PATTERN = /^[\w-]{22}$/;
 
 const searchBodySchema = z.object({ businesses: z.array(z.unknown()), total: z.number().catch(0) });

@@ -34,7 +34,7 @@ function convertToRange({ start, end }: z.infer<typeof shiftSchema>): MinuteRang
   return { startMinute: start, endMinute: end <= start ? end + MINUTES_PER_DAY : end };
 }
 
-/** Special hours replace the regular hours of their date. Returns null when the hours are unknown. */
+/** Special hours replace the regular hours of their date. Returns null for unknown hours. */
 export function createSchedule(
   [regularHours]: z.infer<typeof weeklyHoursSchema>,
   specialHours: z.infer<typeof specialHoursSchema>,
