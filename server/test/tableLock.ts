@@ -1,6 +1,5 @@
 import { Client } from 'pg';
 
-import type { TestDatabase } from './testDatabase';
 import { waitUntil } from './waitUntil';
 
 export interface TableLock {
@@ -13,7 +12,10 @@ const BLOCKED_QUERIES_SQL =
   'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))';
 
 /** Stalls every query on `tableName` until the lock is released. */
-export async function lockTable(database: TestDatabase, tableName: string): Promise<TableLock> {
+export async function lockTable(
+  database: { databaseUrl: string },
+  tableName: string,
+): Promise<TableLock> {
   const client = new Client({ connectionString: database.databaseUrl });
   await client.connect();
   await client.query(`BEGIN; LOCK TABLE ${tableName}`);

@@ -1,5 +1,5 @@
-import { getLocalDay } from './localDay';
-import { getUtcOffset, MINUTES_PER_DAY } from './localTime';
+import { getUtcOffset, MS_PER_MINUTE } from './localTime';
+import { memoizeByTimeZone } from './memoizeByTimeZone';
 
 export function formatHoursAndMinutes(minuteCount: number): string {
   const hours = String(Math.floor(minuteCount / 60)).padStart(2, '0');
@@ -8,11 +8,8 @@ export function formatHoursAndMinutes(minuteCount: number): string {
 }
 
 /** Formats `epochMinute` as ISO 8601 with the UTC offset that `timeZone` has at that time. */
-export function formatTimestamp(timeZone: string, epochMinute: number): string {
+export const formatTimestamp = memoizeByTimeZone((timeZone, epochMinute): string => {
   const offset = getUtcOffset(timeZone, epochMinute);
-  const localMinute = epochMinute + offset;
-  const { epochDay, isoDate } = getLocalDay(Math.floor(localMinute / MINUTES_PER_DAY));
-  const time = formatHoursAndMinutes(localMinute - epochDay * MINUTES_PER_DAY);
-  const sign = offset < 0 ? '-' : '+';
-  return `${isoDate}T${time}:00${sign}${formatHoursAndMinutes(Math.abs(offset))}`;
-}
+  const localTime = new Date((epochMinute + offset) * MS_PER_MINUTE).toISOString().slice(0, 19);
+  return `${localTime}${offset < 0 ? '-' : '+'}${formatHoursAndMinutes(Math.abs(offset))}`;
+});

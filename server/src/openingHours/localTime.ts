@@ -1,5 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 
+import { memoizeByTimeZone } from './memoizeByTimeZone';
+
 // An epoch minute counts minutes since 1970-01-01T00:00 UTC. A local minute counts minutes since
 // 1970-01-01T00:00 on the wall clock of a time zone.
 
@@ -8,52 +10,25 @@ export const MINUTES_PER_DAY = 24 * 60;
 export const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
-// Intl takes microseconds for one offset, and a page of results needs hundreds.
-const midnightOffsetsByTimeZone = new Map<string, Map<number, number>>();
-
-function getMidnightOffset(timeZone: string, epochDay: number): number {
-  let offsetsByDay = midnightOffsetsByTimeZone.get(timeZone);
-  if (!offsetsByDay) {
-    offsetsByDay = new Map();
-    midnightOffsetsByTimeZone.set(timeZone, offsetsByDay);
-  }
-
-  let offset = offsetsByDay.get(epochDay);
-  if (offset === undefined) {
-    offset = tzOffset(timeZone, new Date(epochDay * MS_PER_DAY));
-    offsetsByDay.set(epochDay, offset);
-  }
-  return offset;
-}
-
 /** Returns the minutes by which `timeZone` is ahead of UTC at `epochMinute`. */
-export function getUtcOffset(timeZone: string, epochMinute: number): number {
-  const epochDay = Math.floor(epochMinute / MINUTES_PER_DAY);
-  const midnightOffset = getMidnightOffset(timeZone, epochDay);
-  const hasClockChange = midnightOffset !== getMidnightOffset(timeZone, epochDay + 1);
-  return hasClockChange
-    ? tzOffset(timeZone, new Date(epochMinute * MS_PER_MINUTE))
-    : midnightOffset;
-}
+export const getUtcOffset = memoizeByTimeZone((timeZone, epochMinute): number =>
+  tzOffset(timeZone, new Date(epochMinute * MS_PER_MINUTE)),
+);
 
 /**
  * Returns the first epoch minute at which the wall clock reaches `localMinute`. A repeated time
  * resolves to its first occurrence, and a skipped time to the clock change.
  */
-export function convertToEpochMinute(timeZone: string, localMinute: number): number {
+export const convertToEpochMinute = memoizeByTimeZone((timeZone, localMinute): number => {
   const earlierOffset = getUtcOffset(timeZone, localMinute - MINUTES_PER_DAY);
   const laterOffset = getUtcOffset(timeZone, localMinute + MINUTES_PER_DAY);
-  if (earlierOffset === laterOffset) {
-    return localMinute - earlierOffset;
-  }
-
   const validOffset = [earlierOffset, laterOffset].find(
     offset => getUtcOffset(timeZone, localMinute - offset) === offset,
   );
   return validOffset === undefined
     ? convertToEpochMinute(timeZone, localMinute + 1)
     : localMinute - validOffset;
-}
+});
 
 /**
  * Returns the latest local minute that the wall clock has reached at `instant`. It does not move

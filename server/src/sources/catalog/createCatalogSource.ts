@@ -2,15 +2,16 @@ import type { SourceInfo } from '@noshwheel/contract';
 
 import { createPool, queryCatalog } from './database';
 import { buildRestaurantQuery, buildSearchQuery, HEALTH_QUERY } from './queries';
-import { convertToRestaurant, type RestaurantRow } from './restaurantRow';
+import {
+  convertToRestaurant,
+  convertToSearchPage,
+  type RestaurantRow,
+  type SearchRow,
+} from './restaurantRow';
 import type { RestaurantSource } from '../RestaurantSource';
 
 export interface CatalogSourceOptions {
   databaseUrl: string;
-}
-
-interface SearchRow extends RestaurantRow {
-  distance_meters: number;
 }
 
 const CATALOG_INFO: SourceInfo = {
@@ -30,20 +31,15 @@ export function createCatalogSource({ databaseUrl }: CatalogSourceOptions): Rest
 
     async searchRestaurants(criteria, { now }) {
       const rows = await queryCatalog<SearchRow[]>(pool, buildSearchQuery(criteria, now));
-      return {
-        results: rows.slice(0, criteria.limit).map(row => ({
-          ...convertToRestaurant(row, now),
-          distanceMeters: Math.round(row.distance_meters),
-        })),
-        hasMore: rows.length > criteria.limit,
-      };
+      return convertToSearchPage(rows, criteria.limit, now);
     },
 
     async getRestaurant(providerId, { now }) {
       if (!PROVIDER_ID_PATTERN.test(providerId)) {
         return null;
       }
-      const row = await queryCatalog<RestaurantRow | null>(pool, buildRestaurantQuery(providerId));
+      const query = buildRestaurantQuery(providerId, now);
+      const row = await queryCatalog<RestaurantRow | null>(pool, query);
       return row && convertToRestaurant(row, now);
     },
 

@@ -103,6 +103,20 @@ describe('dated hours', () => {
   });
 });
 
+describe('dated hours that span the window', () => {
+  it('serves the intervals of the whole stored schedule', async () => {
+    const year = createLocalRange('2027-01-01T00:00', '2028-01-01T00:00');
+    const schedule = { openRanges: [year], datedPeriod: year };
+    const restaurant = createCatalogRestaurant({ schedule });
+    const context = createContext('2027-03-06T23:59:00-05:00');
+    await database.seed([restaurant]);
+
+    expect(await source.getRestaurant(restaurant.providerId, context)).toMatchObject(
+      evaluateSchedule(schedule, restaurant.timeZone, context.now),
+    );
+  });
+});
+
 describe('time zones', () => {
   it('evaluates each restaurant of one search in its own time zone', async () => {
     const schedule = createDailySchedule(11, 15);

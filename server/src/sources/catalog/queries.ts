@@ -1,7 +1,26 @@
+import { OPEN_INTERVALS_WINDOW_MS } from '@noshwheel/contract';
 import type { QueryConfig } from 'pg';
 
 import { formatCube } from './restaurantRow';
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../../openingHours/localTime';
 import type { SearchCriteria } from '../RestaurantSource';
+
+/** `openIntervals` is calculated from whole local days, beginning with yesterday. */
+const WINDOW_MARGIN_MINUTES = 2 * MINUTES_PER_DAY;
+const WINDOW_MINUTES = OPEN_INTERVALS_WINDOW_MS / MS_PER_MINUTE;
+
+/** The columns of a `RestaurantRow`, with a year of dated hours cut to the days around `$1`. */
+export const RESTAURANT_COLUMNS = `
+  provider_id, name, category_titles, category_aliases, latitude, longitude, address, phone,
+  provider_url, time_zone, dated_period,
+  CASE
+    WHEN dated_period IS NULL THEN open_minutes
+    ELSE open_minutes * multirange(int4range(
+      get_local_minute(time_zone, $1) - ${WINDOW_MARGIN_MINUTES},
+      get_local_minute(time_zone, $1) + ${WINDOW_MINUTES + WINDOW_MARGIN_MINUTES}
+    ))
+  END AS open_minutes
+`;
 
 /**
  * Selects `expression` as the column `result` of one row, or no row before the first import. One
@@ -42,12 +61,15 @@ const SEARCH_SQL = selectIfCatalogExists(`
     OFFSET $6 LIMIT $7
   )
   SELECT coalesce(json_agg(page_rows ORDER BY distance_meters, provider_id), '[]')
-  FROM (page JOIN restaurants USING (provider_id)) AS page_rows
+  FROM (
+    SELECT distance_meters, ${RESTAURANT_COLUMNS} FROM page JOIN restaurants USING (provider_id)
+  ) AS page_rows
 `);
 
-const RESTAURANT_SQL = selectIfCatalogExists(
-  'SELECT to_json(restaurants) FROM restaurants WHERE provider_id = $1',
-);
+const RESTAURANT_SQL = selectIfCatalogExists(`
+  SELECT to_json(restaurant)
+  FROM (SELECT ${RESTAURANT_COLUMNS} FROM restaurants WHERE provider_id = $2) AS restaurant
+`);
 
 export const HEALTH_QUERY: QueryConfig = { text: selectIfCatalogExists('true') };
 
@@ -68,6 +90,6 @@ export function buildSearchQuery(criteria: SearchCriteria, now: Date): QueryConf
   };
 }
 
-export function buildRestaurantQuery(providerId: string): QueryConfig {
-  return { name: 'get_restaurant', text: RESTAURANT_SQL, values: [providerId] };
+export function buildRestaurantQuery(providerId: string, now: Date): QueryConfig {
+  return { name: 'get_restaurant', text: RESTAURANT_SQL, values: [now.toISOString(), providerId] };
 }

@@ -7,6 +7,7 @@ import {
 
 import { evaluateSchedule, type Schedule } from './schedule';
 import type { MinuteRange } from '../../openingHours/ranges';
+import type { SearchPage } from '../RestaurantSource';
 
 /** A restaurant as the catalog stores it. */
 export interface CatalogRestaurant extends Coordinates {
@@ -22,7 +23,7 @@ export interface CatalogRestaurant extends Coordinates {
   schedule: Schedule | null;
 }
 
-/** A row of the `restaurants` table, with cubes and ranges in PostgreSQL's text format. */
+/** A row of the `restaurants` table, with ranges in PostgreSQL's text format. */
 export interface RestaurantRow {
   provider_id: string;
   name: string;
@@ -30,13 +31,20 @@ export interface RestaurantRow {
   category_aliases: CategoryAlias[];
   latitude: number;
   longitude: number;
-  location: string;
   address: string | null;
   phone: string | null;
   provider_url: string;
   time_zone: string;
   open_minutes: string | null;
   dated_period: string | null;
+}
+
+interface InsertRow extends RestaurantRow {
+  location: string;
+}
+
+export interface SearchRow extends RestaurantRow {
+  distance_meters: number;
 }
 
 export function formatCube(coordinates: Coordinates): string {
@@ -47,11 +55,10 @@ function formatRange({ startMinute, endMinute }: MinuteRange): string {
   return `[${startMinute},${endMinute})`;
 }
 
+/** Parses `[1,2),[3,4)`, which is JSON but for its closing parentheses. */
 function parseRanges(text: string): MinuteRange[] {
-  return Array.from(text.matchAll(/\[(\d+),(\d+)\)/g), match => ({
-    startMinute: Number(match[1]),
-    endMinute: Number(match[2]),
-  }));
+  const bounds: [number, number][] = JSON.parse(`[${text.replaceAll(')', ']')}]`);
+  return bounds.map(([startMinute, endMinute]) => ({ startMinute, endMinute }));
 }
 
 function parseSchedule(row: RestaurantRow): Schedule | null {
@@ -59,10 +66,10 @@ function parseSchedule(row: RestaurantRow): Schedule | null {
     return null;
   }
   const [datedPeriod = null] = parseRanges(row.dated_period ?? '');
-  return { openRanges: parseRanges(row.open_minutes), datedPeriod };
+  return { openRanges: parseRanges(row.open_minutes.slice(1, -1)), datedPeriod };
 }
 
-export function convertToRow({ schedule, ...restaurant }: CatalogRestaurant): RestaurantRow {
+export function convertToRow({ schedule, ...restaurant }: CatalogRestaurant): InsertRow {
   return {
     provider_id: restaurant.providerId,
     name: restaurant.name,
@@ -99,5 +106,17 @@ export function convertToRestaurant(row: RestaurantRow, now: Date): Restaurant {
     isClosed,
     openIntervals,
     fetchedAt: now.toISOString(),
+  };
+}
+
+/** A row beyond `limit` shows that another page follows. */
+export function convertToSearchPage(rows: SearchRow[], limit: number, now: Date): SearchPage {
+  return {
+    results: rows.slice(0, limit).map(row =>
+      Object.assign(convertToRestaurant(row, now), {
+        distanceMeters: Math.round(row.distance_meters),
+      }),
+    ),
+    hasMore: rows.length > limit,
   };
 }
