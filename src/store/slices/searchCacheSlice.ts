@@ -1,0 +1,53 @@
+import { sourceInfoSchema } from '@noshwheel/contract';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import { getSourceInfo, searchRestaurants } from '../../api/restaurantApi';
+import { cachedSearchSchema, insertSearch, isExpired } from '../../utils/searchCache';
+import { mergePages } from '../../utils/searchResults';
+
+export const searchCacheStateSchema = z.object({
+  /** Newest first. */
+  searches: z.array(cachedSearchSchema),
+  sourceInfo: sourceInfoSchema.nullable(),
+});
+export type SearchCacheState = z.infer<typeof searchCacheStateSchema>;
+
+const initialState: SearchCacheState = { searches: [], sourceInfo: null };
+
+export const searchCacheSlice = createSlice({
+  name: 'searchCache',
+  initialState,
+  reducers: {
+    /** Keeps `sourceInfo`, since saved entries need its attribution offline. */
+    clearSearches(state) {
+      state.searches = [];
+    },
+    deleteExpiredSearches(state, { payload: now }: PayloadAction<number>) {
+      // A new array, even an equal one, would be written to storage.
+      if (state.searches.some(search => isExpired(search, now))) {
+        state.searches = state.searches.filter(search => !isExpired(search, now));
+      }
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addMatcher(searchRestaurants.matchFulfilled, (state, { payload, meta }) => {
+        const resultSet = mergePages(payload.pages);
+        if (resultSet) {
+          const search = { request: meta.arg.originalArgs, resultSet };
+          state.searches = insertSearch(current(state.searches), search, meta.fulfilledTimeStamp);
+        }
+      })
+      .addMatcher(getSourceInfo.matchFulfilled, (state, { payload: sourceInfo }) => {
+        state.sourceInfo = sourceInfo;
+      });
+  },
+  selectors: {
+    selectCachedSearches: state => state.searches,
+    selectSourceInfo: state => state.sourceInfo,
+  },
+});
+
+export const { clearSearches, deleteExpiredSearches } = searchCacheSlice.actions;
+export const { selectCachedSearches, selectSourceInfo } = searchCacheSlice.selectors;

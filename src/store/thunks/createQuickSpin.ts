@@ -1,0 +1,68 @@
+import type { SearchResult } from '@noshwheel/contract';
+
+import { locateDevice, type LocationFailure } from './locateDevice';
+import { type ApiFailure, getApiFailure } from '../../api/apiFailure';
+import { searchRestaurants } from '../../api/restaurantApi';
+import { selectQuickSpinCandidates } from '../../utils/quickSpinCandidates';
+import { restrictFilters, type SearchFilters } from '../../utils/searchFilters';
+import type { SearchRequest } from '../../utils/searchRequest';
+import { mergePages } from '../../utils/searchResults';
+import { createFoundEntry, type WheelEntry } from '../../utils/wheelEntry';
+import { selectIsOffline } from '../slices/deviceSlice';
+import { selectSourceInfo } from '../slices/searchCacheSlice';
+import { selectSettings } from '../slices/settingsSlice';
+import type { AppDispatch, AppThunk } from '../store';
+
+export type QuickSpinFailure =
+  | { status: 'locationFailed'; failure: LocationFailure }
+  | { status: 'searchFailed'; failure: ApiFailure }
+  | { status: 'noResults' };
+
+type QuickSpinResult =
+  { status: 'success'; entries: WheelEntry[]; filters: SearchFilters } | QuickSpinFailure;
+
+/** Resolves to the first two pages: the nearest 40 restaurants. */
+async function fetchNearestResults(
+  dispatch: AppDispatch,
+  request: SearchRequest,
+): Promise<SearchResult[] | ApiFailure> {
+  let query = await dispatch(
+    searchRestaurants.initiate(request, { subscribe: false, forceRefetch: true }),
+  );
+  if (query.isSuccess && query.hasNextPage) {
+    query = await dispatch(
+      searchRestaurants.initiate(request, { subscribe: false, direction: 'forward' }),
+    );
+  }
+  return query.isError
+    ? getApiFailure(query.error)
+    : (mergePages(query.data?.pages ?? [])?.results ?? []);
+}
+
+/** Finds the entries of a temporary wheel near the device, with the saved filters. */
+export function createQuickSpin(): AppThunk<Promise<QuickSpinResult>> {
+  return async (dispatch, getState, { getRandomBytes }) => {
+    if (selectIsOffline(getState())) {
+      return { status: 'searchFailed', failure: 'offline' };
+    }
+    const location = await dispatch(locateDevice({ canPrompt: true }));
+    if (location.status !== 'success') {
+      return { status: 'locationFailed', failure: location.status };
+    }
+
+    const filters = {
+      ...restrictFilters(selectSettings(getState()).filters, selectSourceInfo(getState())),
+      includeUnknownHours: false,
+    };
+    const request: SearchRequest = { area: { mode: 'near', ...location.coordinates }, filters };
+    const results = await fetchNearestResults(dispatch, request);
+    if (typeof results === 'string') {
+      return { status: 'searchFailed', failure: results };
+    }
+
+    const entries = selectQuickSpinCandidates(results, Date.now(), getRandomBytes).map(result =>
+      createFoundEntry(result, getRandomBytes),
+    );
+    return entries.length > 0 ? { status: 'success', entries, filters } : { status: 'noResults' };
+  };
+}

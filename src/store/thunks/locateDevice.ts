@@ -1,0 +1,35 @@
+import type { Coordinates } from '@noshwheel/contract';
+
+import type { PositionFailure } from '../../services/Services';
+import { roundCoordinates } from '../../utils/coordinates';
+import { updateSettings } from '../slices/settingsSlice';
+import type { AppThunk } from '../store';
+
+export type LocationFailure = PositionFailure | 'blocked';
+
+export type LocationResult =
+  | { status: 'success'; coordinates: Coordinates; isApproximate: boolean }
+  | { status: LocationFailure };
+
+/** Resolves to the rounded device position, which it also saves as the last known one. */
+export function locateDevice(options: { canPrompt: boolean }): AppThunk<Promise<LocationResult>> {
+  return async (dispatch, _getState, { location }) => {
+    const permission = options.canPrompt
+      ? await location.requestPermission()
+      : await location.checkPermission();
+    if (permission !== 'precise' && permission !== 'approximate') {
+      return { status: permission };
+    }
+
+    const position = await location.getCurrentPosition();
+    if (position.status !== 'success') {
+      return position;
+    }
+
+    const coordinates = roundCoordinates(position.coordinates);
+    dispatch(
+      updateSettings({ lastLatitude: coordinates.latitude, lastLongitude: coordinates.longitude }),
+    );
+    return { status: 'success', coordinates, isApproximate: permission === 'approximate' };
+  };
+}

@@ -1,0 +1,23 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+
+const UTC_OFFSET_SUFFIX = /(Z|[+-]\d\d:\d\d)$/;
+
+/**
+ * Returns the local date and time that are written in `timestamp`. The value is in UTC mode, so the
+ * device's time zone does not affect it.
+ */
+export function parseLocalTime(timestamp: string): Dayjs {
+  return dayjs.utc(timestamp.replace(UTC_OFFSET_SUFFIX, ''));
+}
+
+/** Returns the local time of `instant` at the UTC offset of `referenceTimestamp`. */
+export function convertToLocalTime(instant: number, referenceTimestamp: string): Dayjs {
+  return parseLocalTime(referenceTimestamp).add(instant - Date.parse(referenceTimestamp), 'ms');
+}
+
+export function formatTimeOfDay(time: Dayjs): string {
+  return time.format(time.minute() === 0 ? 'h A' : 'h:mm A');
+}

@@ -1,0 +1,74 @@
+import { calculateDistanceMeters } from '@noshwheel/contract';
+import { shallowEqual } from 'react-redux';
+import { z } from 'zod';
+
+import { DAY_MS } from './duration';
+import {
+  createFilterParameters,
+  type SearchArea,
+  type SearchRequest,
+  searchRequestSchema,
+} from './searchRequest';
+import { resultSetSchema } from './searchResults';
+import { countUtf8Bytes } from './text';
+
+export const MAX_CACHED_SEARCH_COUNT = 10;
+export const MAX_CACHE_BYTES = 1_000_000;
+const MAX_CACHE_AGE_MS = DAY_MS;
+/** Successive position fixes of a stationary device differ by up to this distance. */
+const SAME_AREA_TOLERANCE_METERS = 250;
+
+export const cachedSearchSchema = z.object({
+  request: searchRequestSchema,
+  resultSet: resultSetSchema,
+});
+export type CachedSearch = z.infer<typeof cachedSearchSchema>;
+
+function isSameArea(first: SearchArea, second: SearchArea): boolean {
+  if (first.mode === 'zip' || second.mode === 'zip') {
+    return shallowEqual(first, second);
+  }
+  return calculateDistanceMeters(first, second) <= SAME_AREA_TOLERANCE_METERS;
+}
+
+function isSameRequest(first: SearchRequest, second: SearchRequest): boolean {
+  return (
+    isSameArea(first.area, second.area) &&
+    shallowEqual(createFilterParameters(first.filters), createFilterParameters(second.filters))
+  );
+}
+
+export function isExpired(search: CachedSearch, now: number): boolean {
+  return now - search.resultSet.receivedAt >= MAX_CACHE_AGE_MS;
+}
+
+export function findCachedSearch(
+  searches: CachedSearch[],
+  request: SearchRequest,
+  now: number,
+): CachedSearch | undefined {
+  return searches.find(search => isSameRequest(search.request, request) && !isExpired(search, now));
+}
+
+/** Applies the age, count and size limits to `searches`, which is ordered newest first. */
+export function pruneSearches(searches: CachedSearch[], now: number): CachedSearch[] {
+  const retainedSearches: CachedSearch[] = [];
+  let byteCount = 0;
+  for (const search of searches.filter(candidate => !isExpired(candidate, now))) {
+    byteCount += countUtf8Bytes(JSON.stringify(search));
+    if (byteCount > MAX_CACHE_BYTES || retainedSearches.length === MAX_CACHED_SEARCH_COUNT) {
+      break;
+    }
+    retainedSearches.push(search);
+  }
+  return retainedSearches;
+}
+
+export function insertSearch(
+  searches: CachedSearch[],
+  search: CachedSearch,
+  now: number,
+): CachedSearch[] {
+  const otherSearches = searches.filter(({ request }) => !isSameRequest(request, search.request));
+  return pruneSearches([search, ...otherSearches], now);
+}

@@ -1,0 +1,58 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Hermes has this global, but React Native's types omit it. */
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
+const ELLIPSIS = '…';
+const LONE_SURROGATES = /\p{Surrogate}/gu;
+/** Zero-width spaces and direction controls. Joiners stay, since emoji and Persian need them. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+const WHITESPACE_RUNS = /[\s\p{Control}]+/gu;
+
+/** Returns one trimmed line of well-formed UTF-16 with single spaces. */
+export function normalizeLine(text: string): string {
+  return text
+    .replace(LONE_SURROGATES, '\uFFFD')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(WHITESPACE_RUNS, ' ')
+    .trim();
+}
+
+/** `maxGraphemeCount` includes the ellipsis. */
+export function truncateText(text: string, maxGraphemeCount: number): string {
+  const graphemes = Array.from(splitGraphemes(text));
+  if (graphemes.length <= maxGraphemeCount) {
+    return text;
+  }
+  const prefix = graphemes.slice(0, maxGraphemeCount - 1).join('');
+  return prefix.trimEnd() + ELLIPSIS;
+}
+
+/** Names that differ only in case, spacing, accents or apostrophes have the same key. */
+export function getNameKey(name: string): string {
+  return normalizeLine(name)
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036F'‘’]/g, '')
+    .toLowerCase();
+}
+
+export function findByName<Item extends { name: string }>(
+  items: Item[],
+  name: string,
+): Item | undefined {
+  const nameKey = getNameKey(name);
+  return items.find(item => getNameKey(item.name) === nameKey);
+}
+
+export function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+export function formatPlaceCount(count: number): string {
+  return count === 1 ? '1 place' : `${count} places`;
+}
+
+/** Joins the parts that are not null, false or empty. */
+export function joinParts(parts: (string | null | false)[], separator: string): string {
+  return parts.filter(Boolean).join(separator);
+}

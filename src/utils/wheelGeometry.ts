@@ -1,0 +1,48 @@
+// Angles are in degrees, clockwise from the pointer at the top. At rotation 0, the center of
+// segment 0 is under the pointer. Lengths are in SVG units from the center of the wheel.
+
+export const WHEEL_RADIUS = 180;
+export const SEGMENT_RADIUS = 167;
+export const HUB_RADIUS = 27;
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+export function normalizeAngle(angle: number): number {
+  'worklet';
+  return ((angle % 360) + 360) % 360;
+}
+
+export function getSegmentAngle(segmentCount: number): number {
+  'worklet';
+  return 360 / segmentCount;
+}
+
+/** Returns the index of the segment under the pointer. */
+export function getSegmentIndexAtAngle(rotationAngle: number, segmentCount: number): number {
+  'worklet';
+  return Math.round(normalizeAngle(-rotationAngle) / getSegmentAngle(segmentCount)) % segmentCount;
+}
+
+export function convertToRadians(angle: number): number {
+  return (angle * Math.PI) / 180;
+}
+
+export function getPointAtAngle(angle: number, radius: number): Point {
+  const radians = convertToRadians(angle);
+  return { x: radius * Math.sin(radians), y: -radius * Math.cos(radians) };
+}
+
+/** Returns the SVG path of a sector that spans less than 360 degrees. */
+export function createSectorPath(centerAngle: number, spanAngle: number): string {
+  const start = formatPoint(getPointAtAngle(centerAngle - spanAngle / 2, SEGMENT_RADIUS));
+  const end = formatPoint(getPointAtAngle(centerAngle + spanAngle / 2, SEGMENT_RADIUS));
+  const largeArcFlag = spanAngle > 180 ? 1 : 0;
+  return `M 0 0 L ${start} A ${SEGMENT_RADIUS} ${SEGMENT_RADIUS} 0 ${largeArcFlag} 1 ${end} Z`;
+}
+
+function formatPoint({ x, y }: Point): string {
+  return `${x.toFixed(2)} ${y.toFixed(2)}`;
+}
