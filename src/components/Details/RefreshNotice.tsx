@@ -1,0 +1,29 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+
+import type { RefreshProblem } from '../../hooks/useLatestRestaurant';
+import { Notice } from '../UI/Notice';
+
+interface RefreshNoticeProps {
+  problem: RefreshProblem;
+  onRetry: () => void;
+}
+
+export function RefreshNotice({ problem, onRetry }: RefreshNoticeProps): ReactElement {
+  switch (problem) {
+    case 'unlisted':
+      return <Notice icon={MapPinOff} message="No longer listed — showing saved details" />;
+    case 'offline':
+      return <Notice icon={WifiOff} message="You're offline — showing saved details" />;
+    case 'failed':
+      return (
+        <Notice
+          icon={CloudOff}
+          message="Couldn't refresh — showing saved details"
+          action={{ label: 'Retry', onPress: onRetry }}
+        />
+      );
+  }
+}

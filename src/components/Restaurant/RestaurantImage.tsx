@@ -1,0 +1,41 @@
+import { type ReactElement, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { getCategoryIcon } from './categoryIcons';
+import { useServices } from '../../services/ServicesContext';
+import type { RestaurantSnapshot } from '../../utils/restaurantSnapshot';
+
+interface RestaurantImageProps {
+  restaurant: RestaurantSnapshot;
+  iconSize: number;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Shows the category's icon, which the photo covers once it loads. */
+export function RestaurantImage({
+  restaurant: { categoryAliases, imageUrl },
+  iconSize,
+  style,
+}: RestaurantImageProps): ReactElement {
+  const { Photo } = useServices().components;
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  const { icon: CategoryGlyph, tint } = getCategoryIcon(categoryAliases);
+
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      <View style={[styles.layer, styles.tint, { backgroundColor: tint }]} />
+      <CategoryGlyph color={tint} size={iconSize} />
+      {imageUrl !== null && imageUrl !== failedUrl && (
+        <View style={styles.layer}>
+          <Photo url={imageUrl} onError={() => setFailedUrl(imageUrl)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  layer: { position: 'absolute', inset: 0 },
+  tint: { opacity: 0.14 },
+});

@@ -1,0 +1,75 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '../../hooks/useColors';
+import { useAppSelector } from '../../store/hooks';
+import { selectUnit } from '../../store/slices/settingsSlice';
+import { ICON_SIZES, SPACING } from '../../theme';
+import { formatDistance } from '../../utils/distance';
+import type { RestaurantSnapshot } from '../../utils/restaurantSnapshot';
+import {
+  describeRestaurant,
+  formatCount,
+  formatPrice,
+  formatReviewCount,
+} from '../../utils/restaurantText';
+import { joinParts } from '../../utils/text';
+import { AppText } from '../UI/AppText';
+
+interface RestaurantSummaryProps {
+  restaurant: RestaurantSnapshot;
+  /** Smaller, and without the categories. */
+  isCompact?: boolean;
+}
+
+/** One line of rating, review count, price, categories and distance, as far as they are known. */
+export function RestaurantSummary({
+  restaurant,
+  isCompact = false,
+}: RestaurantSummaryProps): ReactElement | null {
+  const colors = useColors();
+  const unit = useAppSelector(selectUnit);
+  const { rating, reviewCount, priceLevel, categoryTitles, distanceMeters } = restaurant;
+  const formatReviews = isCompact ? formatCount : formatReviewCount;
+  const details = joinParts(
+    [
+      rating !== null && reviewCount !== null && `(${formatReviews(reviewCount)})`,
+      priceLevel !== null && formatPrice(priceLevel),
+      !isCompact && categoryTitles.join(', '),
+      distanceMeters !== null && formatDistance(distanceMeters, unit),
+    ],
+    ' · ',
+  );
+  if (rating === null && details === '') {
+    return null;
+  }
+
+  return (
+    <View style={styles.row}>
+      {rating !== null && (
+        <View aria-hidden>
+          <Star size={ICON_SIZES.small} color={colors.accent} fill={colors.accent} />
+        </View>
+      )}
+      <AppText
+        variant={isCompact ? 'caption' : 'body'}
+        color="mutedText"
+        aria-label={describeRestaurant(restaurant, unit)}
+        style={styles.text}
+      >
+        {rating !== null && (
+          <AppText variant={isCompact ? 'captionStrong' : 'bodyStrong'}>
+            {`${rating.toFixed(1)} `}
+          </AppText>
+        )}
+        {details}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  text: { flexShrink: 1 },
+});

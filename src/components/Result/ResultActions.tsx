@@ -1,0 +1,122 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useEntryActions } from '../../hooks/useEntryActions';
+import { useWheelEntries } from '../../hooks/useWheelEntries';
+import { type RouteParams, useAppNavigation } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { removeQuickSpinEntry } from '../../store/slices/quickSpinSlice';
+import { updateSettings } from '../../store/slices/settingsSlice';
+import { selectActiveList, setExclusions } from '../../store/slices/wheelSlice';
+import { SPACING } from '../../theme';
+import { findEntry, MIN_SPIN_ENTRY_COUNT } from '../../utils/entryList';
+import { getNextDayRollover } from '../../utils/exclusion';
+import type { RestaurantSnapshot } from '../../utils/restaurantSnapshot';
+import type { WheelEntry } from '../../utils/wheelEntry';
+import { DirectionsButton, DirectionsHint } from '../Restaurant/DirectionsButton';
+import { Button } from '../UI/Button';
+import { ButtonRow } from '../UI/ButtonRow';
+
+interface ResultActionsProps {
+  result: RouteParams['SpinResult'];
+  /** The latest snapshot of `result.entry`. */
+  restaurant: RestaurantSnapshot;
+  now: number;
+}
+
+export function ResultActions({ result, restaurant, now }: ResultActionsProps): ReactElement {
+  const { entry, wheelKind, selectionKind } = result;
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { addRestaurant, removeWithUndo } = useEntryActions();
+  const activeList = useAppSelector(selectActiveList);
+  const wheelEntries = useWheelEntries(now)[wheelKind];
+  const canSpin = wheelEntries.length >= MIN_SPIN_ENTRY_COUNT;
+  // Undefined after the entry is removed on the Details screen.
+  const removableEntry = canSpin ? findEntry(wheelEntries, entry) : undefined;
+  const isSaved = findEntry(activeList.entries, entry) !== undefined;
+
+  function spinAgain(): void {
+    navigation.popTo('Wheel', { requestedSpin: wheelKind });
+  }
+
+  function selectFromOtherEntries(): void {
+    const [nextEntry, ...otherEntries] = wheelEntries.filter(other => other !== removableEntry);
+    if (nextEntry && otherEntries.length === 0) {
+      navigation.setParams({ entry: nextEntry, selectionKind: 'lastEntry' });
+    } else {
+      spinAgain();
+    }
+  }
+
+  function skipEntry({ id }: WheelEntry): void {
+    dispatch(setExclusions([{ entryId: id, excludedUntil: getNextDayRollover(now) }]));
+    selectFromOtherEntries();
+  }
+
+  function removeEntry(wheelEntry: WheelEntry): void {
+    if (wheelKind === 'saved') {
+      removeWithUndo([wheelEntry]);
+    } else {
+      dispatch(removeQuickSpinEntry(wheelEntry.id));
+    }
+    selectFromOtherEntries();
+  }
+
+  function editFilters(): void {
+    dispatch(updateSettings({ searchMode: 'near' }));
+    navigation.replace('RestaurantSearch', { showFilters: true });
+  }
+
+  return (
+    <View style={styles.actions}>
+      <DirectionsHint restaurant={restaurant} />
+      <DirectionsButton restaurant={restaurant} isPrimary />
+      <ButtonRow>
+        <Button
+          label="View details"
+          variant="outline"
+          onPress={() => navigation.navigate('RestaurantDetails', { restaurant: entry })}
+        />
+        {canSpin && (
+          <Button label="Spin again" icon={RotateCw} variant="outline" onPress={spinAgain} />
+        )}
+        {selectionKind === 'onlyMatch' && (
+          <Button label="Change filters" variant="outline" onPress={editFilters} />
+        )}
+      </ButtonRow>
+      <View>
+        {wheelKind === 'temporary' && (
+          <Button
+            label={`${isSaved ? 'Saved' : 'Save'} to ${activeList.name}`}
+            icon={isSaved ? Check : Plus}
+            variant="text"
+            isDisabled={isSaved}
+            onPress={() => addRestaurant(restaurant)}
+          />
+        )}
+        {wheelKind === 'saved' && removableEntry && (
+          <Button
+            label="Skip today and spin again"
+            variant="text"
+            onPress={() => skipEntry(removableEntry)}
+          />
+        )}
+        {removableEntry && (
+          <Button
+            label="Remove from wheel and spin again"
+            variant="text"
+            onPress={() => removeEntry(removableEntry)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.md, marginTop: 'auto' },
+});

@@ -1,0 +1,77 @@
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { type ColorToken, SPACING } from '../../theme';
+import { getOpenStatus } from '../../utils/openStatus';
+import type { RestaurantSnapshot } from '../../utils/restaurantSnapshot';
+import { OPEN_STATUS_COLORS } from '../Restaurant/openStatusColors';
+import { RestaurantImage } from '../Restaurant/RestaurantImage';
+import { RestaurantSummary } from '../Restaurant/RestaurantSummary';
+import { AppText } from '../UI/AppText';
+import { Card } from '../UI/Card';
+import { Icon, type IconComponent } from '../UI/Icon';
+
+/** In a shorter window, the image would push Directions off the screen. */
+const MIN_HEIGHT_FOR_IMAGE = 700;
+
+interface SelectedRestaurantCardProps {
+  restaurant: RestaurantSnapshot;
+  notes: string | null;
+  isUnlisted: boolean;
+  now: number;
+}
+
+interface FactProps {
+  icon: IconComponent;
+  text: string;
+  color?: ColorToken;
+}
+
+export function SelectedRestaurantCard({
+  restaurant,
+  notes,
+  isUnlisted,
+  now,
+}: SelectedRestaurantCardProps): ReactElement {
+  const { height } = useWindowDimensions();
+  const status = getOpenStatus(restaurant, now);
+  return (
+    <Card>
+      {height >= MIN_HEIGHT_FOR_IMAGE && (
+        <RestaurantImage restaurant={restaurant} iconSize={60} style={styles.image} />
+      )}
+      <View style={styles.facts}>
+        <RestaurantSummary restaurant={restaurant} />
+        {isUnlisted ? (
+          <Fact icon={MapPinOff} text="No longer listed" color="warning" />
+        ) : (
+          <Fact icon={Clock} text={status.label} color={OPEN_STATUS_COLORS[status.kind]} />
+        )}
+        {restaurant.address !== null && <Fact icon={MapPin} text={restaurant.address} />}
+        {notes !== null && <Fact icon={StickyNote} text={notes} />}
+      </View>
+    </Card>
+  );
+}
+
+function Fact({ icon, text, color = 'mutedText' }: FactProps): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Icon icon={icon} color={color} size="small" />
+      <AppText color={color} style={styles.factText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { height: 140 },
+  facts: { gap: 6, padding: SPACING.lg },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  factText: { flex: 1 },
+});

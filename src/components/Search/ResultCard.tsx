@@ -1,0 +1,101 @@
+import type { SearchResult } from '@noshwheel/contract';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useEntryActions } from '../../hooks/useEntryActions';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectUnit } from '../../store/slices/settingsSlice';
+import { RADII, SPACING } from '../../theme';
+import { getOpenStatus } from '../../utils/openStatus';
+import { describeRestaurant } from '../../utils/restaurantText';
+import { OPEN_STATUS_COLORS } from '../Restaurant/openStatusColors';
+import { RestaurantImage } from '../Restaurant/RestaurantImage';
+import { RestaurantSummary } from '../Restaurant/RestaurantSummary';
+import { AppText } from '../UI/AppText';
+import { Card } from '../UI/Card';
+import { Checkbox } from '../UI/Checkbox';
+import { TouchTarget } from '../UI/TouchTarget';
+
+export const THUMBNAIL_SIZE = 76;
+
+interface ResultCardProps {
+  result: SearchResult;
+  now: number;
+  isOnWheel: boolean;
+  /** Whether its pin was the last one tapped. */
+  isSelected: boolean;
+}
+
+export const ResultCard = memo(function ResultCardContent({
+  result,
+  now,
+  isOnWheel,
+  isSelected,
+}: ResultCardProps): ReactElement {
+  const navigation = useAppNavigation();
+  const unit = useAppSelector(selectUnit);
+  const { toggleRestaurant } = useEntryActions();
+  const hasLargeText = useHasLargeText();
+  const status = getOpenStatus(result, now);
+
+  return (
+    <Card
+      backgroundColor={isSelected ? 'badgeBackground' : 'card'}
+      borderColor={isOnWheel ? 'linkText' : 'border'}
+      style={styles.card}
+    >
+      <TouchTarget
+        testID="result-card"
+        aria-label={`${result.name}, ${describeRestaurant(result, unit)}, ${status.label}`}
+        accessibilityHint="Shows details"
+        onPress={() => navigation.navigate('RestaurantDetails', { restaurant: result })}
+        style={styles.details}
+      >
+        {!hasLargeText && (
+          <RestaurantImage restaurant={result} iconSize={32} style={styles.thumbnail} />
+        )}
+        <View style={styles.text}>
+          <AppText variant="subheading" numberOfLines={2}>
+            {result.name}
+          </AppText>
+          <RestaurantSummary restaurant={result} isCompact />
+          {result.categoryTitles.length > 0 && (
+            <AppText variant="caption" color="mutedText" numberOfLines={2}>
+              {result.categoryTitles.join(', ')}
+            </AppText>
+          )}
+          <AppText variant="captionMedium" color={OPEN_STATUS_COLORS[status.kind]}>
+            {status.label}
+          </AppText>
+        </View>
+      </TouchTarget>
+      <Checkbox
+        label="On wheel"
+        accessibilityLabel={`On wheel: ${result.name}`}
+        isChecked={isOnWheel}
+        onToggle={() => toggleRestaurant(result)}
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', marginBottom: SPACING.md },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    paddingRight: 0,
+  },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    maxWidth: '28%',
+    aspectRatio: 1,
+    borderRadius: RADII.control,
+  },
+  text: { flex: 1 },
+});

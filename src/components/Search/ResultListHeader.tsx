@@ -1,0 +1,73 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { API_FAILURE_CONTENT } from './searchStatusContent';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { RestaurantSearch } from '../../hooks/useRestaurantSearch';
+import { SPACING } from '../../theme';
+import { formatDuration } from '../../utils/duration';
+import { isStale } from '../../utils/searchResults';
+import { formatPlaceCount } from '../../utils/text';
+import { SourceAttribution } from '../Restaurant/SourceAttribution';
+import { AppText } from '../UI/AppText';
+import { Notice } from '../UI/Notice';
+
+interface ResultListHeaderProps {
+  search: RestaurantSearch;
+  originLabel: string;
+  onRefresh: () => void;
+}
+
+/** Says where the listed results come from and how current they are. */
+export function ResultListHeader({
+  search: { resultSet, results, failure, now },
+  originLabel,
+  onRefresh,
+}: ResultListHeaderProps): ReactElement | null {
+  const hasResults = results.length > 0;
+  useAnnouncement(hasResults && !failure ? `${formatPlaceCount(results.length)} found` : null);
+
+  // With no results, the failure is the list's empty state.
+  if (resultSet === undefined || (failure && !hasResults)) {
+    return null;
+  }
+
+  return (
+    <>
+      {failure && (
+        <Notice
+          icon={API_FAILURE_CONTENT[failure].icon}
+          message={API_FAILURE_CONTENT[failure].title}
+          action={{ label: 'Retry', onPress: onRefresh }}
+        />
+      )}
+      {isStale(resultSet, now) && (
+        <Notice
+          icon={Clock}
+          message={`Results from ${formatDuration(now - resultSet.receivedAt)} ago may be out of date`}
+          action={failure ? undefined : { label: 'Refresh', onPress: onRefresh }}
+        />
+      )}
+      {hasResults && (
+        <View style={styles.caption}>
+          <AppText variant="caption" color="mutedText">
+            {`Nearest first, from ${originLabel}`}
+          </AppText>
+          <SourceAttribution />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+});

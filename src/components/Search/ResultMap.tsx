@@ -1,0 +1,100 @@
+import type { Coordinates } from '@noshwheel/contract';
+import Search from 'lucide-react-native/icons/search';
+import { type ComponentType, type ReactElement, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '../../hooks/useColors';
+import type { RestaurantSearch } from '../../hooks/useRestaurantSearch';
+import type { MapPin, PinMapHandle, PinMapProps } from '../../services/PlatformComponents';
+import { useAppSelector } from '../../store/hooks';
+import { selectEntries } from '../../store/slices/wheelSlice';
+import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '../../theme';
+import { roundCoordinates } from '../../utils/coordinates';
+import { findEntry } from '../../utils/entryList';
+import { createRegionAround, UNITED_STATES_REGION } from '../../utils/mapRegion';
+import { AppText } from '../UI/AppText';
+import { Icon } from '../UI/Icon';
+import { TouchTarget } from '../UI/TouchTarget';
+
+interface ResultMapProps {
+  PinMap: ComponentType<PinMapProps>;
+  search: RestaurantSearch;
+  initialCenter: Coordinates | null;
+  radiusMeters: number;
+  onSearchArea: (center: Coordinates) => void;
+  onPinPress: (providerId: string) => void;
+}
+
+export function ResultMap({
+  PinMap,
+  search: { results, resultSet },
+  initialCenter,
+  radiusMeters,
+  onSearchArea,
+  onPinPress,
+}: ResultMapProps): ReactElement {
+  const colors = useColors();
+  const entries = useAppSelector(selectEntries);
+  const initialRegion = initialCenter
+    ? createRegionAround(initialCenter, radiusMeters)
+    : UNITED_STATES_REGION;
+  const map = useRef<PinMapHandle>(null);
+  const visibleCenter = useRef<Coordinates>(initialRegion);
+
+  useEffect(() => {
+    const farthestResult = resultSet?.results.at(-1);
+    if (resultSet && farthestResult) {
+      map.current?.showRegion(createRegionAround(resultSet.center, farthestResult.distanceMeters));
+    }
+  }, [resultSet]);
+
+  const pins = results.map((result): MapPin => {
+    const isOnWheel = findEntry(entries, result) !== undefined;
+    return {
+      id: result.providerId,
+      latitude: result.latitude,
+      longitude: result.longitude,
+      title: result.name,
+      accessibilityLabel: `Pin for ${result.name}${isOnWheel ? ', on the wheel' : ''}`,
+      color: isOnWheel ? colors.primary : colors.selectedChip,
+    };
+  });
+
+  return (
+    <View style={styles.container}>
+      <PinMap
+        ref={map}
+        initialRegion={initialRegion}
+        pins={pins}
+        onCenterChange={center => {
+          visibleCenter.current = center;
+        }}
+        onPinPress={onPinPress}
+      />
+      <TouchTarget
+        aria-label="Search this area"
+        onPress={() => onSearchArea(roundCoordinates(visibleCenter.current))}
+        style={[styles.searchButton, { backgroundColor: colors.toast }]}
+      >
+        <Icon icon={Search} color="onToast" size="small" />
+        <AppText variant="captionMedium" color="onToast" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          Search this area
+        </AppText>
+      </TouchTarget>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, marginBottom: SPACING.xs },
+  searchButton: {
+    position: 'absolute',
+    top: SPACING.md,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.pill,
+  },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectActiveList } from '../../store/slices/wheelSlice';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
+import { MIN_SPIN_ENTRY_COUNT } from '../../utils/entryList';
+import { getIncludedEntries } from '../../utils/exclusion';
+import { joinParts } from '../../utils/text';
+import { AppText } from '../UI/AppText';
+import { Button } from '../UI/Button';
+import { ScreenFooter } from '../UI/ScreenFooter';
+
+export function SearchFooter(): ReactElement {
+  const navigation = useAppNavigation();
+  const list = useAppSelector(selectActiveList);
+  const includedCount = getIncludedEntries(list.entries, useCurrentTime()).length;
+  const excludedCount = list.entries.length - includedCount;
+
+  return (
+    <ScreenFooter>
+      <View style={styles.row}>
+        <View accessible style={styles.text}>
+          <AppText variant="subheading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {`${includedCount} on the wheel`}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="mutedText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {joinParts([list.name, excludedCount > 0 && `${excludedCount} skipped`], ' · ')}
+          </AppText>
+        </View>
+        <Button
+          label="Spin"
+          isDisabled={includedCount < MIN_SPIN_ENTRY_COUNT}
+          onPress={() => navigation.popTo('Wheel', { requestedSpin: 'saved' })}
+          style={styles.button}
+        />
+      </View>
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flex: 1 },
+  button: { width: '36%' },
+});

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { zipCodeSchema } from '@noshwheel/contract';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { ResultList } from './ResultList';
+import type { SearchModeProps } from './SearchModeProps';
+import { useRestaurantSearch } from '../../hooks/useRestaurantSearch';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSettings, updateSettings } from '../../store/slices/settingsSlice';
+import { zipCodeFormSchema } from '../../utils/formSchemas';
+import { IconButton } from '../UI/IconButton';
+import { StatusMessage } from '../UI/StatusMessage';
+import { TextField } from '../UI/TextField';
+
+interface ZipCodeFormProps {
+  initialZipCode: string;
+  onSubmit: (zipCode: string) => void;
+}
+
+export function ZipCodeSearch({ filters, onEditFilters }: SearchModeProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { lastZipCode: zip } = useAppSelector(selectSettings);
+  const search = useRestaurantSearch(zip === null ? null : { mode: 'zip', zip }, filters);
+
+  function searchZipCode(zipCode: string): void {
+    if (zipCode === zip) {
+      search.refreshResults();
+    } else {
+      dispatch(updateSettings({ lastZipCode: zipCode }));
+    }
+  }
+
+  return (
+    <ResultList
+      search={search}
+      originLabel={zip ?? ''}
+      header={<ZipCodeForm initialZipCode={zip ?? ''} onSubmit={searchZipCode} />}
+      placeholder={
+        zip === null ? (
+          <StatusMessage
+            icon={MapPin}
+            title="Where do you want to eat?"
+            description="Type a US zip code to see what's open around it."
+          />
+        ) : undefined
+      }
+      onEditFilters={onEditFilters}
+    />
+  );
+}
+
+function ZipCodeForm({ initialZipCode, onSubmit }: ZipCodeFormProps): ReactElement {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(zipCodeFormSchema),
+    defaultValues: { zipCode: initialZipCode },
+  });
+  const { field, fieldState } = useController({ control, name: 'zipCode' });
+
+  const submitForm = handleSubmit(({ zipCode }) => {
+    Keyboard.dismiss();
+    onSubmit(zipCode);
+  });
+
+  // The iOS number pad has no return key, so a complete zip code submits itself.
+  function handleChangeText(text: string): void {
+    field.onChange(text);
+    if (zipCodeSchema.safeParse(text).success) {
+      submitForm();
+    }
+  }
+
+  return (
+    <TextField
+      label="Zip code"
+      placeholder="5 digits"
+      value={field.value}
+      onChangeText={handleChangeText}
+      onSubmitEditing={() => submitForm()}
+      errorMessage={fieldState.invalid ? 'Enter a 5-digit US zip code' : undefined}
+      inputMode="numeric"
+      autoComplete="postal-code"
+      selectTextOnFocus
+      accessory={<IconButton icon={Search} label="Search" size="medium" onPress={submitForm} />}
+    />
+  );
+}

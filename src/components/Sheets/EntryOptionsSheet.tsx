@@ -1,0 +1,68 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Info from 'lucide-react-native/icons/info';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { Sheet } from './Sheet';
+import { useEntryActions } from '../../hooks/useEntryActions';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppDispatch } from '../../store/hooks';
+import { setExclusions } from '../../store/slices/wheelSlice';
+import { getNextDayRollover, isExcluded } from '../../utils/exclusion';
+import type { WheelEntry } from '../../utils/wheelEntry';
+import { ListRow } from '../UI/ListRow';
+
+interface EntryOptionsSheetProps {
+  entry: WheelEntry;
+  now: number;
+  onClose: () => void;
+}
+
+export function EntryOptionsSheet({ entry, now, onClose }: EntryOptionsSheetProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { removeWithUndo } = useEntryActions();
+  const isSkipped = isExcluded(entry, now);
+
+  function runOption(action: () => void): void {
+    onClose();
+    action();
+  }
+
+  function toggleExclusion(): void {
+    const excludedUntil = isSkipped ? null : getNextDayRollover(now);
+    dispatch(setExclusions([{ entryId: entry.id, excludedUntil }]));
+  }
+
+  return (
+    <Sheet title={entry.name} onClose={onClose}>
+      <ListRow
+        icon={Info}
+        label="View details"
+        onPress={() =>
+          runOption(() => navigation.navigate('RestaurantDetails', { restaurant: entry }))
+        }
+      />
+      {entry.source === 'custom' && (
+        <ListRow
+          icon={Pencil}
+          label="Edit"
+          onPress={() => runOption(() => navigation.navigate('EntryForm', { entry }))}
+        />
+      )}
+      <ListRow
+        icon={isSkipped ? Eye : EyeOff}
+        label={isSkipped ? 'Bring back' : 'Skip today'}
+        onPress={() => runOption(toggleExclusion)}
+      />
+      <ListRow
+        icon={Trash}
+        label="Delete"
+        labelColor="linkText"
+        onPress={() => runOption(() => removeWithUndo([entry]))}
+      />
+    </Sheet>
+  );
+}

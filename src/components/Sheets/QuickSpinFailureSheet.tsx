@@ -1,0 +1,64 @@
+import type { SearchMode } from '@noshwheel/contract';
+import type { ReactElement } from 'react';
+
+import { Sheet } from './Sheet';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppDispatch } from '../../store/hooks';
+import { updateSettings } from '../../store/slices/settingsSlice';
+import type { QuickSpinFailure } from '../../store/thunks/createQuickSpin';
+import { LocationFailureMessage } from '../Search/LocationFailureMessage';
+import { API_FAILURE_CONTENT, NO_RESULTS_CONTENT } from '../Search/searchStatusContent';
+import { StatusMessage } from '../UI/StatusMessage';
+
+interface QuickSpinFailureSheetProps {
+  result: QuickSpinFailure;
+  canSpinList: boolean;
+  onSpinList: () => void;
+  onRetry: () => void;
+  onClose: () => void;
+}
+
+export function QuickSpinFailureSheet({
+  result,
+  canSpinList,
+  onSpinList,
+  onRetry,
+  onClose,
+}: QuickSpinFailureSheetProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const offlineAction = canSpinList
+    ? { label: 'Spin my list', onPress: onSpinList }
+    : { label: 'Add my own', onPress: () => navigation.navigate('EntryForm') };
+
+  function openSearch(searchMode: SearchMode, showFilters = false): void {
+    dispatch(updateSettings({ searchMode }));
+    navigation.navigate('RestaurantSearch', { showFilters });
+  }
+
+  return (
+    <Sheet title="Open near me" onClose={onClose}>
+      {result.status === 'locationFailed' && (
+        <LocationFailureMessage
+          failure={result.failure}
+          onRetry={onRetry}
+          onSelectMode={openSearch}
+          onOpenSettings={onClose}
+        />
+      )}
+      {result.status === 'searchFailed' && (
+        <StatusMessage
+          {...API_FAILURE_CONTENT[result.failure]}
+          actions={[{ label: 'Retry', onPress: onRetry }, offlineAction]}
+        />
+      )}
+      {result.status === 'noResults' && (
+        <StatusMessage
+          {...NO_RESULTS_CONTENT}
+          description="Places that close within 30 minutes are left out."
+          actions={[{ label: 'Change filters', onPress: () => openSearch('near', true) }]}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Provider } from 'react-redux';
+
+import { MessageScreen } from './MessageScreen';
+import { ReadFaultScreen } from './ReadFaultScreen';
+import { WriteFailureNotice } from './WriteFailureNotice';
+import { useAppForeground } from '../../hooks/useAppForeground';
+import { useStoreLoader } from '../../hooks/useStoreLoader';
+import { useServices } from '../../services/ServicesContext';
+import { setOffline } from '../../store/slices/deviceSlice';
+import { deleteExpiredSearches } from '../../store/slices/searchCacheSlice';
+import type { PersistedStore } from '../../store/store';
+import { Screen } from '../UI/Screen';
+
+interface StoreProviderProps {
+  children: ReactNode;
+}
+
+/** Renders `children` once the stored data is loaded, and the state of the load until then. */
+export function StoreProvider({ children }: StoreProviderProps): ReactElement {
+  const { loadState, retryLoad } = useStoreLoader();
+
+  switch (loadState.status) {
+    case 'loading':
+      return <Screen backgroundColor="secondary" />;
+    case 'slow':
+      return (
+        <MessageScreen
+          icon={Hourglass}
+          title="Still opening your lists"
+          description="Your phone's storage is slow to respond. Nothing has been deleted."
+          actions={[{ label: 'Try again', onPress: retryLoad }]}
+        />
+      );
+    case 'failed':
+      return <ReadFaultScreen readFault={loadState.readFault} onRetry={retryLoad} />;
+    case 'ready':
+      return <LoadedStoreProvider {...loadState.persistedStore}>{children}</LoadedStoreProvider>;
+  }
+}
+
+function LoadedStoreProvider({
+  store,
+  retryWrites,
+  children,
+}: PersistedStore & StoreProviderProps): ReactElement {
+  const { network } = useServices();
+
+  useEffect(
+    () => network.subscribe(isOffline => store.dispatch(setOffline(isOffline))),
+    [network, store],
+  );
+  useAppForeground(() => store.dispatch(deleteExpiredSearches(Date.now())));
+
+  return (
+    <Provider store={store}>
+      {children}
+      <WriteFailureNotice onRetry={retryWrites} />
+    </Provider>
+  );
+}

@@ -1,0 +1,32 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useColors } from '../../hooks/useColors';
+import { useAppSelector } from '../../store/hooks';
+import { selectHasUnsavedChanges } from '../../store/slices/deviceSlice';
+import { Notice } from '../UI/Notice';
+
+interface WriteFailureNoticeProps {
+  onRetry: () => void;
+}
+
+/** Stays below every screen until the changes are written. */
+export function WriteFailureNotice({ onRetry }: WriteFailureNoticeProps): ReactElement | null {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  if (!useAppSelector(selectHasUnsavedChanges)) {
+    return null;
+  }
+
+  return (
+    <View style={{ backgroundColor: colors.warningBackground, paddingBottom: insets.bottom }}>
+      <Notice
+        icon={TriangleAlert}
+        message="Your latest changes aren't saved. Your phone may be out of space."
+        action={{ label: 'Save again', onPress: onRetry }}
+      />
+    </View>
+  );
+}

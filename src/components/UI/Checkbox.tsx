@@ -1,0 +1,59 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { TouchTarget } from './TouchTarget';
+import { useColors } from '../../hooks/useColors';
+import { RADII, SPACING } from '../../theme';
+
+interface CheckboxProps {
+  label: string;
+  accessibilityLabel: string;
+  isChecked: boolean;
+  onToggle: () => void;
+}
+
+export function Checkbox({
+  label,
+  accessibilityLabel,
+  isChecked,
+  onToggle,
+}: CheckboxProps): ReactElement {
+  const colors = useColors();
+  return (
+    <TouchTarget
+      role="checkbox"
+      aria-label={accessibilityLabel}
+      aria-checked={isChecked}
+      onPress={onToggle}
+      style={styles.control}
+    >
+      <View
+        style={[
+          styles.box,
+          { borderColor: colors.mutedText },
+          isChecked && { borderColor: colors.primary, backgroundColor: colors.primary },
+        ]}
+      >
+        {isChecked && <Icon icon={Check} color="onPrimary" />}
+      </View>
+      <AppText variant="caption" color="mutedText">
+        {label}
+      </AppText>
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { alignItems: 'center', gap: 2, padding: SPACING.sm },
+  box: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: RADII.control,
+  },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import type { IconComponent } from './Icon';
+import { ListRow } from './ListRow';
+import { useColors } from '../../hooks/useColors';
+import { RADII } from '../../theme';
+
+const THUMB_TRAVEL = 20;
+
+interface SwitchRowProps {
+  icon: IconComponent;
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+/** The whole row is the switch, which gives it a full-size target and one accessibility element. */
+export function SwitchRow({ icon, label, isOn, onChange }: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
+
+  return (
+    <ListRow
+      icon={icon}
+      label={label}
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      accessory={
+        <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.inactive }]}>
+          <Animated.View
+            style={[styles.thumb, { backgroundColor: colors.onPrimary }, thumbStyle]}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: 48, padding: 2, borderRadius: RADII.pill },
+  thumb: { width: 24, height: 24, borderRadius: RADII.pill },
+});

@@ -1,0 +1,151 @@
+import Utensils from 'lucide-react-native/icons/utensils';
+import { type ReactElement, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+
+import { WheelCanvas } from './WheelCanvas';
+import { WheelFace } from './WheelFace';
+import { useColors } from '../../hooks/useColors';
+import type { WheelMotion } from '../../hooks/useWheelAnimation';
+import { RADII, SPACING } from '../../theme';
+import { formatPlaceCount } from '../../utils/text';
+import {
+  createSectorPath,
+  getSegmentAngle,
+  HUB_RADIUS,
+  WHEEL_RADIUS,
+} from '../../utils/wheelGeometry';
+
+/** Points per second. */
+const MIN_FLICK_VELOCITY = 300;
+
+interface WheelProps {
+  names: string[];
+  /** The segment that `motion.highlightOpacity` reveals. */
+  selectedIndex: number | undefined;
+  motion: WheelMotion;
+  /** Called for a tap or a flick. It receives nothing of the gesture, which cannot affect a spin. */
+  onSpinGesture: () => void;
+}
+
+export function Wheel({ names, selectedIndex, motion, onSpinGesture }: WheelProps): ReactElement {
+  const colors = useColors();
+  const [diameter, setDiameter] = useState(useWindowDimensions().width - 2 * SPACING.lg);
+  const hubDiameter = (diameter * HUB_RADIUS) / WHEEL_RADIUS;
+  const { rotationAngle, pointerAngle, highlightOpacity } = motion;
+
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${rotationAngle.get()}deg` }],
+  }));
+  const pointerStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${pointerAngle.get()}deg` }],
+  }));
+  const highlightStyle = useAnimatedStyle(() => ({ opacity: highlightOpacity.get() }));
+
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(() => onSpinGesture());
+  const flick = Gesture.Pan()
+    .runOnJS(true)
+    .onEnd(({ velocityX, velocityY }, isCompleted) => {
+      if (isCompleted && Math.hypot(velocityX, velocityY) >= MIN_FLICK_VELOCITY) {
+        onSpinGesture();
+      }
+    });
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setDiameter(Math.min(layout.width, layout.height));
+  }
+
+  return (
+    <View onLayout={handleLayout} style={styles.area}>
+      <GestureDetector gesture={Gesture.Race(flick, tap)}>
+        <View
+          accessible
+          role="img"
+          aria-label={describeWheel(names)}
+          style={[styles.wheel, { width: diameter, height: diameter }]}
+        >
+          <Animated.View style={[styles.layer, rotationStyle]}>
+            <WheelFace names={names} diameter={diameter} />
+            <Animated.View style={[styles.layer, styles.passThrough, highlightStyle]}>
+              {selectedIndex !== undefined && (
+                <WheelCanvas diameter={diameter}>
+                  <SegmentHighlight index={selectedIndex} segmentCount={names.length} />
+                </WheelCanvas>
+              )}
+            </Animated.View>
+          </Animated.View>
+          <View
+            style={[
+              styles.hub,
+              { width: hubDiameter, height: hubDiameter, backgroundColor: colors.wheelHub },
+            ]}
+          >
+            <Utensils color={colors.primary} size={hubDiameter / 2} />
+          </View>
+          <Animated.View testID="wheel-pointer" style={[styles.pointer, pointerStyle]}>
+            <Svg width={38} height={44}>
+              <Path
+                d="M 2 2 H 36 L 19 41 Z"
+                fill={colors.wheelHub}
+                stroke={colors.wheelRim}
+                strokeWidth={3}
+                strokeLinejoin="round"
+              />
+            </Svg>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+function describeWheel(names: string[]): string {
+  return names.length === 0
+    ? 'Empty wheel'
+    : `Wheel with ${formatPlaceCount(names.length)}: ${names.join(', ')}`;
+}
+
+/** Dims every other segment and outlines this one. */
+function SegmentHighlight(props: { index: number; segmentCount: number }): ReactElement {
+  const colors = useColors();
+  const segmentAngle = getSegmentAngle(props.segmentCount);
+  const centerAngle = props.index * segmentAngle;
+  return (
+    <>
+      <Path
+        d={createSectorPath(centerAngle + 180, 360 - segmentAngle)}
+        fill={colors.wheelRim}
+        fillOpacity={0.7}
+      />
+      <Path
+        d={createSectorPath(centerAngle, segmentAngle)}
+        fill="none"
+        stroke={colors.wheelHub}
+        strokeWidth={3}
+        strokeLinejoin="round"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 160,
+    marginHorizontal: SPACING.lg,
+    marginTop: SPACING.lg,
+    marginBottom: SPACING.sm,
+  },
+  // Out of the flow, so the wheel's size follows the area and never enlarges it.
+  wheel: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  layer: { position: 'absolute', inset: 0 },
+  passThrough: { pointerEvents: 'none' },
+  hub: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
+  pointer: { position: 'absolute', top: -SPACING.lg, transformOrigin: '50% 15%' },
+});

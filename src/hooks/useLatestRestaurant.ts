@@ -1,0 +1,50 @@
+import type { SearchResult } from '@noshwheel/contract';
+import { skipToken } from '@reduxjs/toolkit/query';
+
+import { useGetRestaurantQuery } from '../api/restaurantApi';
+import { useAppSelector } from '../store/hooks';
+import { selectIsOffline } from '../store/slices/deviceSlice';
+import { selectEntries } from '../store/slices/wheelSlice';
+import { findEntry } from '../utils/entryList';
+import { type RestaurantSnapshot, updateSnapshot } from '../utils/restaurantSnapshot';
+import type { WheelEntry } from '../utils/wheelEntry';
+
+export type RefreshProblem = 'unlisted' | 'offline' | 'failed';
+
+interface LatestRestaurant {
+  restaurant: RestaurantSnapshot;
+  /** The restaurant's entry in the active list. */
+  savedEntry: WheelEntry | undefined;
+  refreshProblem: RefreshProblem | null;
+  retryRefresh: () => void;
+}
+
+/** Returns `snapshot` at once, and the source's current record when it arrives. */
+export function useLatestRestaurant(snapshot: SearchResult | WheelEntry): LatestRestaurant {
+  const isOffline = useAppSelector(selectIsOffline);
+  const savedEntry = useAppSelector(state => findEntry(selectEntries(state), snapshot));
+  const query = useGetRestaurantQuery(snapshot.providerId ?? skipToken, { skip: isOffline });
+
+  function getRefreshProblem(): RefreshProblem | null {
+    if (snapshot.providerId === null) {
+      return null;
+    }
+    if (savedEntry?.isUnlisted || query.error === 'restaurantNotFound') {
+      return 'unlisted';
+    }
+    if (isOffline) {
+      return 'offline';
+    }
+    return query.isError ? 'failed' : null;
+  }
+
+  const storedSnapshot = { ...(savedEntry ?? snapshot), distanceMeters: snapshot.distanceMeters };
+  return {
+    restaurant: query.currentData
+      ? updateSnapshot(storedSnapshot, query.currentData)
+      : storedSnapshot,
+    savedEntry,
+    refreshProblem: getRefreshProblem(),
+    retryRefresh: query.refetch,
+  };
+}

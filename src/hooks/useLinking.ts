@@ -1,0 +1,20 @@
+import { showToast } from '../components/UI/Toast';
+import { useServices } from '../services/ServicesContext';
+
+interface LinkingActions {
+  openUrl: (url: string, failureMessage: string) => void;
+  shareText: (text: string) => void;
+}
+
+/** Hands content to another app, and shows a toast when that fails. */
+export function useLinking(): LinkingActions {
+  const { linking } = useServices();
+  return {
+    openUrl(url, failureMessage) {
+      linking.openUrl(url).catch(() => showToast(failureMessage));
+    },
+    shareText(text) {
+      linking.shareText(text).catch(() => showToast("Couldn't open the share sheet"));
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import type { SearchResult } from '@noshwheel/contract';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
+
+import { useCurrentTime } from './useCurrentTime';
+import { type ApiFailure, getApiFailure } from '../api/apiFailure';
+import { useSearchRestaurantsInfiniteQuery } from '../api/restaurantApi';
+import { useAppSelector } from '../store/hooks';
+import { selectIsOffline } from '../store/slices/deviceSlice';
+import { selectCachedSearches } from '../store/slices/searchCacheSlice';
+import { findCachedSearch } from '../utils/searchCache';
+import type { SearchFilters } from '../utils/searchFilters';
+import type { SearchArea } from '../utils/searchRequest';
+import { mergePages, removeClosedResults, type ResultSet } from '../utils/searchResults';
+
+export interface RestaurantSearch {
+  /** The loaded pages or, after a failure, the cached ones. */
+  resultSet: ResultSet | undefined;
+  /** The results of `resultSet` that are not closed at `now`. */
+  results: SearchResult[];
+  now: number;
+  failure: ApiFailure | null;
+  nextPageFailure: ApiFailure | null;
+  hasNextPage: boolean;
+  isLoadingNextPage: boolean;
+  loadNextPage: () => void;
+  /** Loads the first page again. */
+  refreshResults: () => Promise<void>;
+}
+
+/** Searches whenever `area` or `filters` change. A null `area` means that none is known yet. */
+export function useRestaurantSearch(
+  area: SearchArea | null,
+  filters: SearchFilters,
+): RestaurantSearch {
+  const now = useCurrentTime();
+  const isOffline = useAppSelector(selectIsOffline);
+  const cachedSearches = useAppSelector(selectCachedSearches);
+  const request = area && { area, filters };
+  const query = useSearchRestaurantsInfiniteQuery(request ?? skipToken, { skip: isOffline });
+
+  const queryFailure = query.isError ? getApiFailure(query.error) : null;
+  const firstPageFailure = query.isFetchNextPageError ? null : queryFailure;
+  const failure = isOffline ? 'offline' : firstPageFailure;
+
+  const pages = query.currentData?.pages;
+  const loadedResultSet = useMemo(() => mergePages(pages ?? []), [pages]);
+  const cachedSearch = request && failure ? findCachedSearch(cachedSearches, request, now) : null;
+  const resultSet = loadedResultSet ?? cachedSearch?.resultSet;
+
+  return {
+    resultSet,
+    results: useMemo(() => removeClosedResults(resultSet?.results ?? [], now), [resultSet, now]),
+    now,
+    failure,
+    nextPageFailure: query.isFetchNextPageError ? queryFailure : null,
+    hasNextPage: query.hasNextPage,
+    isLoadingNextPage: query.isFetchingNextPage,
+    loadNextPage: query.fetchNextPage,
+    async refreshResults() {
+      if (!query.isUninitialized) {
+        await query.refetch();
+      }
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import type { RouteParams } from './routes';
+import { useColors } from '../hooks/useColors';
+import { EntryFormScreen } from '../screens/EntryFormScreen';
+import { EntryListScreen } from '../screens/EntryListScreen';
+import { PasteEntriesScreen } from '../screens/PasteEntriesScreen';
+import { RestaurantDetailsScreen } from '../screens/RestaurantDetailsScreen';
+import { RestaurantSearchScreen } from '../screens/RestaurantSearchScreen';
+import { ReviewPageScreen } from '../screens/ReviewPageScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SpinResultScreen } from '../screens/SpinResultScreen';
+import { WheelScreen } from '../screens/WheelScreen';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function AppNavigator(): ReactElement {
+  const { background } = useColors();
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Wheel" component={WheelScreen} />
+        <Stack.Screen
+          name="SpinResult"
+          component={SpinResultScreen}
+          options={{ animation: 'fade' }}
+        />
+        <Stack.Screen name="RestaurantSearch" component={RestaurantSearchScreen} />
+        <Stack.Screen name="RestaurantDetails" component={RestaurantDetailsScreen} />
+        <Stack.Screen name="ReviewPage" component={ReviewPageScreen} />
+        <Stack.Screen name="EntryList" component={EntryListScreen} />
+        <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+        <Stack.Screen name="PasteEntries" component={PasteEntriesScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

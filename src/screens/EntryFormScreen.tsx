@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { EntryFields } from '../components/EntryForm/EntryFields';
+import { CategorySheet } from '../components/Sheets/CategorySheet';
+import { Button } from '../components/UI/Button';
+import { FormLayout } from '../components/UI/FormLayout';
+import { Notice } from '../components/UI/Notice';
+import { Screen } from '../components/UI/Screen';
+import { ScreenHeader } from '../components/UI/ScreenHeader';
+import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
+import { useEntryActions } from '../hooks/useEntryActions';
+import type { ScreenProps } from '../navigation/routes';
+import { useServices } from '../services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { editCustomEntry, selectEntries } from '../store/slices/wheelSlice';
+import { LIST_FULL_MESSAGE, MAX_ENTRY_COUNT } from '../utils/entryList';
+import { entryFormSchema } from '../utils/formSchemas';
+import { createCustomEntry, type CustomEntryInput, type WheelEntry } from '../utils/wheelEntry';
+
+export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>): ReactElement {
+  const editedEntry = route.params?.entry;
+  const { getRandomBytes } = useServices();
+  const dispatch = useAppDispatch();
+  const otherEntries = useAppSelector(selectEntries).filter(({ id }) => id !== editedEntry?.id);
+  const { addEntry, removeWithUndo } = useEntryActions();
+  const [isPickingCategory, setIsPickingCategory] = useState(false);
+  const form = useForm<CustomEntryInput>({
+    resolver: zodResolver(entryFormSchema),
+    mode: 'onChange',
+    defaultValues: {
+      name: editedEntry?.name ?? '',
+      category: editedEntry?.categoryTitles[0] ?? '',
+      address: editedEntry?.address ?? '',
+      notes: editedEntry?.notes ?? '',
+    },
+  });
+  const { discardDialog, skipConfirmation } = useDiscardConfirmation(form.formState.isDirty);
+
+  function showList(): void {
+    skipConfirmation();
+    navigation.popTo('EntryList');
+  }
+
+  function saveEntry(input: CustomEntryInput): void {
+    // Validation is asynchronous, so a second tap on Save can get here after the first has left.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (editedEntry) {
+      dispatch(editCustomEntry({ id: editedEntry.id, input }));
+      showList();
+    } else if (addEntry(createCustomEntry(input, getRandomBytes))) {
+      showList();
+    }
+  }
+
+  function deleteEntry(entry: WheelEntry): void {
+    removeWithUndo([entry]);
+    showList();
+  }
+
+  const categorySheet = isPickingCategory && (
+    <CategorySheet
+      selectedLabel={form.getValues('category')}
+      onSelect={label => {
+        form.setValue('category', label, { shouldDirty: true, shouldValidate: true });
+        setIsPickingCategory(false);
+      }}
+      onClose={() => setIsPickingCategory(false)}
+    />
+  );
+
+  return (
+    <Screen overlay={discardDialog ?? categorySheet}>
+      <ScreenHeader
+        title={editedEntry ? 'Edit place' : 'Add my own'}
+        action={
+          editedEntry
+            ? { label: 'Delete', onPress: () => deleteEntry(editedEntry) }
+            : { label: 'Add several', onPress: () => navigation.replace('PasteEntries') }
+        }
+      />
+      <FormLayout
+        submitButton={<Button label="Save" isLarge onPress={form.handleSubmit(saveEntry)} />}
+      >
+        {otherEntries.length >= MAX_ENTRY_COUNT && <Notice message={LIST_FULL_MESSAGE} />}
+        <EntryFields
+          form={form}
+          otherEntries={otherEntries}
+          shouldFocusName={!editedEntry}
+          onPickCategory={() => setIsPickingCategory(true)}
+        />
+      </FormLayout>
+    </Screen>
+  );
+}

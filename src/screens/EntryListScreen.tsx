@@ -1,0 +1,114 @@
+import Utensils from 'lucide-react-native/icons/utensils';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AddEntryButtons } from '../components/EntryList/AddEntryButtons';
+import { EntryListToolbar } from '../components/EntryList/EntryListToolbar';
+import { EntryRow } from '../components/EntryList/EntryRow';
+import { Dialog } from '../components/Popups/Dialog';
+import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
+import { API_FAILURE_CONTENT } from '../components/Search/searchStatusContent';
+import { EntryOptionsSheet } from '../components/Sheets/EntryOptionsSheet';
+import { Screen } from '../components/UI/Screen';
+import { ScreenFooter } from '../components/UI/ScreenFooter';
+import { ScreenHeader } from '../components/UI/ScreenHeader';
+import { StatusMessage } from '../components/UI/StatusMessage';
+import { showToast } from '../components/UI/Toast';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useEntryActions } from '../hooks/useEntryActions';
+import { useRefreshControl } from '../hooks/useRefreshControl';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectActiveList } from '../store/slices/wheelSlice';
+import { refreshEntries } from '../store/thunks/refreshEntries';
+import { SPACING } from '../theme';
+import { getIncludedEntries } from '../utils/exclusion';
+import { getSegmentColors } from '../utils/segmentColors';
+import { formatPlaceCount } from '../utils/text';
+import type { WheelEntry } from '../utils/wheelEntry';
+
+export function EntryListScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const list = useAppSelector(selectActiveList);
+  const now = useCurrentTime();
+  const { removeWithUndo } = useEntryActions();
+  const [optionsEntryId, setOptionsEntryId] = useState<string | null>(null);
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const optionsEntry = list.entries.find(entry => entry.id === optionsEntryId);
+  const includedEntries = getIncludedEntries(list.entries, now);
+  const isEmpty = list.entries.length === 0;
+
+  const { refreshControl, startRefresh } = useRefreshControl(async () => {
+    const failure = await dispatch(refreshEntries());
+    if (failure) {
+      showToast(API_FAILURE_CONTENT[failure].title);
+    }
+  });
+
+  function getSegmentColor(entry: WheelEntry): string | undefined {
+    const index = includedEntries.indexOf(entry);
+    return index < 0 ? undefined : getSegmentColors(index, includedEntries.length).fill;
+  }
+
+  function clearEntries(): void {
+    setIsConfirmingClear(false);
+    removeWithUndo(list.entries);
+  }
+
+  const overlay = optionsEntry ? (
+    <EntryOptionsSheet entry={optionsEntry} now={now} onClose={() => setOptionsEntryId(null)} />
+  ) : (
+    isConfirmingClear && (
+      <Dialog
+        title={`Clear ${list.name}?`}
+        message={`This removes ${formatPlaceCount(list.entries.length)} from the wheel.`}
+        confirmAction={{ label: 'Clear all', onPress: clearEntries }}
+        onCancel={() => setIsConfirmingClear(false)}
+      />
+    )
+  );
+
+  return (
+    <Screen overlay={overlay}>
+      <ScreenHeader
+        title={list.name}
+        action={
+          isEmpty ? undefined : { label: 'Clear all', onPress: () => setIsConfirmingClear(true) }
+        }
+      />
+      <ScrollView
+        testID="entry-list"
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      >
+        <EntryListToolbar list={list} now={now} onRefresh={startRefresh} />
+        {list.entries.map(entry => (
+          <EntryRow
+            key={entry.id}
+            entry={entry}
+            segmentColor={getSegmentColor(entry)}
+            now={now}
+            onShowOptions={() => setOptionsEntryId(entry.id)}
+          />
+        ))}
+        <View style={styles.trailer}>
+          {isEmpty && (
+            <StatusMessage
+              icon={Utensils}
+              title="Nothing on this list yet"
+              description="Find restaurants that are open now, or add your own favorites."
+            />
+          )}
+          {list.entries.some(entry => entry.source === 'found') && <SourceAttribution />}
+        </View>
+      </ScrollView>
+      <ScreenFooter>
+        <AddEntryButtons customEntryVariant="primary" />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  trailer: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

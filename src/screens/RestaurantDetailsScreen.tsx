@@ -1,0 +1,85 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { DetailRows } from '../components/Details/DetailRows';
+import { RefreshNotice } from '../components/Details/RefreshNotice';
+import { DirectionsButton, DirectionsHint } from '../components/Restaurant/DirectionsButton';
+import { RestaurantImage } from '../components/Restaurant/RestaurantImage';
+import { RestaurantSummary } from '../components/Restaurant/RestaurantSummary';
+import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
+import { AppText } from '../components/UI/AppText';
+import { Button } from '../components/UI/Button';
+import { ButtonRow } from '../components/UI/ButtonRow';
+import { Screen } from '../components/UI/Screen';
+import { ScreenFooter } from '../components/UI/ScreenFooter';
+import { ScreenHeader } from '../components/UI/ScreenHeader';
+import { useEntryActions } from '../hooks/useEntryActions';
+import { useLatestRestaurant } from '../hooks/useLatestRestaurant';
+import { useLinking } from '../hooks/useLinking';
+import type { ScreenProps } from '../navigation/routes';
+import { RADII, SPACING } from '../theme';
+import { formatRestaurantShareText } from '../utils/shareText';
+
+export function RestaurantDetailsScreen({
+  navigation,
+  route,
+}: ScreenProps<'RestaurantDetails'>): ReactElement {
+  const { restaurant, savedEntry, refreshProblem, retryRefresh } = useLatestRestaurant(
+    route.params.restaurant,
+  );
+  const { addRestaurant, removeWithUndo } = useEntryActions();
+  const { shareText } = useLinking();
+  const isFound = restaurant.providerId !== null;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Details"
+        action={{
+          label: 'Share',
+          icon: Share,
+          onPress: () => shareText(formatRestaurantShareText(restaurant)),
+        }}
+      />
+      <ScrollView contentContainerStyle={styles.content}>
+        {refreshProblem && <RefreshNotice problem={refreshProblem} onRetry={retryRefresh} />}
+        <RestaurantImage restaurant={restaurant} iconSize={72} style={styles.image} />
+        <View>
+          <AppText role="heading" variant="title">
+            {restaurant.name}
+          </AppText>
+          <RestaurantSummary restaurant={restaurant} />
+        </View>
+        <DetailRows restaurant={restaurant} notes={savedEntry?.notes ?? null} />
+        {isFound && <SourceAttribution />}
+      </ScrollView>
+      <ScreenFooter>
+        <DirectionsHint restaurant={restaurant} />
+        <ButtonRow>
+          <DirectionsButton restaurant={restaurant} />
+          {isFound && !savedEntry && (
+            <Button label="Add to wheel" icon={Plus} onPress={() => addRestaurant(restaurant)} />
+          )}
+          {isFound && savedEntry && (
+            <Button label="Remove from wheel" onPress={() => removeWithUndo([savedEntry])} />
+          )}
+          {!isFound && savedEntry && (
+            <Button
+              label="Edit"
+              icon={Pencil}
+              onPress={() => navigation.navigate('EntryForm', { entry: savedEntry })}
+            />
+          )}
+        </ButtonRow>
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  image: { width: '100%', aspectRatio: 16 / 9, borderRadius: RADII.card },
+});

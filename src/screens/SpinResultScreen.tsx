@@ -1,0 +1,82 @@
+import Share from 'lucide-react-native/icons/share';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
+import { ResultActions } from '../components/Result/ResultActions';
+import { ResultHero } from '../components/Result/ResultHero';
+import { SelectedRestaurantCard } from '../components/Result/SelectedRestaurantCard';
+import { IconButton } from '../components/UI/IconButton';
+import { Screen } from '../components/UI/Screen';
+import { HeaderBar } from '../components/UI/ScreenHeader';
+import { useBottomPadding } from '../hooks/useBottomPadding';
+import { useColors } from '../hooks/useColors';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useLatestRestaurant } from '../hooks/useLatestRestaurant';
+import { useLinking } from '../hooks/useLinking';
+import type { ScreenProps } from '../navigation/routes';
+import { useAppSelector } from '../store/hooks';
+import { selectQuickSpinFilters } from '../store/slices/quickSpinSlice';
+import { selectUnit } from '../store/slices/settingsSlice';
+import { SPACING } from '../theme';
+import { formatActiveFilters } from '../utils/searchFilters';
+import { formatResultShareText } from '../utils/shareText';
+
+export function SpinResultScreen({ navigation, route }: ScreenProps<'SpinResult'>): ReactElement {
+  const { entry, wheelKind, selectionKind } = route.params;
+  const colors = useColors();
+  const paddingBottom = useBottomPadding();
+  const now = useCurrentTime();
+  const { shareText } = useLinking();
+  const { restaurant, savedEntry, refreshProblem } = useLatestRestaurant(entry);
+  const quickSpinFilters = useAppSelector(selectQuickSpinFilters);
+  const unit = useAppSelector(selectUnit);
+
+  return (
+    <Screen backgroundColor="secondary">
+      <HeaderBar>
+        <IconButton
+          icon={X}
+          label="Close"
+          color="onSecondary"
+          onPress={() => navigation.goBack()}
+        />
+        <IconButton
+          icon={Share}
+          label="Share"
+          color="onSecondary"
+          onPress={() => shareText(formatResultShareText(restaurant))}
+        />
+      </HeaderBar>
+      <ScrollView
+        bounces={false}
+        style={{ backgroundColor: colors.background }}
+        contentContainerStyle={styles.content}
+      >
+        <ResultHero
+          name={restaurant.name}
+          selectionKind={selectionKind}
+          filtersLabel={
+            wheelKind === 'temporary' ? formatActiveFilters(quickSpinFilters, unit) : ''
+          }
+        />
+        <View style={[styles.body, { paddingBottom }]}>
+          <SelectedRestaurantCard
+            restaurant={restaurant}
+            notes={savedEntry?.notes ?? null}
+            isUnlisted={refreshProblem === 'unlisted'}
+            now={now}
+          />
+          {entry.source === 'found' && <SourceAttribution />}
+          <ResultActions result={route.params} restaurant={restaurant} now={now} />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  body: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,103 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { QuickSpinFailureSheet } from '../components/Sheets/QuickSpinFailureSheet';
+import { Screen } from '../components/UI/Screen';
+import { ListManager } from '../components/Wheel/ListManager';
+import { Wheel } from '../components/Wheel/Wheel';
+import { WheelActions } from '../components/Wheel/WheelActions';
+import { WheelHeader } from '../components/Wheel/WheelHeader';
+import { WheelNotices } from '../components/Wheel/WheelNotices';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useQuickSpin } from '../hooks/useQuickSpin';
+import { useWheelEntries } from '../hooks/useWheelEntries';
+import { useWheelSpin } from '../hooks/useWheelSpin';
+import type { ScreenProps, WheelKind } from '../navigation/routes';
+import { useAppSelector } from '../store/hooks';
+import { selectActiveList } from '../store/slices/wheelSlice';
+import { type EntryList, MIN_SPIN_ENTRY_COUNT } from '../utils/entryList';
+import { formatPlaceCount } from '../utils/text';
+
+function formatListLabel({ name, entries }: EntryList, includedCount: number): string {
+  const includedPrefix = includedCount < entries.length ? `${includedCount} of ` : '';
+  return `${name} · ${includedPrefix}${formatPlaceCount(entries.length)}`;
+}
+
+export function WheelScreen({ navigation, route }: ScreenProps<'Wheel'>): ReactElement {
+  const { spin, motion, startSpin } = useWheelSpin();
+  const isSpinning = spin !== null;
+  const now = useCurrentTime({ isPaused: isSpinning && !spin.hasEnded });
+  const activeList = useAppSelector(selectActiveList);
+  const wheelEntries = useWheelEntries(now);
+  const quickSpin = useQuickSpin();
+  const [isManagingLists, setIsManagingLists] = useState(false);
+  const canSpin = wheelEntries.saved.length >= MIN_SPIN_ENTRY_COUNT;
+  const requestedSpin = route.params?.requestedSpin;
+
+  const startRequestedSpin = useEffectEvent((wheelKind: WheelKind) => {
+    navigation.setParams({ requestedSpin: undefined });
+    setIsManagingLists(false);
+    startSpin(wheelKind, wheelEntries[wheelKind]);
+  });
+
+  useEffect(() => {
+    if (requestedSpin) {
+      startRequestedSpin(requestedSpin);
+    }
+  }, [requestedSpin]);
+
+  function spinActiveList(): void {
+    if (canSpin) {
+      quickSpin.cancelSearch();
+      startSpin('saved', wheelEntries.saved);
+    }
+  }
+
+  const overlay = isManagingLists ? (
+    <ListManager onClose={() => setIsManagingLists(false)} />
+  ) : (
+    quickSpin.failure && (
+      <QuickSpinFailureSheet
+        result={quickSpin.failure}
+        canSpinList={canSpin}
+        onSpinList={spinActiveList}
+        onRetry={quickSpin.startSearch}
+        onClose={quickSpin.cancelSearch}
+      />
+    )
+  );
+
+  return (
+    <Screen backgroundColor="secondary" overlay={overlay}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <WheelHeader
+          listLabel={
+            spin?.wheelKind === 'temporary'
+              ? `Open near you · ${formatPlaceCount(spin.entries.length)}`
+              : formatListLabel(activeList, wheelEntries.saved.length)
+          }
+          isDisabled={isSpinning}
+          onListPress={() => setIsManagingLists(true)}
+        />
+        <Wheel
+          names={(spin?.entries ?? wheelEntries.saved).map(entry => entry.name)}
+          selectedIndex={spin?.selectedIndex}
+          motion={motion}
+          onSpinGesture={spinActiveList}
+        />
+        <WheelNotices now={now} isHidden={isSpinning} />
+        <WheelActions
+          canSpin={canSpin}
+          isSpinning={isSpinning}
+          isSearching={quickSpin.isSearching}
+          onSpin={spinActiveList}
+          onQuickSpin={quickSpin.startSearch}
+        />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
