@@ -1,0 +1,64 @@
+import { FakePhoto, FakeSkeleton, FakeWebPage } from './fakeComponents';
+import type { FakeDevice } from './FakeDevice';
+import { FakePinMap } from './FakePinMap';
+import type { KeyValueStorage, Services } from '../../src/services/Services';
+
+export function createFakeStorage(items: Map<string, string>): KeyValueStorage {
+  return {
+    getItem: async key => items.get(key) ?? null,
+    async setItem(key, value) {
+      items.set(key, value);
+    },
+    async removeItem(key) {
+      items.delete(key);
+    },
+  };
+}
+
+export function createFakeServices(device: FakeDevice, apiBaseUrl: string): Services {
+  return {
+    apiBaseUrl,
+    storage: createFakeStorage(device.storedItems),
+    location: {
+      checkPermission: async () => device.permission,
+      requestPermission: async () => device.requestPermission(),
+      getCurrentPosition: async () => device.position,
+      async openPermissionSettings() {
+        device.openedSettings.push('permission');
+      },
+      async openLocationSettings() {
+        device.openedSettings.push('location');
+      },
+    },
+    network: { subscribe: listener => device.subscribeToNetwork(listener) },
+    haptics: {
+      triggerTick: () => device.hapticEvents.push('tick'),
+      triggerSuccess: () => device.hapticEvents.push('success'),
+    },
+    sound: {
+      playSpinSound() {
+        device.soundPlayCount += 1;
+        return () => {};
+      },
+    },
+    linking: {
+      async openUrl(url) {
+        if (!device.canOpenUrls) {
+          throw new Error(`Unable to open URL: ${url}`);
+        }
+        device.openedUrls.push(url);
+      },
+      async shareText(text) {
+        device.sharedTexts.push(text);
+      },
+    },
+    crashReporter: { captureError: error => device.capturedErrors.push(error) },
+    getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
+    components: {
+      PinMap: device.hasMap ? FakePinMap : null,
+      WebPage: FakeWebPage,
+      Skeleton: FakeSkeleton,
+      Photo: FakePhoto,
+    },
+  };
+}
