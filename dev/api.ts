@@ -1,7 +1,6 @@
 import type { AddressInfo } from 'node:net';
 
-import cors from '@fastify/cors';
-
+import { allowPreviewOrigin } from './allowPreviewOrigin';
 import { buildFakeServer } from './fakeBackend/buildFakeServer';
 import { FakeSource } from './fakeBackend/FakeSource';
 import { buildServer } from '../server/src/buildServer';
@@ -11,7 +10,6 @@ import { createConfiguredSource } from '../server/src/sources/createConfiguredSo
 
 // Reachable from an Android emulator and from a phone on the same network.
 const DEFAULT_HOST = '0.0.0.0';
-const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 async function startDevApi(): Promise<void> {
   const environment = loadEnvironment();
@@ -23,7 +21,7 @@ async function startDevApi(): Promise<void> {
       ? buildFakeServer(source)
       : buildServer({ source, rateLimitPerMinute, trustedProxies, logging: { level: 'warn' } });
 
-  await server.register(cors, { origin: PREVIEW_ORIGIN_PATTERN, methods: ['GET', 'PUT'] });
+  await allowPreviewOrigin(server);
   await server.listen({ host: settings.host, port: settings.port });
 
   const { port } = server.server.address() as AddressInfo;

@@ -2,6 +2,7 @@ import type { OptionalFilter, Restaurant } from '@noshwheel/contract';
 
 import { buildFakeServer } from './buildFakeServer';
 import { FakeSource, type Scenario } from './FakeSource';
+import { allowPreviewOrigin } from '../allowPreviewOrigin';
 
 export type { Scenario };
 
@@ -39,6 +40,7 @@ export async function startFakeBackend({
 }: FakeBackendOptions = {}): Promise<FakeBackend> {
   const source = new FakeSource();
   const server = buildFakeServer(source, getNow);
+  await allowPreviewOrigin(server);
 
   const requestUrls: string[] = [];
   server.addHook('onRequest', async request => {

@@ -1,6 +1,7 @@
 import {
   combineReducers,
   configureStore,
+  createListenerMiddleware,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
@@ -54,6 +55,14 @@ async function readSearchCache(storage: KeyValueStorage): Promise<SearchCacheSta
   return { ...result.state, searches: pruneSearches(result.state.searches, Date.now()) };
 }
 
+function isUserDataEdit(action: UnknownAction, state: RootState, previous: RootState): boolean {
+  // redux-persist's own actions, flush included, copy every slice.
+  const isPersistAction = action.type.startsWith('persist/');
+  return (
+    !isPersistAction && (state.wheel !== previous.wheel || state.settings !== previous.settings)
+  );
+}
+
 export function createPersistedStore(services: Services, userData: UserData): PersistedStore {
   const { storage } = services;
 
@@ -64,6 +73,8 @@ export function createPersistedStore(services: Services, userData: UserData): Pe
   }
   const wheelWriter = createUserDataWriter('wheel');
   const settingsWriter = createUserDataWriter('settings');
+
+  const editListener = createListenerMiddleware<RootState>();
 
   const store = configureStore({
     reducer: combineReducers({
@@ -94,22 +105,13 @@ export function createPersistedStore(services: Services, userData: UserData): Pe
         // Both development checks traverse the whole state, up to 3 MB, on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(restaurantApi.middleware),
+      }).concat(restaurantApi.middleware, editListener.middleware),
   });
 
   const persistor = persistStore(store);
 
   // redux-persist writes on a timer, which never fires if the app is ended right after an edit.
-  let previousState = store.getState();
-  store.subscribe(() => {
-    const state = store.getState();
-    const hasUserDataChanged =
-      state.wheel !== previousState.wheel || state.settings !== previousState.settings;
-    previousState = state;
-    if (hasUserDataChanged) {
-      persistor.flush();
-    }
-  });
+  editListener.startListening({ predicate: isUserDataEdit, effect: () => persistor.flush() });
 
   return {
     store,

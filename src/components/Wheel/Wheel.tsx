@@ -68,7 +68,7 @@ export function Wheel({ names, selectedIndex, motion, onSpinGesture }: WheelProp
           aria-label={describeWheel(names)}
           style={[styles.wheel, { width: diameter, height: diameter }]}
         >
-          <Animated.View style={[styles.layer, rotationStyle]}>
+          <Animated.View testID="wheel-face" style={[styles.layer, rotationStyle]}>
             <WheelFace names={names} diameter={diameter} />
             <Animated.View style={[styles.layer, styles.passThrough, highlightStyle]}>
               {selectedIndex !== undefined && (
