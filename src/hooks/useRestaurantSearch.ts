@@ -20,6 +20,8 @@ export interface RestaurantSearch {
   results: SearchResult[];
   now: number;
   failure: ApiFailure | null;
+  /** False while the device has no connection. The search then resumes by itself. */
+  canRetry: boolean;
   nextPageFailure: ApiFailure | null;
   hasNextPage: boolean;
   isLoadingNextPage: boolean;
@@ -53,8 +55,9 @@ export function useRestaurantSearch(
     results: useMemo(() => removeClosedResults(resultSet?.results ?? [], now), [resultSet, now]),
     now,
     failure,
+    canRetry: !isOffline,
     nextPageFailure: query.isFetchNextPageError ? queryFailure : null,
-    hasNextPage: query.hasNextPage,
+    hasNextPage: query.hasNextPage && !isOffline,
     isLoadingNextPage: query.isFetchingNextPage,
     loadNextPage: query.fetchNextPage,
     async refreshResults() {

@@ -9,7 +9,7 @@ import { createPersistedStore, type PersistedStore, type UserData } from '../sto
 const SLOW_READ_MS = 5_000;
 
 type LoadState =
-  | { status: 'loading' | 'slow' }
+  | { status: 'loading' }
   | { status: 'failed'; readFault: ReadFault<object> }
   | { status: 'ready'; persistedStore: PersistedStore };
 
@@ -32,7 +32,10 @@ export function useStoreLoader(): { loadState: LoadState; retryLoad: () => void 
 
   useEffect(() => {
     let isSuperseded = false;
-    const slowReadTimer = setTimeout(() => setLoadState({ status: 'slow' }), SLOW_READ_MS);
+    // The read continues, and its result replaces this state.
+    const slowReadTimer = setTimeout(() => {
+      setLoadState({ status: 'failed', readFault: { fault: 'slowRead', format: WHEEL_FORMAT } });
+    }, SLOW_READ_MS);
 
     readUserData(services).then(result => {
       clearTimeout(slowReadTimer);

@@ -50,6 +50,8 @@ export function SpinResultScreen({ navigation, route }: ScreenProps<'SpinResult'
         />
       </HeaderBar>
       <ScrollView
+        // Another entry starts at the top.
+        key={entry.id}
         bounces={false}
         style={{ backgroundColor: colors.background }}
         contentContainerStyle={styles.content}

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { QuickSpinFailureSheet } from '../components/Sheets/QuickSpinFailureSheet';
@@ -31,6 +31,7 @@ export function WheelScreen({ navigation, route }: ScreenProps<'Wheel'>): ReactE
   const wheelEntries = useWheelEntries(now);
   const quickSpin = useQuickSpin();
   const [isManagingLists, setIsManagingLists] = useState(false);
+  const scrollView = useRef<ScrollView>(null);
   const canSpin = wheelEntries.saved.length >= MIN_SPIN_ENTRY_COUNT;
   const requestedSpin = route.params?.requestedSpin;
 
@@ -45,6 +46,11 @@ export function WheelScreen({ navigation, route }: ScreenProps<'Wheel'>): ReactE
       startRequestedSpin(requestedSpin);
     }
   }, [requestedSpin]);
+
+  // With large text, Spin is reached by scrolling the wheel out of view.
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0 });
+  }, [isSpinning]);
 
   function spinActiveList(): void {
     if (canSpin) {
@@ -69,7 +75,7 @@ export function WheelScreen({ navigation, route }: ScreenProps<'Wheel'>): ReactE
 
   return (
     <Screen backgroundColor="secondary" overlay={overlay}>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollView} bounces={false} contentContainerStyle={styles.content}>
         <WheelHeader
           listLabel={
             spin?.wheelKind === 'temporary'

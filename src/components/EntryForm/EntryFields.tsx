@@ -56,7 +56,7 @@ export function EntryFields({
         control={control}
         name="category"
         label="Category (optional)"
-        placeholder="Type or pick one"
+        placeholder="Type or pick"
         accessory={
           <IconButton
             icon={ChevronDown}

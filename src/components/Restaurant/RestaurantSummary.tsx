@@ -1,11 +1,11 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useColors } from '../../hooks/useColors';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnit } from '../../store/slices/settingsSlice';
-import { ICON_SIZES, SPACING } from '../../theme';
+import { ICON_SIZES, SPACING, TEXT_STYLES } from '../../theme';
 import { formatDistance } from '../../utils/distance';
 import type { RestaurantSnapshot } from '../../utils/restaurantSnapshot';
 import {
@@ -31,6 +31,8 @@ export function RestaurantSummary({
   const colors = useColors();
   const unit = useAppSelector(selectUnit);
   const { rating, reviewCount, priceLevel, categoryTitles, distanceMeters } = restaurant;
+  const textVariant = isCompact ? 'caption' : 'body';
+  const lineHeight = TEXT_STYLES[textVariant].lineHeight * useWindowDimensions().fontScale;
   const formatReviews = isCompact ? formatCount : formatReviewCount;
   const details = joinParts(
     [
@@ -48,12 +50,12 @@ export function RestaurantSummary({
   return (
     <View style={styles.row}>
       {rating !== null && (
-        <View aria-hidden>
+        <View aria-hidden style={[styles.star, { height: lineHeight }]}>
           <Star size={ICON_SIZES.small} color={colors.accent} fill={colors.accent} />
         </View>
       )}
       <AppText
-        variant={isCompact ? 'caption' : 'body'}
+        variant={textVariant}
         color="mutedText"
         aria-label={describeRestaurant(restaurant, unit)}
         style={styles.text}
@@ -70,6 +72,7 @@ export function RestaurantSummary({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  star: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Confetti } from './Confetti';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import type { SelectionKind } from '../../navigation/routes';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
 import { AppText } from '../UI/AppText';
 
-/** The distance by which the card below overlaps the hero. */
-const HERO_OVERLAP = 60;
 const MAX_DISPLAY_NAME_LENGTH = 24;
 
 const SELECTION_LABELS: Record<SelectionKind, string> = {
@@ -27,11 +26,14 @@ interface ResultHeroProps {
 
 export function ResultHero({ name, selectionKind, filtersLabel }: ResultHeroProps): ReactElement {
   const colors = useColors();
+  // The card below overlaps the hero by this distance.
+  const overlap = useIsWindowShort() ? 28 : 60;
+  const overlapStyle = { paddingBottom: overlap + SPACING.xl, marginBottom: -overlap };
   const selectionLabel = SELECTION_LABELS[selectionKind];
   useAnnouncement(`${selectionLabel}: ${name}`);
 
   return (
-    <View style={[styles.hero, { backgroundColor: colors.secondary }]}>
+    <View style={[styles.hero, overlapStyle, { backgroundColor: colors.secondary }]}>
       {selectionKind === 'spin' && <Confetti />}
       <AppText variant="bodyStrong" color="accent" isCentered>
         {selectionLabel}
@@ -58,7 +60,5 @@ const styles = StyleSheet.create({
   hero: {
     paddingTop: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: HERO_OVERLAP + SPACING.xl,
-    marginBottom: -HERO_OVERLAP,
   },
 });

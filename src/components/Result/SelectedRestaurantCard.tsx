@@ -3,8 +3,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { type ColorToken, SPACING } from '../../theme';
 import { getOpenStatus } from '../../utils/openStatus';
 import type { RestaurantSnapshot } from '../../utils/restaurantSnapshot';
@@ -14,9 +15,6 @@ import { RestaurantSummary } from '../Restaurant/RestaurantSummary';
 import { AppText } from '../UI/AppText';
 import { Card } from '../UI/Card';
 import { Icon, type IconComponent } from '../UI/Icon';
-
-/** In a shorter window, the image would push Directions off the screen. */
-const MIN_HEIGHT_FOR_IMAGE = 700;
 
 interface SelectedRestaurantCardProps {
   restaurant: RestaurantSnapshot;
@@ -37,13 +35,12 @@ export function SelectedRestaurantCard({
   isUnlisted,
   now,
 }: SelectedRestaurantCardProps): ReactElement {
-  const { height } = useWindowDimensions();
+  // In a short window, the image would push Directions off the screen.
+  const hasImage = !useIsWindowShort();
   const status = getOpenStatus(restaurant, now);
   return (
     <Card>
-      {height >= MIN_HEIGHT_FOR_IMAGE && (
-        <RestaurantImage restaurant={restaurant} iconSize={60} style={styles.image} />
-      )}
+      {hasImage && <RestaurantImage restaurant={restaurant} iconSize={60} style={styles.image} />}
       <View style={styles.facts}>
         <RestaurantSummary restaurant={restaurant} />
         {isUnlisted ? (

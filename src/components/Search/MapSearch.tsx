@@ -42,7 +42,7 @@ export function MapSearch({ filters, onEditFilters, onSelectMode }: SearchModePr
       <ResultMap
         PinMap={PinMap}
         search={search}
-        initialCenter={center}
+        searchCenter={center}
         radiusMeters={getRadiusMeters(filters.radiusMiles)}
         onSearchArea={setCenter}
         onPinPress={providerId => list.current?.showResult(providerId)}
@@ -50,7 +50,7 @@ export function MapSearch({ filters, onEditFilters, onSelectMode }: SearchModePr
       <ResultList
         ref={list}
         search={search}
-        originLabel="the searched area"
+        originLabel="this area"
         placeholder={
           center === null ? (
             <StatusMessage icon={MapIcon} title="Move the map to where you want to eat" />

@@ -42,9 +42,9 @@ export const ResultCard = memo(function ResultCardContent({
 
   return (
     <Card
-      backgroundColor={isSelected ? 'badgeBackground' : 'card'}
+      backgroundColor={isSelected ? 'selectedCard' : 'card'}
       borderColor={isOnWheel ? 'linkText' : 'border'}
-      style={styles.card}
+      style={[styles.card, !hasLargeText && styles.row]}
     >
       <TouchTarget
         testID="result-card"
@@ -75,6 +75,7 @@ export const ResultCard = memo(function ResultCardContent({
         label="On wheel"
         accessibilityLabel={`On wheel: ${result.name}`}
         isChecked={isOnWheel}
+        isInline={hasLargeText}
         onToggle={() => toggleRestaurant(result)}
       />
     </Card>
@@ -82,7 +83,8 @@ export const ResultCard = memo(function ResultCardContent({
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', marginBottom: SPACING.md },
+  card: { marginBottom: SPACING.md },
+  row: { flexDirection: 'row' },
   details: {
     flex: 1,
     flexDirection: 'row',

@@ -78,10 +78,9 @@ export function ResultList({
       return <StatusMessage {...API_FAILURE_CONTENT.zipNotFound} />;
     }
     if (search.failure) {
-      const actions = [
-        { label: 'Retry', onPress: search.refreshResults },
-        { label: 'Back to the wheel', onPress: () => navigation.popTo('Wheel') },
-      ];
+      const retryAction = { label: 'Retry', onPress: search.refreshResults };
+      const backAction = { label: 'Back to the wheel', onPress: () => navigation.popTo('Wheel') };
+      const actions = search.canRetry ? [retryAction, backAction] : [backAction];
       return <StatusMessage {...API_FAILURE_CONTENT[search.failure]} actions={actions} />;
     }
     if (search.resultSet) {

@@ -21,7 +21,7 @@ interface ResultListHeaderProps {
 
 /** Says where the listed results come from and how current they are. */
 export function ResultListHeader({
-  search: { resultSet, results, failure, now },
+  search: { resultSet, results, failure, canRetry, now },
   originLabel,
   onRefresh,
 }: ResultListHeaderProps): ReactElement | null {
@@ -39,7 +39,7 @@ export function ResultListHeader({
         <Notice
           icon={API_FAILURE_CONTENT[failure].icon}
           message={API_FAILURE_CONTENT[failure].title}
-          action={{ label: 'Retry', onPress: onRefresh }}
+          action={canRetry ? { label: 'Retry', onPress: onRefresh } : undefined}
         />
       )}
       {isStale(resultSet, now) && (

@@ -1,9 +1,10 @@
-import type { Coordinates } from '@noshwheel/contract';
+import { calculateDistanceMeters, type Coordinates } from '@noshwheel/contract';
 import Search from 'lucide-react-native/icons/search';
-import { type ComponentType, type ReactElement, useEffect, useRef } from 'react';
+import { type ComponentType, type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../hooks/useColors';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import type { RestaurantSearch } from '../../hooks/useRestaurantSearch';
 import type { MapPin, PinMapHandle, PinMapProps } from '../../services/PlatformComponents';
 import { useAppSelector } from '../../store/hooks';
@@ -19,7 +20,7 @@ import { TouchTarget } from '../UI/TouchTarget';
 interface ResultMapProps {
   PinMap: ComponentType<PinMapProps>;
   search: RestaurantSearch;
-  initialCenter: Coordinates | null;
+  searchCenter: Coordinates | null;
   radiusMeters: number;
   onSearchArea: (center: Coordinates) => void;
   onPinPress: (providerId: string) => void;
@@ -27,19 +28,24 @@ interface ResultMapProps {
 
 export function ResultMap({
   PinMap,
-  search: { results, resultSet },
-  initialCenter,
+  search: { results, resultSet, refreshResults },
+  searchCenter,
   radiusMeters,
   onSearchArea,
   onPinPress,
 }: ResultMapProps): ReactElement {
   const colors = useColors();
   const entries = useAppSelector(selectEntries);
-  const initialRegion = initialCenter
-    ? createRegionAround(initialCenter, radiusMeters)
+  const initialRegion = searchCenter
+    ? createRegionAround(searchCenter, radiusMeters)
     : UNITED_STATES_REGION;
   const map = useRef<PinMapHandle>(null);
-  const visibleCenter = useRef<Coordinates>(initialRegion);
+  const [visibleCenter, setVisibleCenter] = useState<Coordinates>(initialRegion);
+  const hasMoved =
+    searchCenter === null ||
+    calculateDistanceMeters(searchCenter, roundCoordinates(visibleCenter)) > 0;
+  // On a short map, the button would cover the pins of the area that is already searched.
+  const isButtonShown = !useIsWindowShort() || hasMoved;
 
   useEffect(() => {
     const farthestResult = resultSet?.results.at(-1);
@@ -66,21 +72,27 @@ export function ResultMap({
         ref={map}
         initialRegion={initialRegion}
         pins={pins}
-        onCenterChange={center => {
-          visibleCenter.current = center;
-        }}
+        onCenterChange={setVisibleCenter}
         onPinPress={onPinPress}
       />
-      <TouchTarget
-        aria-label="Search this area"
-        onPress={() => onSearchArea(roundCoordinates(visibleCenter.current))}
-        style={[styles.searchButton, { backgroundColor: colors.toast }]}
-      >
-        <Icon icon={Search} color="onToast" size="small" />
-        <AppText variant="captionMedium" color="onToast" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          Search this area
-        </AppText>
-      </TouchTarget>
+      {isButtonShown && (
+        <TouchTarget
+          aria-label="Search this area"
+          onPress={() =>
+            hasMoved ? onSearchArea(roundCoordinates(visibleCenter)) : refreshResults()
+          }
+          style={[styles.searchButton, { backgroundColor: colors.toast }]}
+        >
+          <Icon icon={Search} color="onToast" size="small" />
+          <AppText
+            variant="captionMedium"
+            color="onToast"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            Search this area
+          </AppText>
+        </TouchTarget>
+      )}
     </View>
   );
 }

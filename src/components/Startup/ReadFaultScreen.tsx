@@ -8,6 +8,8 @@ import { Dialog } from '../Popups/Dialog';
 import { showToast } from '../UI/Toast';
 
 const FAULT_DESCRIPTIONS: Record<ReadFault<object>['fault'], string> = {
+  slowRead:
+    "Your phone's storage is slow to respond. We're still trying, and nothing has been deleted.",
   readFailed:
     "Your phone's storage didn't respond. Nothing has been deleted. Try again, or restart your phone.",
   corrupt: 'They look damaged. Nothing has been deleted.',

@@ -1,8 +1,6 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Provider } from 'react-redux';
 
-import { MessageScreen } from './MessageScreen';
 import { ReadFaultScreen } from './ReadFaultScreen';
 import { WriteFailureNotice } from './WriteFailureNotice';
 import { useAppForeground } from '../../hooks/useAppForeground';
@@ -24,15 +22,6 @@ export function StoreProvider({ children }: StoreProviderProps): ReactElement {
   switch (loadState.status) {
     case 'loading':
       return <Screen backgroundColor="secondary" />;
-    case 'slow':
-      return (
-        <MessageScreen
-          icon={Hourglass}
-          title="Still opening your lists"
-          description="Your phone's storage is slow to respond. Nothing has been deleted."
-          actions={[{ label: 'Try again', onPress: retryLoad }]}
-        />
-      );
     case 'failed':
       return <ReadFaultScreen readFault={loadState.readFault} onRetry={retryLoad} />;
     case 'ready':

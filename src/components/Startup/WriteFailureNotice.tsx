@@ -24,7 +24,7 @@ export function WriteFailureNotice({ onRetry }: WriteFailureNoticeProps): ReactE
     <View style={{ backgroundColor: colors.warningBackground, paddingBottom: insets.bottom }}>
       <Notice
         icon={TriangleAlert}
-        message="Your latest changes aren't saved. Your phone may be out of space."
+        message="Changes aren't saved. Is your phone full?"
         action={{ label: 'Save again', onPress: onRetry }}
       />
     </View>

@@ -12,6 +12,8 @@ interface CheckboxProps {
   label: string;
   accessibilityLabel: string;
   isChecked: boolean;
+  /** Puts the label beside the box, not below it. */
+  isInline: boolean;
   onToggle: () => void;
 }
 
@@ -19,6 +21,7 @@ export function Checkbox({
   label,
   accessibilityLabel,
   isChecked,
+  isInline,
   onToggle,
 }: CheckboxProps): ReactElement {
   const colors = useColors();
@@ -28,7 +31,7 @@ export function Checkbox({
       aria-label={accessibilityLabel}
       aria-checked={isChecked}
       onPress={onToggle}
-      style={styles.control}
+      style={[styles.control, isInline && styles.inline]}
     >
       <View
         style={[
@@ -48,6 +51,13 @@ export function Checkbox({
 
 const styles = StyleSheet.create({
   control: { alignItems: 'center', gap: 2, padding: SPACING.sm },
+  inline: {
+    flexDirection: 'row',
+    justifyContent: 'flex-start',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    paddingTop: 0,
+  },
   box: {
     width: 26,
     height: 26,

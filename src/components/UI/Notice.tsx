@@ -8,6 +8,7 @@ import { Icon, type IconComponent } from './Icon';
 import { TouchTarget } from './TouchTarget';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '../../theme';
 
 interface NoticeProps {
@@ -19,14 +20,23 @@ interface NoticeProps {
 /** An inline warning about the content around it. */
 export function Notice({ message, icon = Info, action }: NoticeProps): ReactElement {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   useAnnouncement(message);
 
   return (
-    <View style={[styles.notice, { backgroundColor: colors.warningBackground }]}>
-      <Icon icon={icon} color="warning" />
-      <AppText variant="caption" color="warning" style={styles.message}>
-        {message}
-      </AppText>
+    <View
+      style={[
+        styles.notice,
+        !hasLargeText && styles.row,
+        { backgroundColor: colors.warningBackground },
+      ]}
+    >
+      <View style={[styles.row, styles.content]}>
+        <Icon icon={icon} color="warning" />
+        <AppText variant="caption" color="warning" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
       {action && (
         <TouchTarget aria-label={action.label} onPress={action.onPress} style={styles.action}>
           <AppText variant="captionStrong" color="warning" isCentered>
@@ -40,13 +50,12 @@ export function Notice({ message, icon = Info, action }: NoticeProps): ReactElem
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.control,
   },
-  message: { flex: 1, paddingVertical: SPACING.sm },
-  action: { maxWidth: '42%' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  content: { flexShrink: 1, paddingVertical: SPACING.xs },
+  message: { flexShrink: 1 },
+  action: { marginLeft: 'auto' },
 });

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
+import { hideToast } from './Toast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -22,6 +23,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
   const colors = useColors();
   useHardwareBack(onClose);
   useAnnouncement(label);
+  // A toast is drawn above every screen, where it would cover the overlay's controls.
+  useEffect(hideToast, []);
 
   return (
     <Animated.View

@@ -28,7 +28,7 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
   // Segments are equally wide until a label needs more room.
-  const minWidth = `${90 / options.length}%` as const;
+  const minWidth = `${99 / options.length}%` as const;
 
   return (
     <View

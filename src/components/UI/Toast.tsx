@@ -26,6 +26,10 @@ export function showToast(message: string, action?: ButtonAction): void {
   });
 }
 
+export function hideToast(): void {
+  ToastMessage.hide();
+}
+
 function Toast({ text1, isVisible, hide, props: { action } }: ToastProps): ReactElement | null {
   const colors = useColors();
   // The library keeps a hidden toast mounted, where a screen reader would still reach its action.
@@ -34,7 +38,7 @@ function Toast({ text1, isVisible, hide, props: { action } }: ToastProps): React
   }
 
   return (
-    <View style={[styles.toast, { backgroundColor: colors.toast }]}>
+    <View style={[styles.toast, !action && styles.passThrough, { backgroundColor: colors.toast }]}>
       <AppText color="onToast" numberOfLines={3} style={styles.message}>
         {text1}
       </AppText>
@@ -81,6 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.control,
   },
+  passThrough: { pointerEvents: 'none' },
   message: { flex: 1, marginVertical: 14 },
   action: { paddingHorizontal: SPACING.md, paddingVertical: 6, borderRadius: RADII.control },
 });

@@ -3,20 +3,15 @@ import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
 
-import { WheelCanvas } from './WheelCanvas';
+import { SegmentHighlight } from './SegmentHighlight';
 import { WheelFace } from './WheelFace';
+import { WheelPointer } from './WheelPointer';
 import { useColors } from '../../hooks/useColors';
 import type { WheelMotion } from '../../hooks/useWheelAnimation';
 import { RADII, SPACING } from '../../theme';
 import { formatPlaceCount } from '../../utils/text';
-import {
-  createSectorPath,
-  getSegmentAngle,
-  HUB_RADIUS,
-  WHEEL_RADIUS,
-} from '../../utils/wheelGeometry';
+import { HUB_RADIUS, WHEEL_RADIUS } from '../../utils/wheelGeometry';
 
 /** Points per second. */
 const MIN_FLICK_VELOCITY = 300;
@@ -38,9 +33,6 @@ export function Wheel({ names, selectedIndex, motion, onSpinGesture }: WheelProp
 
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${rotationAngle.get()}deg` }],
-  }));
-  const pointerStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${pointerAngle.get()}deg` }],
   }));
   const highlightStyle = useAnimatedStyle(() => ({ opacity: highlightOpacity.get() }));
 
@@ -72,9 +64,11 @@ export function Wheel({ names, selectedIndex, motion, onSpinGesture }: WheelProp
             <WheelFace names={names} diameter={diameter} />
             <Animated.View style={[styles.layer, styles.passThrough, highlightStyle]}>
               {selectedIndex !== undefined && (
-                <WheelCanvas diameter={diameter}>
-                  <SegmentHighlight index={selectedIndex} segmentCount={names.length} />
-                </WheelCanvas>
+                <SegmentHighlight
+                  index={selectedIndex}
+                  segmentCount={names.length}
+                  diameter={diameter}
+                />
               )}
             </Animated.View>
           </Animated.View>
@@ -86,17 +80,7 @@ export function Wheel({ names, selectedIndex, motion, onSpinGesture }: WheelProp
           >
             <Utensils color={colors.primary} size={hubDiameter / 2} />
           </View>
-          <Animated.View testID="wheel-pointer" style={[styles.pointer, pointerStyle]}>
-            <Svg width={38} height={44}>
-              <Path
-                d="M 2 2 H 36 L 19 41 Z"
-                fill={colors.wheelHub}
-                stroke={colors.wheelRim}
-                strokeWidth={3}
-                strokeLinejoin="round"
-              />
-            </Svg>
-          </Animated.View>
+          <WheelPointer angle={pointerAngle} size={hubDiameter * 0.8} />
         </View>
       </GestureDetector>
     </View>
@@ -107,29 +91,6 @@ function describeWheel(names: string[]): string {
   return names.length === 0
     ? 'Empty wheel'
     : `Wheel with ${formatPlaceCount(names.length)}: ${names.join(', ')}`;
-}
-
-/** Dims every other segment and outlines this one. */
-function SegmentHighlight(props: { index: number; segmentCount: number }): ReactElement {
-  const colors = useColors();
-  const segmentAngle = getSegmentAngle(props.segmentCount);
-  const centerAngle = props.index * segmentAngle;
-  return (
-    <>
-      <Path
-        d={createSectorPath(centerAngle + 180, 360 - segmentAngle)}
-        fill={colors.wheelRim}
-        fillOpacity={0.7}
-      />
-      <Path
-        d={createSectorPath(centerAngle, segmentAngle)}
-        fill="none"
-        stroke={colors.wheelHub}
-        strokeWidth={3}
-        strokeLinejoin="round"
-      />
-    </>
-  );
 }
 
 const styles = StyleSheet.create({

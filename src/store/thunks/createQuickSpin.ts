@@ -2,7 +2,7 @@ import type { SearchResult } from '@noshwheel/contract';
 
 import { locateDevice, type LocationFailure } from './locateDevice';
 import { type ApiFailure, getApiFailure } from '../../api/apiFailure';
-import { searchRestaurants } from '../../api/restaurantApi';
+import { getSourceInfo, searchRestaurants } from '../../api/restaurantApi';
 import { selectQuickSpinCandidates } from '../../utils/quickSpinCandidates';
 import { restrictFilters, type SearchFilters } from '../../utils/searchFilters';
 import type { SearchRequest } from '../../utils/searchRequest';
@@ -50,8 +50,13 @@ export function createQuickSpin(): AppThunk<Promise<QuickSpinResult>> {
       return { status: 'locationFailed', failure: location.status };
     }
 
+    const savedFilters = selectSettings(getState()).filters;
+    if (savedFilters.priceLevels.length > 0) {
+      // The server's source, and with it the support for prices, can have changed.
+      await dispatch(getSourceInfo.initiate(undefined, { subscribe: false }));
+    }
     const filters = {
-      ...restrictFilters(selectSettings(getState()).filters, selectSourceInfo(getState())),
+      ...restrictFilters(savedFilters, selectSourceInfo(getState())),
       includeUnknownHours: false,
     };
     const request: SearchRequest = { area: { mode: 'near', ...location.coordinates }, filters };
