@@ -9,3 +9,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+// Jest loads gesture-handler's compiled Swipeable, whose callbacks the worklets plugin does not
+// recognize. Metro loads its source, so this error does not occur on a phone.
+const logError = console.error;
+console.error = (message, ...values) => {
+  if (!String(message).includes('Some of the callbacks in the gesture are worklets')) {
+    logError(message, ...values);
+  }
+};

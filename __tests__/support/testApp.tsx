@@ -21,6 +21,7 @@ export let services: Services;
 
 let scenario;
 let pendingRequests;
+let nextResponseDelay;
 
 beforeAll(async () => {
   backend = await startFakeBackend({ getNow: () => new Date() });
@@ -47,8 +48,17 @@ jest.spyOn(axios, 'get').mockImplementation((...parameters) => {
   if (scenario !== 'timeout') {
     pendingRequests.push(request);
   }
-  return request;
+  const delay = nextResponseDelay;
+  nextResponseDelay = null;
+  return request.finally(() => delay);
 });
+
+/** Withholds the next response from the app until the returned function is called. */
+export function delayNextResponse() {
+  let releaseResponse;
+  nextResponseDelay = new Promise(resolve => (releaseResponse = resolve));
+  return releaseResponse;
+}
 
 /** Use this, not `backend.setScenario`, so that `waitForIdle` ignores requests that never end. */
 export function setScenario(name) {

@@ -53,6 +53,11 @@ export async function renderAppWithEntries(entries) {
   await renderApp();
 }
 
+export async function openList(entries) {
+  await renderAppWithEntries(entries);
+  await pressButton('My list');
+}
+
 export async function openSearch() {
   await renderApp();
   await pressButton('Find restaurants');

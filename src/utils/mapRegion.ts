@@ -6,7 +6,7 @@ import type { MapRegion } from '../services/PlatformComponents';
 const METERS_PER_LATITUDE_DEGREE = 111_320;
 const MIN_RADIUS_METERS = 250;
 /** Keeps the outermost pins clear of the map's edges and its button. */
-const MARGIN_FACTOR = 1.4;
+const MARGIN_FACTOR = 1.7;
 
 export const UNITED_STATES_REGION: MapRegion = {
   latitude: 39.5,

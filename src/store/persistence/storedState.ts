@@ -15,7 +15,7 @@ export interface StoredState<State> {
 }
 
 export interface ReadFault<State> {
-  fault: 'readFailed' | 'corrupt' | 'newerVersion';
+  fault: 'slowRead' | 'readFailed' | 'corrupt' | 'newerVersion';
   format: StoredFormat<State>;
   salvagedState?: State;
 }

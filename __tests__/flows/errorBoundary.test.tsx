@@ -1,0 +1,30 @@
+import { buildCustomEntries } from '../support/fixtures';
+import { device, services } from '../support/testApp';
+import {
+  getWheelNames,
+  pressButton,
+  renderAppWithEntries,
+  selectOption,
+} from '../support/userActions';
+
+const renderError = new Error('render failed');
+
+beforeEach(async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  services.components.PinMap = () => {
+    throw renderError;
+  };
+  await renderAppWithEntries(buildCustomEntries(2));
+  await pressButton('Find restaurants');
+  await selectOption('Map');
+});
+
+it('reports a render error', () => {
+  expect(device.capturedErrors).toEqual([renderError]);
+});
+
+it('leads back to the wheel with its entries', async () => {
+  await pressButton('Back to the wheel');
+
+  expect(getWheelNames()).toEqual(['Place 1', 'Place 2']);
+});

@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCustomEntry, buildList, serializeLists } from '../support/fixtures';
+import { device, renderApp, restartApp } from '../support/testApp';
+import {
+  fillField,
+  getButton,
+  getWheelNames,
+  pressButton,
+  queryButton,
+  selectOption,
+} from '../support/userActions';
+
+async function openListsSheet(lists) {
+  device.storedItems.set('persist:wheel', serializeLists(lists));
+  await renderApp();
+  await pressButton(/ · \d+ places?$/);
+}
+
+async function saveListName(name) {
+  await fillField('List name', name);
+  await pressButton('Save');
+}
+
+const LUNCH = buildList('Lunch', [buildCustomEntry('Deli')]);
+const DINNER = buildList('Dinner', [buildCustomEntry('Bistro')]);
+
+it('creates an empty list and makes it active', async () => {
+  await openListsSheet([LUNCH]);
+
+  await pressButton('New list');
+  await saveListName('Date night');
+
+  expect(getButton('Date night · 0 places')).toBeVisible();
+});
+
+it('keeps the selected list active across a restart', async () => {
+  await openListsSheet([LUNCH, DINNER]);
+
+  await selectOption('Dinner, 1 place');
+  await restartApp();
+
+  expect(getWheelNames()).toEqual(['Bistro']);
+});
+
+it('renames a list', async () => {
+  await openListsSheet([LUNCH]);
+
+  await pressButton('Rename Lunch');
+  await saveListName('Friday lunch');
+
+  expect(screen.getByRole('radio', { name: 'Friday lunch, 1 place' })).toBeChecked();
+});
+
+it.each([
+  [' ', 'Enter a name'],
+  ['LUNCH ', 'You already have a list with that name'],
+])('refuses the name "%s"', async (name, expectedError) => {
+  await openListsSheet([LUNCH]);
+
+  await pressButton('New list');
+  await saveListName(name);
+
+  expect(screen.getByText(expectedError)).toBeOnTheScreen();
+});
+
+it('activates another list when the active one is deleted', async () => {
+  await openListsSheet([LUNCH, DINNER]);
+
+  await pressButton('Delete Lunch');
+  await pressButton('Delete');
+  await pressButton('Close');
+
+  expect(getWheelNames()).toEqual(['Bistro']);
+});
+
+it('does not offer to delete the only list', async () => {
+  await openListsSheet([LUNCH]);
+
+  expect(queryButton('Delete Lunch')).toBeNull();
+});
+
+it('explains the limit in place of "New list" at 20 lists', async () => {
+  await openListsSheet(Array.from({ length: 20 }, (_, index) => buildList(`List ${index}`, [])));
+
+  expect(queryButton('New list')).toBeNull();
+  expect(screen.getByText(/up to 20 lists/)).toBeOnTheScreen();
+});

@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+
+import { getAnnouncements } from '../support/systemEvents';
+import { backend, services, setScenario } from '../support/testApp';
+import {
+  getLastSearchParameters,
+  getListedResults,
+  getRequestUrls,
+  getStoredState,
+  openSearch,
+  pressButton,
+  pullToRefresh,
+  queryButton,
+  tickResults,
+} from '../support/userActions';
+
+it('loads pages of 20 up to 200 distinct results', async () => {
+  await openSearch();
+
+  for (let pageCount = 1; pageCount < 10; pageCount++) {
+    expect(getListedResults()).toHaveLength(pageCount * 20);
+    await pressButton('Load more');
+  }
+
+  expect(new Set(getListedResults().map(result => result.providerId)).size).toBe(200);
+  expect(queryButton('Load more')).toBeNull();
+});
+
+it('keeps the listed results when "Load more" fails', async () => {
+  await openSearch();
+
+  setScenario('rateLimited');
+  await pressButton('Load more');
+
+  expect(getListedResults()).toHaveLength(20);
+  expect(screen.getByText('Too many searches, try again in a minute')).toBeVisible();
+});
+
+it('loads the failed page on the next "Load more"', async () => {
+  await openSearch();
+  setScenario('unavailable');
+  await pressButton('Load more');
+
+  setScenario('normal');
+  await pressButton('Load more');
+
+  expect(getListedResults()).toHaveLength(40);
+});
+
+it('requests only the first page on a pull', async () => {
+  await openSearch();
+  await pressButton('Load more');
+
+  await pullToRefresh('result-list');
+
+  expect(getRequestUrls('/search')).toHaveLength(3);
+  expect(getLastSearchParameters().offset).toBe('0');
+});
+
+it('removes a restaurant when its checkbox is unticked', async () => {
+  await openSearch();
+  await tickResults(1);
+
+  await tickResults(1);
+
+  expect(screen.getByText('0 on the wheel')).toBeVisible();
+});
+
+it('updates a saved entry from a later search', async () => {
+  await openSearch();
+  const [result] = await tickResults(1);
+
+  backend.overrideRestaurant(result.providerId, { rating: 1.2 });
+  await pullToRefresh('result-list');
+
+  expect(getStoredState('wheel').lists[0].entries[0].rating).toBe(1.2);
+});
+
+it("shows the source's attribution", async () => {
+  await openSearch();
+
+  expect(screen.getByText('Sample data')).toBeVisible();
+});
+
+it('announces the result count to a screen reader', async () => {
+  await openSearch();
+
+  expect(getAnnouncements()).toContain('20 places found');
+});
+
+it("describes a card's rating and price in words", async () => {
+  await openSearch();
+
+  backend.overrideRestaurant(getListedResults()[0].providerId, { rating: 4.3, priceLevel: 2 });
+  await pullToRefresh('result-list');
+
+  expect(screen.getAllByTestId('result-card')[0]).toHaveAccessibleName(
+    /Rated 4.3 out of 5, [\d,]+ reviews, Moderately priced, .* miles away/,
+  );
+});
+
+it('does not write the search cache when a card is ticked', async () => {
+  await openSearch();
+  const setItem = jest.spyOn(services.storage, 'setItem');
+
+  await tickResults(1);
+
+  expect(setItem.mock.calls.map(([key]) => key)).toEqual(['persist:wheel']);
+});

@@ -1,0 +1,184 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildCustomEntries, buildFoundEntry } from '../support/fixtures';
+import { emitAppState, getAnnouncements } from '../support/systemEvents';
+import { advanceTime, device, runEvent, services, setScenario } from '../support/testApp';
+import {
+  finishSpin,
+  getButton,
+  getHeadingText,
+  getRequestUrls,
+  getStoredState,
+  getWheelNames,
+  openSearch,
+  pressButton,
+  queryButton,
+  renderAppWithEntries,
+  renderAppWithResults,
+  spinWheel,
+  tickResults,
+} from '../support/userActions';
+
+it('spins for at least 3 seconds', async () => {
+  await renderAppWithEntries(buildCustomEntries(3));
+
+  await pressButton('Spin');
+  await advanceTime(3_000);
+
+  expect(screen.queryByText('The wheel says')).toBeNull();
+});
+
+it('records one spin for two taps 100 ms apart', async () => {
+  await renderAppWithEntries(buildCustomEntries(3));
+  const spinButton = getButton('Spin');
+
+  await runEvent(() => {
+    fireEvent.press(spinButton);
+    jest.advanceTimersByTime(100);
+    fireEvent.press(spinButton);
+  });
+  await finishSpin();
+
+  expect(getStoredState('wheel').spinRecords).toHaveLength(1);
+  expect(device.soundPlayCount).toBe(1);
+});
+
+it('turns fully again when the same index is drawn twice', async () => {
+  services.getRandomBytes = byteCount => new Uint8Array(byteCount);
+  await renderAppWithEntries(buildCustomEntries(3));
+  await spinWheel();
+  device.hapticEvents.length = 0;
+
+  await spinWheel('Spin again');
+
+  const expectedTicks = Array(4 * 3).fill('tick');
+  expect(device.hapticEvents).toEqual([...expectedTicks, 'success']);
+});
+
+it('keeps its entries when the list changes during a spin', async () => {
+  await renderAppWithEntries(buildCustomEntries(3));
+  await spinWheel();
+  await pressButton('Remove from wheel and spin again');
+  const namesAtStart = getWheelNames();
+
+  await pressButton('Undo');
+
+  expect(getWheelNames()).toEqual(namesAtStart);
+  await finishSpin();
+  expect(namesAtStart).toContain(getHeadingText());
+});
+
+it('ends once when the app is in the background during a spin', async () => {
+  await renderAppWithEntries(buildCustomEntries(3));
+  await pressButton('Spin');
+
+  await runEvent(() => emitAppState('background'));
+  await advanceTime(60_000);
+  await runEvent(() => emitAppState('active'));
+  await finishSpin();
+
+  expect(getStoredState('wheel').spinRecords).toHaveLength(1);
+});
+
+it('announces the result to a screen reader', async () => {
+  await renderAppWithEntries(buildCustomEntries(3));
+
+  await spinWheel();
+
+  expect(getAnnouncements()).toContain(`The wheel says: ${getHeadingText()}`);
+});
+
+it('starts from the footer of Search', async () => {
+  await openSearch();
+  const results = await tickResults(2);
+
+  await spinWheel();
+
+  expect(results.map(result => result.name)).toContain(getHeadingText());
+});
+
+describe('Result', () => {
+  async function spinFoundEntriesOffline() {
+    device.setOffline(true);
+    await renderAppWithEntries([buildFoundEntry({ name: 'A' }), buildFoundEntry({ name: 'B' })]);
+    await spinWheel();
+  }
+
+  it.each(['4.5 (210 reviews) · $ · Pizza · 0.5 mi', 'Open until 11 PM', '1 Main St'])(
+    'shows "%s" from the saved entry',
+    async expectedText => {
+      await spinFoundEntriesOffline();
+
+      expect(screen.getByText(expectedText)).toBeVisible();
+    },
+  );
+
+  it('refreshes only the selected restaurant', async () => {
+    const results = await renderAppWithResults(3);
+
+    await spinWheel();
+
+    const { providerId } = results.find(result => result.name === getHeadingText());
+    expect(getRequestUrls('/place')).toEqual([`/place/${providerId}`]);
+  });
+
+  it('does not wait for the refresh', async () => {
+    await renderAppWithResults(2);
+    setScenario('timeout');
+
+    await spinWheel();
+
+    expect(getButton('Directions')).toBeEnabled();
+  });
+
+  it("shows the source's attribution", async () => {
+    await renderAppWithResults(2);
+
+    await spinWheel();
+
+    expect(screen.getByText('Sample data')).toBeVisible();
+  });
+
+  it('shares the name, address and link', async () => {
+    await spinFoundEntriesOffline();
+
+    await pressButton('Share');
+
+    expect(device.sharedTexts).toEqual([
+      `The wheel says: ${getHeadingText()}\n1 Main St\nhttps://example.com/r1`,
+    ]);
+  });
+
+  it('reports a missing maps app', async () => {
+    device.canOpenUrls = false;
+    await spinFoundEntriesOffline();
+
+    await pressButton('Directions');
+
+    expect(screen.getByText("Couldn't open a maps app")).toBeOnTheScreen();
+  });
+
+  it('spins the other entries after "Remove from wheel and spin again"', async () => {
+    await renderAppWithEntries(buildCustomEntries(3));
+    await spinWheel();
+    const removedName = getHeadingText();
+
+    await pressButton('Remove from wheel and spin again');
+
+    expect(getWheelNames()).toHaveLength(2);
+    expect(getWheelNames()).not.toContain(removedName);
+    expect(device.soundPlayCount).toBe(2);
+  });
+
+  it('shows the last entry with no spin buttons when one of two is removed', async () => {
+    await renderAppWithEntries(buildCustomEntries(2));
+    await spinWheel();
+    const removedName = getHeadingText();
+
+    await pressButton('Remove from wheel and spin again');
+
+    expect(screen.getByText('Last one left')).toBeVisible();
+    expect(getHeadingText()).not.toBe(removedName);
+    expect(queryButton(/spin/i)).toBeNull();
+  });
+});
