@@ -1,0 +1,117 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { FakeBackend } from '../../dev/fakeBackend';
+
+/** A Friday at 9:40 PM at the preview's position. */
+export const START_TIME = new Date('2027-01-08T21:40:00-08:00');
+
+export class AppDriver {
+  /** Preview options that apply to every `openApp`. */
+  defaultOptions = {};
+
+  constructor(
+    readonly page: Page,
+    readonly backend: FakeBackend,
+  ) {}
+
+  async emulatePhone({ width, height, insets }) {
+    await this.page.setViewportSize({ width, height });
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
+
+  async openApp(options = {}) {
+    const query = { apiUrl: this.backend.url, ...this.defaultOptions, ...options };
+    await this.page.goto(`/?${new URLSearchParams(query)}`);
+  }
+
+  /** Changes only what the app is told, so the preview's own server stays reachable. */
+  async setOffline() {
+    await this.page.evaluate(() => window.dispatchEvent(new Event('offline')));
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  async pressButton(name: string | RegExp) {
+    await this.getButton(name).click();
+  }
+
+  async selectOption(name: string) {
+    await this.page.getByRole('radio', { name }).click();
+  }
+
+  async fillField(name: string, text: string) {
+    await this.page.getByRole('textbox', { name }).fill(text);
+  }
+
+  async waitForText(text: string | RegExp) {
+    await expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  }
+
+  async openSearch(options = {}) {
+    await this.openApp(options);
+    await this.pressButton('Find restaurants');
+  }
+
+  async openMap() {
+    await this.openSearch();
+    await this.waitForText('from your location');
+    await this.selectOption('Map');
+    await this.waitForText('from this area');
+  }
+
+  /** Ticks the first `count` results and returns their names. */
+  async tickResults(count: number) {
+    const names = [];
+    for (let index = 0; index < count; index++) {
+      const checkbox = this.page.getByRole('checkbox', { name: 'On wheel' }).nth(index);
+      await checkbox.click();
+      names.push((await checkbox.getAttribute('aria-label')).replace('On wheel: ', ''));
+    }
+    return names;
+  }
+
+  async openWheelWithResults(count: number) {
+    await this.openSearch();
+    const names = await this.tickResults(count);
+    await this.pressButton('Back');
+    return names;
+  }
+
+  async pasteNames(names: string[]) {
+    await this.pressButton('My list');
+    await this.pressButton('Add several');
+    await this.fillField('Names', names.join('\n'));
+  }
+
+  /** Goes from the wheel to My list. */
+  async addCustomEntries(names: string[]) {
+    await this.pasteNames(names);
+    await this.pressButton(/^Add \d+ place/);
+  }
+
+  async spinWheel() {
+    await this.pressButton('Spin');
+    await this.waitForText('The wheel says');
+  }
+
+  async dragElement(element: Locator, distanceX: number, distanceY: number) {
+    const box = await element.boundingBox();
+    const startX = box.x + box.width / 2;
+    const startY = box.y + box.height / 2;
+    await this.page.mouse.move(startX, startY);
+    await this.page.mouse.down();
+    await this.page.mouse.move(startX + distanceX, startY + distanceY, { steps: 5 });
+    await this.page.mouse.up();
+  }
+
+  /** Lets sheets, toasts and the confetti come to rest. */
+  async finishAnimations() {
+    await this.page.clock.runFor(1_600);
+    await this.page.waitForFunction(
+      () => !document.querySelector('[role=dialog]')?.getAnimations().length,
+    );
+  }
+}

@@ -1,0 +1,117 @@
+async function openFailedSearch(app, scenario, expectedText) {
+  app.backend.setScenario(scenario);
+  await app.openSearch();
+  await app.waitForText(expectedText);
+}
+
+async function openZipCodeSearch(app, text) {
+  await app.openSearch({ permission: 'denied' });
+  await app.selectOption('Zip code');
+  await app.fillField('Zip code', text);
+}
+
+async function openDetails(app) {
+  await app.openSearch();
+  await app.page.getByTestId('result-card').first().click();
+  await app.waitForText('Details');
+}
+
+/** Each function drives a fresh install to one state of Search or Details. */
+export const SEARCH_STATES = {
+  async 'search-results'(app) {
+    await app.openSearch();
+    await app.tickResults(3);
+  },
+  async 'search-filters'(app) {
+    await app.openSearch();
+    await app.pressButton('Food: any');
+    await app.page.getByRole('checkbox', { name: 'Pizza' }).click();
+    await app.page.getByRole('checkbox', { name: 'Thai' }).click();
+  },
+  async 'search-loading'(app) {
+    app.backend.setScenario('timeout');
+    await app.openSearch();
+    await app.page.getByRole('progressbar', { name: 'Searching' }).waitFor();
+  },
+  'search-timeout': app => openFailedSearch(app, 'timeout', 'took too long'),
+  'search-rate-limited': app => openFailedSearch(app, 'rateLimited', 'Too many searches'),
+  'search-unavailable': app => openFailedSearch(app, 'unavailable', "isn't available"),
+  'search-malformed': app => openFailedSearch(app, 'malformed', "couldn't read"),
+  'search-empty': app => openFailedSearch(app, 'empty', 'No open places'),
+  async 'search-offline'(app) {
+    await app.openApp();
+    await app.setOffline();
+    await app.pressButton('Find restaurants');
+    await app.waitForText("You're offline");
+  },
+  async 'search-offline-stale'(app) {
+    await app.openSearch();
+    await app.tickResults(1);
+    await app.setOffline();
+    await app.page.clock.fastForward('45:00');
+    await app.waitForText('out of date');
+  },
+  async 'search-load-more-failed'(app) {
+    await app.openSearch();
+    await app.getButton('Load more').waitFor();
+    app.backend.setScenario('rateLimited');
+    await app.pressButton('Load more');
+    await app.waitForText('Too many searches');
+    await app.getButton('Load more').scrollIntoViewIfNeeded();
+  },
+  'location-denied': app => app.openSearch({ permission: 'denied' }),
+  'location-blocked': app => app.openSearch({ permission: 'blocked' }),
+  'location-services-off': app => app.openSearch({ permission: 'servicesOff' }),
+  'location-timeout': app => app.openSearch({ position: 'timeout' }),
+  async 'location-revoked'(app) {
+    await app.openSearch();
+    await app.waitForText('Nearest first');
+    await app.openSearch({ permission: 'blocked' });
+    await app.waitForText('Nearest first');
+  },
+  async 'map-initial'(app) {
+    await app.openSearch({ permission: 'denied' });
+    await app.selectOption('Map');
+  },
+  async 'map-results'(app) {
+    await app.openMap();
+    await app.tickResults(1);
+  },
+  async 'map-unavailable'(app) {
+    await app.openSearch({ map: 'none' });
+    await app.selectOption('Map');
+  },
+  'zip-initial': app => openZipCodeSearch(app, ''),
+  async 'zip-invalid'(app) {
+    await openZipCodeSearch(app, '9021');
+    await app.pressButton('Search');
+  },
+  async 'zip-unknown'(app) {
+    await openZipCodeSearch(app, '00000');
+    await app.waitForText("couldn't find that zip code");
+  },
+  async 'zip-results'(app) {
+    await openZipCodeSearch(app, '90210');
+    await app.waitForText('from 90210');
+  },
+  details: openDetails,
+  async 'details-hours-offline'(app) {
+    await openDetails(app);
+    await app.pressButton('Add to wheel');
+    await app.setOffline();
+    await app.page
+      .getByRole('button', { expanded: false, name: /^(Open|Closes)/ })
+      .first()
+      .click();
+  },
+  async 'review-page'(app) {
+    await openDetails(app);
+    await app.pressButton(/^Open (review page|website)/);
+  },
+  async 'review-page-failed'(app) {
+    await openDetails(app);
+    await app.setOffline();
+    await app.pressButton(/^Open (review page|website)/);
+    await app.waitForText("couldn't be loaded");
+  },
+};
