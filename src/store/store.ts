@@ -10,17 +10,17 @@ import {
 import { persistStore } from 'redux-persist';
 
 import { persistSlice } from './persistence/persistSlice';
+import { mergeSearchCaches, readSearchCache } from './persistence/searchCacheStorage';
 import { createStateWriter, type StateWriter } from './persistence/stateWriter';
 import { SEARCH_CACHE_FORMAT, SETTINGS_FORMAT, WHEEL_FORMAT } from './persistence/storedFormats';
-import { getDefaultStorageKey, readStoredState, type StoredState } from './persistence/storedState';
+import { getDefaultStorageKey, type StoredState } from './persistence/storedState';
 import { deviceSlice, setWriteStatus } from './slices/deviceSlice';
 import { quickSpinSlice } from './slices/quickSpinSlice';
 import { searchCacheSlice, type SearchCacheState } from './slices/searchCacheSlice';
 import { settingsSlice, type SettingsState } from './slices/settingsSlice';
 import { wheelSlice, type WheelState } from './slices/wheelSlice';
 import { restaurantApi } from '../api/restaurantApi';
-import type { KeyValueStorage, Services } from '../services/Services';
-import { pruneSearches } from '../utils/searchCache';
+import type { Services } from '../services/Services';
 
 export interface RootState {
   wheel: WheelState;
@@ -44,15 +44,6 @@ export interface PersistedStore {
 export interface UserData {
   wheel: StoredState<WheelState>;
   settings: StoredState<SettingsState>;
-}
-
-/** The cache is disposable: launch does not wait for it, and an unreadable one is replaced. */
-async function readSearchCache(storage: KeyValueStorage): Promise<SearchCacheState | undefined> {
-  const result = await readStoredState(storage, SEARCH_CACHE_FORMAT);
-  if ('fault' in result || result.state === undefined) {
-    return undefined;
-  }
-  return { ...result.state, searches: pruneSearches(result.state.searches, Date.now()) };
 }
 
 function isUserDataEdit(action: UnknownAction, state: RootState, previous: RootState): boolean {
@@ -93,6 +84,7 @@ export function createPersistedStore(services: Services, userData: UserData): Pe
         storage,
         writer: createStateWriter(storage, getDefaultStorageKey(SEARCH_CACHE_FORMAT)),
         readState: () => readSearchCache(storage),
+        mergeStates: mergeSearchCaches,
       }),
       quickSpin: quickSpinSlice.reducer,
       device: deviceSlice.reducer,

@@ -11,6 +11,7 @@ interface PersistOptions<State> {
   writer: StateWriter;
   /** Rehydrates the slice after the store is created. Omitted for a preloaded slice. */
   readState?: () => Promise<State | undefined>;
+  mergeStates?: (stored: State, current: State) => State;
 }
 
 /**
@@ -19,7 +20,7 @@ interface PersistOptions<State> {
  */
 export function persistSlice<State>(
   reducer: Reducer<State>,
-  { format, storage, writer, readState }: PersistOptions<State>,
+  { format, storage, writer, readState, mergeStates }: PersistOptions<State>,
 ): Reducer<State> {
   const persistedReducer = persistReducer(
     {
@@ -27,6 +28,7 @@ export function persistSlice<State>(
       version: format.version,
       timeout: 0,
       getStoredState: async () => (await readState?.()) as PersistedState,
+      stateReconciler: mergeStates,
       serialize: false,
       storage: { ...storage, setItem: (_key, state) => writer.writeState(state) },
     },
