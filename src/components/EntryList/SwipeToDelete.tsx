@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useColors } from '../../hooks/useColors';
@@ -39,19 +39,17 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
     <Swipeable
       renderRightActions={renderDeleteButton}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
       childrenContainerStyle={[styles.content, { backgroundColor: colors.background }]}
     >
-      <View style={isOpen && styles.inert}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingVertical: 6 },
-  // The release that ends a swipe is not a press on the row.
-  inert: { pointerEvents: 'none' },
   button: {
     alignItems: 'center',
     minWidth: 80,

@@ -16,7 +16,8 @@ const FAILURE_TEXT: Record<LocationFailure, { title: string; description: string
   },
   blocked: {
     title: 'Location access is blocked',
-    description: "Allow location for Noshwheel in your phone's settings to find places near you.",
+    description:
+      "In your phone's settings, turn on location services and allow them for Noshwheel.",
   },
   servicesOff: {
     title: 'Location services are off',
