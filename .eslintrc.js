@@ -1,7 +1,7 @@
 const hermesEslintRules = require('./scripts/hermesEslintRules');
 
 const APP_FILES = ['App.tsx', 'index.js', 'src/**'];
-const TEST_FILES = ['**/*.test.*', '__tests__/**', 'server/test/**'];
+const TEST_FILES = ['**/*.test.*', '**/*.bench.tsx', '__tests__/**', 'server/test/**'];
 
 /** Libraries that the `Services` interface wraps. */
 const NATIVE_LIBRARIES = [
