@@ -33,7 +33,7 @@ export default defineConfig({
     { name: 'screenshots', testMatch: 'readmeScreenshots.ts', use: { deviceScaleFactor: 1.5 } },
   ],
   webServer: {
-    command: `npm run preview -- --port ${PREVIEW_PORT}`,
+    command: `npm run serve:preview -- --port ${PREVIEW_PORT}`,
     // Responds once the bundle is built.
     url: `${PREVIEW_URL}/dev/preview/index.bundle?platform=web`,
     timeout: 600_000,

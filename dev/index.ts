@@ -1,15 +1,18 @@
 import concurrently from 'concurrently';
 
-console.log('Preview: http://localhost:8082 (the first load builds for up to a minute)');
-console.log('Metro: http://localhost:8081');
+const METRO_PORT = 8081;
+const PREVIEW_PORT = 8082;
+
+console.log(`Preview: http://localhost:${PREVIEW_PORT} (the first load takes about a minute)`);
+console.log(`Metro: http://localhost:${METRO_PORT}`);
 
 const { result } = concurrently(
   [
     { name: 'api', command: 'tsx dev/api.ts' },
-    { name: 'metro', command: 'react-native start --port 8081 --no-interactive' },
-    { name: 'preview', command: 'npm run --silent preview' },
+    { name: 'metro', command: `react-native start --port ${METRO_PORT} --no-interactive` },
+    { name: 'preview', command: `npm run --silent serve:preview -- --port ${PREVIEW_PORT}` },
   ],
-  { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },
+  { killOthersOn: ['failure'], prefixColors: ['auto'] },
 );
 
 result.catch(() => {

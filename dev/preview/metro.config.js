@@ -31,5 +31,5 @@ module.exports = mergeConfig(getDefaultConfig(projectRoot), {
   },
   serializer: { getPolyfills: () => [], getModulesRunBeforeMainModule: () => [] },
   transformer: { assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry' },
-  server: { port: 8082, enhanceMiddleware: addIndexPage },
+  server: { enhanceMiddleware: addIndexPage },
 });
