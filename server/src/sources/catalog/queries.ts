@@ -22,6 +22,9 @@ export const RESTAURANT_COLUMNS = `
   END AS open_minutes
 `;
 
+/** The box around center `$2` and radius `$3`. A subquery is evaluated once, not for each row. */
+export const BOUNDING_BOX = '(SELECT cube_enlarge($2, $3, 3))';
+
 /**
  * Selects `expression` as the column `result` of one row, or no row before the first import. One
  * round trip thereby distinguishes "no match" from "no catalog".
@@ -37,7 +40,7 @@ const SEARCH_SQL = selectIfCatalogExists(`
   WITH matching_groups AS MATERIALIZED (
     SELECT id, get_local_minute(time_zone, $1) AS local_minute
     FROM search_groups
-    WHERE category = ANY ($4) AND (has_hours OR $5) AND bounds && cube_enlarge($2, $3, 3)
+    WHERE category = ANY ($4) AND (has_hours OR $5) AND bounds && ${BOUNDING_BOX}
   ),
   page AS (
     SELECT DISTINCT distance_meters, provider_id
@@ -45,7 +48,7 @@ const SEARCH_SQL = selectIfCatalogExists(`
       SELECT provider_id, location <-> $2 AS distance_meters
       FROM search_entries
       WHERE group_id = matching_groups.id
-        AND location <@ cube_enlarge($2, $3, 3)
+        AND location <@ ${BOUNDING_BOX}
         AND coalesce(
           CASE
             WHEN dated_period IS NULL THEN open_minutes @> (local_minute + 3 * 1440) % (7 * 1440)

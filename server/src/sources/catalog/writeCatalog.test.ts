@@ -37,6 +37,18 @@ describe('writeCatalog', () => {
     expect(await database.query('SELECT count(*) FROM restaurants')).toEqual([{ count: '1500' }]);
   });
 
+  it('lets only one of two concurrent writes create the catalog', async () => {
+    let secondWrite;
+    function* generateRestaurants() {
+      secondWrite = write([createCatalogRestaurant()], false).catch(error => error.message);
+      yield* NEW_RESTAURANTS;
+    }
+
+    await write(generateRestaurants(), false);
+
+    expect(await secondWrite).toContain('already has a catalog');
+  });
+
   describe('over an existing catalog', () => {
     beforeEach(() => write([createCatalogRestaurant({ name: 'Previous' })]));
 

@@ -12,6 +12,7 @@ export interface WriteCatalogOptions {
   shouldReplace: boolean;
 }
 
+const CONNECTION_TIMEOUT_MS = 10_000;
 const INSERT_BATCH_SIZE = 1_000;
 
 async function insertBatch(client: Client, batch: CatalogRestaurant[]): Promise<void> {
@@ -46,7 +47,10 @@ async function replaceRestaurants(client: Client, options: WriteCatalogOptions):
  * read the previous catalog until the commit, and an error leaves it unchanged.
  */
 export async function writeCatalog(options: WriteCatalogOptions): Promise<void> {
-  const client = new Client({ connectionString: options.databaseUrl });
+  const client = new Client({
+    connectionString: options.databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   // A lost connection also fails the next query. Without a listener the process would exit.
   client.on('error', () => {});
   await client.connect();
