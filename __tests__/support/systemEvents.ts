@@ -17,7 +17,7 @@ function captureListeners(emitter) {
 export function captureSystemEvents() {
   backListeners = captureListeners(BackHandler);
   appStateListeners = captureListeners(AppState);
-  AccessibilityInfo.announceForAccessibility.mockClear();
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
   setPlatform(DEFAULT_PLATFORM);
 }
 
@@ -36,5 +36,7 @@ export function emitAppState(appState) {
 }
 
 export function getAnnouncements() {
-  return AccessibilityInfo.announceForAccessibility.mock.calls.map(([message]) => message);
+  return AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
+    ([message]) => message,
+  );
 }

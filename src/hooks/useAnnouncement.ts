@@ -1,11 +1,16 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 
-/** Has the screen reader speak `message` on mount and whenever it changes. */
+import { announceMessage } from '../utils/announceMessage';
+
+/** Announces `message` on mount and whenever it changes, unless another screen covers this one. */
 export function useAnnouncement(message: string | null | undefined): void {
+  // Undefined outside the navigator.
+  const navigation = useContext(NavigationContext);
+
   useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+    if (message && navigation?.isFocused() !== false) {
+      announceMessage(message);
     }
-  }, [message]);
+  }, [message, navigation]);
 }

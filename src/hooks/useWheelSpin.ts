@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useWheelAnimation, type WheelMotion } from './useWheelAnimation';
@@ -9,6 +8,7 @@ import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectSettings } from '../store/slices/settingsSlice';
 import { recordSpin, selectRestingAngle } from '../store/slices/wheelSlice';
+import { announceMessage } from '../utils/announceMessage';
 import { MIN_SPIN_ENTRY_COUNT } from '../utils/entryList';
 import { createId } from '../utils/random';
 import { createSpinPlan } from '../utils/spinPlan';
@@ -81,7 +81,7 @@ export function useWheelSpin(): WheelSpin {
 
     isSpinning.current = true;
     setSpin(startedSpin);
-    AccessibilityInfo.announceForAccessibility('Spinning');
+    announceMessage('Spinning');
     if (settings.sound && !isMotionReduced) {
       stopSound.current = sound.playSpinSound();
     }

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 
 import type { RouteParams } from './routes';
 import { useColors } from '../hooks/useColors';
@@ -19,15 +20,17 @@ const Stack = createNativeStackNavigator<RouteParams>();
 export function AppNavigator(): ReactElement {
   const { background } = useColors();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
+  // The stack sets this, since React Native's StatusBar has no effect from iOS 27 on.
+  const statusBarStyle = useColorScheme() === 'dark' ? 'light' : 'dark';
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Wheel" component={WheelScreen} />
+      <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle }}>
+        <Stack.Screen name="Wheel" component={WheelScreen} options={{ statusBarStyle: 'light' }} />
         <Stack.Screen
           name="SpinResult"
           component={SpinResultScreen}
-          options={{ animation: 'fade' }}
+          options={{ animation: 'fade', statusBarStyle: 'light' }}
         />
         <Stack.Screen name="RestaurantSearch" component={RestaurantSearchScreen} />
         <Stack.Screen name="RestaurantDetails" component={RestaurantDetailsScreen} />

@@ -4,7 +4,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
 const ELLIPSIS = '…';
-const LONE_SURROGATES = /\p{Surrogate}/gu;
+const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 /** Zero-width spaces and direction controls. Joiners stay, since emoji and Persian need them. */
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
 const WHITESPACE_RUNS = /[\s\p{Control}]+/gu;
@@ -12,7 +12,7 @@ const WHITESPACE_RUNS = /[\s\p{Control}]+/gu;
 /** Returns one trimmed line of well-formed UTF-16 with single spaces. */
 export function normalizeLine(text: string): string {
   return text
-    .replace(LONE_SURROGATES, '\uFFFD')
+    .replace(SURROGATES, units => (units.length === 2 ? units : '\uFFFD'))
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(WHITESPACE_RUNS, ' ')
     .trim();

@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -21,10 +22,17 @@ interface OverlayProps {
  */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
   const colors = useColors();
+  const navigation = useContext(NavigationContext);
   useHardwareBack(onClose);
   useAnnouncement(label);
   // A toast is drawn above every screen, where it would cover the overlay's controls.
   useEffect(hideToast, []);
+
+  // The iOS back swipe would close the screen under the overlay.
+  useEffect(() => {
+    navigation?.setOptions({ gestureEnabled: false });
+    return () => navigation?.setOptions({ gestureEnabled: true });
+  }, [navigation]);
 
   return (
     <Animated.View
@@ -37,7 +45,14 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
       exiting={FadeOut.duration(FADE_DURATION_MS)}
       style={[styles.fill, { backgroundColor: colors.backdrop }]}
     >
-      <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.fill} />
+      <Pressable
+        role="button"
+        aria-label="Close"
+        onPress={onClose}
+        // Without it, VoiceOver taps the center of the backdrop, which the content covers.
+        onAccessibilityTap={onClose}
+        style={styles.fill}
+      />
       {children}
     </Animated.View>
   );

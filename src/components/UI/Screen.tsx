@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../../hooks/useColors';
@@ -19,11 +19,9 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const hasDarkBackground = useColorScheme() === 'dark' || backgroundColor === 'secondary';
 
   return (
     <View style={[styles.fill, { backgroundColor: colors[backgroundColor] }]}>
-      <StatusBar barStyle={hasDarkBackground ? 'light-content' : 'dark-content'} />
       <View
         aria-hidden={Boolean(overlay)}
         collapsable={false}

@@ -36,37 +36,41 @@ export function SegmentedControl<Value>({
       aria-label={label}
       style={[styles.track, { backgroundColor: colors.field }]}
     >
-      {options.map(option => {
-        const isSelected = option.value === selectedValue;
-        return (
-          <TouchTarget
-            key={option.label}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onSelect(option.value)}
-            style={[
-              styles.segment,
-              { minWidth },
-              isSelected && { backgroundColor: colors.primary },
-            ]}
-          >
-            <AppText
-              variant="bodyMedium"
-              color={isSelected ? 'onPrimary' : 'text'}
-              maxFontSizeMultiplier={maxFontSizeMultiplier}
+      <View style={styles.segments}>
+        {options.map(option => {
+          const isSelected = option.value === selectedValue;
+          return (
+            <TouchTarget
+              key={option.label}
+              role="radio"
+              aria-label={option.label}
+              aria-checked={isSelected}
+              onPress={() => onSelect(option.value)}
+              style={[
+                styles.segment,
+                { minWidth },
+                isSelected && { backgroundColor: colors.primary },
+              ]}
             >
-              {option.label}
-            </AppText>
-          </TouchTarget>
-        );
-      })}
+              <AppText
+                variant="bodyMedium"
+                color={isSelected ? 'onPrimary' : 'text'}
+                maxFontSizeMultiplier={maxFontSizeMultiplier}
+              >
+                {option.label}
+              </AppText>
+            </TouchTarget>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexWrap: 'wrap', padding: 2, borderRadius: RADII.control },
+  track: { padding: 2, borderRadius: RADII.control },
+  // No padding: Yoga ignores it when it wraps percentage widths, and would start a second row.
+  segments: { flexDirection: 'row', flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

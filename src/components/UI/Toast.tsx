@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import ToastMessage, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { AppText } from './AppText';
@@ -8,6 +8,7 @@ import { TouchTarget } from './TouchTarget';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useColors } from '../../hooks/useColors';
 import { RADII, SPACING } from '../../theme';
+import { announceMessage } from '../../utils/announceMessage';
 
 const VISIBLE_MS = 4_000;
 const VISIBLE_WITH_ACTION_MS = 8_000;
@@ -17,7 +18,9 @@ const FOOTER_CLEARANCE = 72;
 type ToastProps = ToastConfigParams<{ action?: ButtonAction }>;
 
 export function showToast(message: string, action?: ButtonAction): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
+  // On Android, the keyboard would cover the toast.
+  Keyboard.dismiss();
   ToastMessage.show({
     type: 'message',
     text1: message,
@@ -45,6 +48,8 @@ function Toast({ text1, isVisible, hide, props: { action } }: ToastProps): React
       {action && (
         <TouchTarget
           aria-label={action.label}
+          // The toast's swipe handler would take over a touch that moves by 2 points.
+          cancelable={false}
           onPress={() => {
             hide();
             action.onPress();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import { Circle, Path, Text as SvgText } from 'react-native-svg';
 
 import { WheelCanvas } from './WheelCanvas';
@@ -93,6 +93,8 @@ function SvgLabel({ text, fontSize, color, rotationAngle }: PositionedLabel): Re
       transform={`rotate(${rotationAngle})`}
       textAnchor="end"
       fontFamily={FONTS.semiBold}
+      // On iOS, SVG text selects a font of the family by weight, and the default is Regular.
+      fontWeight={Platform.select({ ios: '600' })}
       fontSize={fontSize}
       fill={color}
     >

@@ -13,7 +13,10 @@ const ERROR_CODES = { PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3 
 
 jest.useFakeTimers();
 
-afterEach(() => jest.clearAllMocks());
+afterEach(() => {
+  jest.clearAllMocks();
+  jest.clearAllTimers();
+});
 
 it('disables the permission prompts of the geolocation library', () => {
   createLocationService();
@@ -56,6 +59,19 @@ describe('getCurrentPosition', () => {
     );
 
     expect(await createLocationService().getCurrentPosition()).toEqual({ status: expectedStatus });
+  });
+
+  it('uses GPS on Android when the network provider has no position after 2 s', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const coordinates = { latitude: 42.3601, longitude: -71.0589 };
+    const result = createLocationService().getCurrentPosition();
+
+    jest.advanceTimersByTime(2_000);
+    const [onSuccess, , options] = Geolocation.getCurrentPosition.mock.lastCall;
+    onSuccess({ coords: coordinates });
+
+    expect(options.enableHighAccuracy).toBe(true);
+    expect(await result).toEqual({ status: 'success', coordinates });
   });
 
   it('times out after 10 s when the library calls neither callback', async () => {

@@ -1,11 +1,15 @@
-import Geolocation, { type GeolocationError } from '@react-native-community/geolocation';
+import Geolocation, {
+  type GeolocationError,
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
 import { Linking, Platform } from 'react-native';
 
 import type { LocationService, PositionFailure, PositionResult } from '../Services';
 import { checkPermission, requestPermission } from './locationPermission';
 
 const POSITION_TIMEOUT_MS = 10_000;
-const MAX_POSITION_AGE_MS = 60_000;
+const POSITION_OPTIONS = { timeout: POSITION_TIMEOUT_MS, maximumAge: 60_000 };
+const GPS_REQUEST_DELAY_MS = 2_000;
 
 function convertPositionError(error: GeolocationError): PositionFailure {
   if (error.code === error.PERMISSION_DENIED) {
@@ -21,23 +25,32 @@ function convertPositionError(error: GeolocationError): PositionFailure {
 function getCurrentPosition(): Promise<PositionResult> {
   return new Promise(resolve => {
     // After a SecurityException, the Android module calls neither callback.
-    const timer = setTimeout(() => resolve({ status: 'timeout' }), POSITION_TIMEOUT_MS);
+    const timeoutTimer = setTimeout(() => resolve({ status: 'timeout' }), POSITION_TIMEOUT_MS);
+    const gpsTimer = setTimeout(requestGpsPosition, GPS_REQUEST_DELAY_MS);
+
+    function resolveResult(result: PositionResult): void {
+      clearTimeout(timeoutTimer);
+      clearTimeout(gpsTimer);
+      resolve(result);
+    }
+
+    function handlePosition({ coords: { latitude, longitude } }: GeolocationResponse): void {
+      resolveResult({ status: 'success', coordinates: { latitude, longitude } });
+    }
+
+    // At low accuracy, Android asks only the network provider, which may never have a position.
+    // This request fails under an approximate grant, so its error is ignored.
+    function requestGpsPosition(): void {
+      if (Platform.OS === 'android') {
+        const options = { ...POSITION_OPTIONS, enableHighAccuracy: true };
+        Geolocation.getCurrentPosition(handlePosition, () => {}, options);
+      }
+    }
 
     Geolocation.getCurrentPosition(
-      ({ coords: { latitude, longitude } }) => {
-        clearTimeout(timer);
-        resolve({ status: 'success', coordinates: { latitude, longitude } });
-      },
-      error => {
-        clearTimeout(timer);
-        resolve({ status: convertPositionError(error) });
-      },
-      {
-        timeout: POSITION_TIMEOUT_MS,
-        maximumAge: MAX_POSITION_AGE_MS,
-        // High accuracy fails on Android under an approximate grant.
-        enableHighAccuracy: false,
-      },
+      handlePosition,
+      error => resolveResult({ status: convertPositionError(error) }),
+      { ...POSITION_OPTIONS, enableHighAccuracy: false },
     );
   });
 }
