@@ -174,7 +174,7 @@ describe.each(PLATFORMS)('on $os', platform => {
     expect(getButton('Remove from wheel')).toBeVisible();
   });
 
-  it('11b. refuses a 31st entry', async () => {
+  it('11b. rejects a 31st entry', async () => {
     await renderAppWithEntries(buildCustomEntries(30));
     await pressButton('Find restaurants');
 

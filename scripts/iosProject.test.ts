@@ -112,6 +112,10 @@ describe('Info.plist', () => {
     },
   );
 
+  it('lets the navigation stack set the status bar style', () => {
+    expect(infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
+  });
+
   it('keeps App Transport Security enabled', () => {
     expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });

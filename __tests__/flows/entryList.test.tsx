@@ -102,7 +102,7 @@ describe('refresh', () => {
     await pullToRefresh('entry-list');
 
     expect(getRequestUrls('/place')).toHaveLength(3);
-    expect(screen.getByText('Too many searches, try again in a minute')).toBeOnTheScreen();
+    expect(screen.getByText(/Couldn't refresh your places/)).toBeOnTheScreen();
   });
 
   it('keeps and marks an entry that the source no longer lists', async () => {

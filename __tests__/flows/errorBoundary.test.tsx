@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildCustomEntries } from '../support/fixtures';
 import { device, services } from '../support/testApp';
 import {
@@ -27,4 +29,12 @@ it('leads back to the wheel with its entries', async () => {
   await pressButton('Back to the wheel');
 
   expect(getWheelNames()).toEqual(['Place 1', 'Place 2']);
+});
+
+it('reopens Search in a mode that works', async () => {
+  await pressButton('Back to the wheel');
+
+  await pressButton('Find restaurants');
+
+  expect(screen.getByRole('radio', { name: 'Near me' })).toBeChecked();
 });

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCustomEntry, buildList, serializeLists } from '../support/fixtures';
 import { device, renderApp, restartApp } from '../support/testApp';
 import {
   fillField,
   getButton,
+  getStoredState,
   getWheelNames,
   pressButton,
   queryButton,
@@ -55,7 +56,7 @@ it('renames a list', async () => {
 it.each([
   [' ', 'Enter a name'],
   ['LUNCH ', 'You already have a list with that name'],
-])('refuses the name "%s"', async (name, expectedError) => {
+])('rejects the name "%s"', async (name, expectedError) => {
   await openListsSheet([LUNCH]);
 
   await pressButton('New list');
@@ -85,4 +86,15 @@ it('explains the limit in place of "New list" at 20 lists', async () => {
 
   expect(queryButton('New list')).toBeNull();
   expect(screen.getByText(/up to 20 lists/)).toBeOnTheScreen();
+});
+
+it('creates one list for two taps on Save', async () => {
+  await openListsSheet([LUNCH]);
+  await pressButton('New list');
+  await fillField('List name', 'Date night');
+
+  fireEvent.press(getButton('Save'));
+  await pressButton('Save');
+
+  expect(getStoredState('wheel').lists).toHaveLength(2);
 });

@@ -112,3 +112,16 @@ it('searches from the new position on a pull', async () => {
 
   expect(getLastSearchParameters()).toMatchObject({ latitude: '42.36', longitude: '-71.06' });
 });
+
+it('keeps the loaded pages when the position drifts by 20 m', async () => {
+  await openSearch();
+  await pressButton('Load more');
+
+  device.position = {
+    status: 'success',
+    coordinates: { latitude: 34.07344, longitude: -118.40036 },
+  };
+  await runEvent(() => emitAppState('active'));
+
+  expect(getListedResults()).toHaveLength(40);
+});

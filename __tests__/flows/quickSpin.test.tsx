@@ -176,3 +176,14 @@ it('offers the filters when nothing matches', async () => {
 
   expect(getHeadingText()).toBe('Filters');
 });
+
+it('uses the first page when the second fails', async () => {
+  await renderApp();
+  const releaseFirstPage = delayNextResponse();
+  await pressButton(QUICK_SPIN);
+
+  setScenario('unavailable');
+  await runEvent(releaseFirstPage);
+
+  expect(getWheelNames()).toHaveLength(8);
+});

@@ -31,8 +31,11 @@ describe.each([
     await openSearch();
   });
 
-  it('is shown and announced', () => {
+  it('is shown', () => {
     expect(screen.getByText(expectedMessage)).toBeVisible();
+  });
+
+  it('is announced', () => {
     expect(getAnnouncements()).toContain(expectedMessage);
   });
 
@@ -45,10 +48,17 @@ describe.each([
   });
 });
 
+it('reports that nothing matches', async () => {
+  setScenario('empty');
+
+  await openSearch();
+
+  expect(screen.getByText('No open places match — widen distance or remove filters')).toBeVisible();
+});
+
 it('offers the filters when nothing matches', async () => {
   setScenario('empty');
   await openSearch();
-  expect(screen.getByText('No open places match — widen distance or remove filters')).toBeVisible();
 
   await pressButton('Change filters');
 
@@ -126,6 +136,17 @@ describe('cached results', () => {
     expect(screen.getByText("Search isn't available right now")).toBeVisible();
   });
 
+  it('stay listed during a retry', async () => {
+    setScenario('unavailable');
+    await restartApp();
+    await pressButton('Find restaurants');
+
+    setScenario('timeout');
+    await pressButton('Retry');
+
+    expect(getListedResults()).toEqual(cachedResults);
+  });
+
   it('are not stale at 29 minutes', async () => {
     await reopenSearchOffline(29 * MINUTE_MS);
 
@@ -157,6 +178,7 @@ describe('cached results', () => {
   });
 
   it('are deleted on return to the app after 24 hours', async () => {
+    await pressButton('Back');
     jest.setSystemTime(Date.now() + DAY_MS);
 
     await runEvent(() => emitAppState('active'));

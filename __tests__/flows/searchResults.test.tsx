@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getAnnouncements } from '../support/systemEvents';
-import { backend, services, setScenario } from '../support/testApp';
+import { emitAppState, getAnnouncements } from '../support/systemEvents';
+import { advanceTime, backend, device, runEvent, services, setScenario } from '../support/testApp';
 import {
   getLastSearchParameters,
   getListedResults,
@@ -106,4 +106,24 @@ it('does not write the search cache when a card is ticked', async () => {
   await tickResults(1);
 
   expect(setItem.mock.calls.map(([key]) => key)).toEqual(['persist:wheel']);
+});
+
+it('keeps the loaded pages through a lost connection', async () => {
+  await openSearch();
+  await pressButton('Load more');
+  await advanceTime(70_000);
+
+  await runEvent(() => device.setOffline(true));
+  await runEvent(() => device.setOffline(false));
+
+  expect(getListedResults()).toHaveLength(40);
+});
+
+it('refreshes stale results on return to the app', async () => {
+  await openSearch();
+
+  jest.setSystemTime(Date.now() + 31 * 60_000);
+  await runEvent(() => emitAppState('active'));
+
+  expect(getRequestUrls('/search')).toHaveLength(2);
 });

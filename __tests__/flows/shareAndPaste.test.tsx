@@ -27,7 +27,7 @@ it('says what does not fit before it adds anything', async () => {
   expect(screen.getByText("Didn't fit (2)")).toBeVisible();
 });
 
-it('refuses more than 5,000 characters', async () => {
+it('rejects more than 5,000 characters', async () => {
   await openList([]);
 
   await pasteText('Diner\n'.repeat(1_000));

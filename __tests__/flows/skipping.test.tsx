@@ -2,13 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/duration';
 import { buildCustomEntries, buildFoundEntry, buildInterval } from '../support/fixtures';
-import { advanceTime, device, restartApp } from '../support/testApp';
+import { advanceTime, backend, device, restartApp } from '../support/testApp';
 import {
   getButton,
   getHeadingText,
+  getRequestUrls,
   getWheelNames,
   pressButton,
+  pullToRefresh,
   renderAppWithEntries,
+  renderAppWithResults,
   spinWheel,
 } from '../support/userActions';
 
@@ -41,6 +44,14 @@ describe('closed restaurants', () => {
     expect(getWheelNames()).toEqual(['Place 1', 'Place 2']);
   });
 
+  it('are pointed out before a spin from Search', async () => {
+    await pressButton('Find restaurants');
+
+    await pressButton('Spin');
+
+    expect(getButton('Skip them')).toBeVisible();
+  });
+
   it('return only when they open', async () => {
     await pressButton('Skip them');
 
@@ -48,6 +59,31 @@ describe('closed restaurants', () => {
 
     expect(getWheelNames()).toEqual(['Early', 'Place 1', 'Place 2']);
   });
+});
+
+it('ends the skip of a closed restaurant when a refresh shows that it is open', async () => {
+  const [{ providerId }] = await renderAppWithResults(3);
+  async function refreshHours(openIntervals) {
+    backend.overrideRestaurant(providerId, { openIntervals });
+    await pressButton('My list');
+    await pullToRefresh('entry-list');
+    await pressButton('Back');
+  }
+  await refreshHours([]);
+  await pressButton('Skip it');
+
+  await refreshHours([buildInterval('08T11:00', '08T23:00')]);
+
+  expect(getWheelNames()).toHaveLength(3);
+});
+
+it('offers on the wheel to refresh expired hours', async () => {
+  await renderAppWithResults(3);
+  await restartApp({ afterMs: 9 * DAY_MS });
+
+  await pressButton('Refresh');
+
+  expect(getRequestUrls('/place')).toHaveLength(3);
 });
 
 it('keeps a closing time current while the screen is open', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCustomEntries, buildFoundEntry } from '../support/fixtures';
-import { emitAppState, getAnnouncements } from '../support/systemEvents';
+import { getAnnouncements } from '../support/systemEvents';
 import { advanceTime, device, runEvent, services, setScenario } from '../support/testApp';
 import {
   finishSpin,
@@ -68,13 +68,27 @@ it('keeps its entries when the list changes during a spin', async () => {
   expect(namesAtStart).toContain(getHeadingText());
 });
 
-it('ends once when the app is in the background during a spin', async () => {
+it('ends once when no frame is drawn for a minute, as in the background', async () => {
   await renderAppWithEntries(buildCustomEntries(3));
   await pressButton('Spin');
 
-  await runEvent(() => emitAppState('background'));
-  await advanceTime(60_000);
-  await runEvent(() => emitAppState('active'));
+  const requestFrame = jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockImplementation(callback => setTimeout(() => callback(performance.now()), 60_000));
+  await advanceTime(30_000);
+  expect(screen.queryByText('The wheel says')).toBeNull();
+  requestFrame.mockRestore();
+  await advanceTime(35_000);
+
+  expect(getStoredState('wheel').spinRecords).toHaveLength(1);
+});
+
+it('ignores a flick that ends after the result has opened', async () => {
+  await renderAppWithEntries(buildCustomEntries(3));
+  const wheel = screen.getByRole('img');
+  await spinWheel();
+
+  fireEvent(wheel, 'spinGesture');
   await finishSpin();
 
   expect(getStoredState('wheel').spinRecords).toHaveLength(1);

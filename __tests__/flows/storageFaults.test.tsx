@@ -7,7 +7,8 @@ import {
   buildList,
   serializeLists,
 } from '../support/fixtures';
-import { advanceTime, device, renderApp, restartApp, services } from '../support/testApp';
+import { emitAppState } from '../support/systemEvents';
+import { advanceTime, device, renderApp, restartApp, runEvent, services } from '../support/testApp';
 import {
   fillField,
   getStoredState,
@@ -174,6 +175,14 @@ describe('a failed write', () => {
     expect(screen.queryByText(/Changes aren't saved/)).toBeNull();
   });
 
+  it('is retried when the app moves to the background', async () => {
+    setItem.mockRestore();
+
+    await runEvent(() => emitAppState('background'));
+
+    expect(getStoredState('wheel').lists[0].entries).toHaveLength(3);
+  });
+
   it('is completed by the retry', async () => {
     setItem.mockRestore();
 
@@ -215,4 +224,14 @@ describe('the search cache', () => {
 
     expect(getStoredState('searchCache').searches).toHaveLength(10);
   });
+});
+
+it('keeps the list when settings that are never read are started over', async () => {
+  interceptReads('persist:settings', () => new Promise(() => {}));
+  await renderApp();
+  await advanceTime(5_000);
+
+  await startOver();
+
+  expect(getWheelNames()).toEqual(STORED_NAMES);
 });

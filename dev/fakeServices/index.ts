@@ -3,7 +3,7 @@ import type { FakeDevice } from './FakeDevice';
 import { FakePinMap } from './FakePinMap';
 import type { KeyValueStorage, Services } from '../../src/services/Services';
 
-export function createFakeStorage(items: Map<string, string>): KeyValueStorage {
+function createFakeStorage(items: Map<string, string>): KeyValueStorage {
   return {
     getItem: async key => items.get(key) ?? null,
     async setItem(key, value) {

@@ -1,3 +1,5 @@
+import { DAY_MS } from '../../src/utils/duration';
+
 const LONG_NAME = 'The Original Pancake and Waffle House of Westwood Village';
 
 async function openCustomResult(app) {
@@ -41,6 +43,11 @@ export const WHEEL_STATES = {
     await app.page.clock.fastForward('02:00:00');
     await app.waitForText('closed now');
   },
+  async 'wheel-expired-hours'(app) {
+    await app.openWheelWithResults(3);
+    await app.page.clock.fastForward(9 * DAY_MS);
+    await app.waitForText('out of date');
+  },
   async 'wheel-full'(app) {
     const names = Array.from({ length: 27 }, (_, index) => `${LONG_NAME.slice(index)}`);
     await app.openApp();
@@ -55,7 +62,7 @@ export const WHEEL_STATES = {
   'result-custom': openCustomResult,
   async 'result-last-entry'(app) {
     await openCustomResult(app);
-    await app.pressButton('Skip today and spin again');
+    await app.pressButton('Remove from wheel and spin again');
   },
   async 'wheel-skipped-entries'(app) {
     await openCustomResult(app);

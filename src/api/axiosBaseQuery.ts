@@ -4,9 +4,10 @@ import axios from 'axios';
 
 import type { ApiFailure } from './apiFailure';
 import type { Services } from '../services/Services';
+import { type DeviceState, selectIsOffline } from '../store/slices/deviceSlice';
 import type { QueryParameters } from '../utils/searchRequest';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 interface GetRequest {
   url: string;
@@ -34,8 +35,11 @@ function classifyError(error: unknown): ApiFailure {
 
 export const axiosBaseQuery: BaseQueryFn<GetRequest, unknown, ApiFailure> = async (
   { url, params },
-  { extra },
+  { extra, getState },
 ) => {
+  if (selectIsOffline(getState() as { device: DeviceState })) {
+    return { error: 'offline' };
+  }
   const { apiBaseUrl } = extra as Services;
   // On Android, axios reports its own `timeout` as a network error, the same as being offline.
   const controller = new AbortController();

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import type { ToastPosition } from 'react-native-toast-message';
 
 import { showToast } from '../components/UI/Toast';
 import { useServices } from '../services/ServicesContext';
@@ -9,20 +10,24 @@ import {
   restoreEntries,
   selectActiveList,
   selectLists,
+  setExclusions,
 } from '../store/slices/wheelSlice';
 import type { AppStore } from '../store/store';
-import { findEntry, getInsertionError, LIST_FULL_MESSAGE } from '../utils/entryList';
+import { formatPlaceCount } from '../utils/countText';
+import { findEntry, getInsertionFailure, LIST_FULL_MESSAGE } from '../utils/entryList';
+import { getNextDayRollover } from '../utils/exclusion';
 import type { RandomByteSource } from '../utils/random';
 import type { RestaurantSnapshot } from '../utils/restaurantSnapshot';
-import { formatPlaceCount } from '../utils/text';
 import { createFoundEntry, type WheelEntry } from '../utils/wheelEntry';
 
 interface EntryActions {
-  /** Returns false, after showing the reason, when the active list refuses the entry. */
+  /** Returns false, after showing the reason, when the active list rejects the entry. */
   addEntry: (entry: WheelEntry) => boolean;
   addRestaurant: (restaurant: RestaurantSnapshot) => boolean;
   toggleRestaurant: (restaurant: RestaurantSnapshot) => void;
-  removeWithUndo: (entries: WheelEntry[]) => void;
+  removeWithUndo: (entries: WheelEntry[], toastPosition?: ToastPosition) => void;
+  skipEntryToday: (entry: WheelEntry) => void;
+  includeEntries: (entries: WheelEntry[]) => void;
 }
 
 /** Changes to the active list, with their feedback. The functions keep their identity. */
@@ -37,9 +42,11 @@ function createEntryActions(
   getRandomBytes: RandomByteSource,
 ): EntryActions {
   function addEntry(entry: WheelEntry): boolean {
-    const error = getInsertionError(selectActiveList(getState()), entry);
-    if (error) {
-      showToast(error === 'listFull' ? LIST_FULL_MESSAGE : `${entry.name} is already on the wheel`);
+    const failure = getInsertionFailure(selectActiveList(getState()), entry);
+    if (failure) {
+      showToast(
+        failure === 'listFull' ? LIST_FULL_MESSAGE : `${entry.name} is already on the wheel`,
+      );
       return false;
     }
     dispatch(addEntries([entry]));
@@ -67,12 +74,30 @@ function createEntryActions(
     }
   }
 
-  function removeWithUndo(entries: WheelEntry[]): void {
+  function removeWithUndo(entries: WheelEntry[], toastPosition?: ToastPosition): void {
     const listId = selectActiveList(getState()).id;
     dispatch(removeEntries(entries.map(entry => entry.id)));
     const subject = entries.length === 1 ? entries[0]?.name : formatPlaceCount(entries.length);
-    showToast(`${subject} removed`, { label: 'Undo', onPress: () => undoRemoval(listId, entries) });
+    showToast(`${subject} removed`, {
+      action: { label: 'Undo', onPress: () => undoRemoval(listId, entries) },
+      position: toastPosition,
+    });
   }
 
-  return { addEntry, addRestaurant, toggleRestaurant, removeWithUndo };
+  function skipEntryToday({ id }: WheelEntry): void {
+    dispatch(setExclusions([{ entryId: id, excludedUntil: getNextDayRollover(Date.now()) }]));
+  }
+
+  function includeEntries(entries: WheelEntry[]): void {
+    dispatch(setExclusions(entries.map(({ id }) => ({ entryId: id, excludedUntil: null }))));
+  }
+
+  return {
+    addEntry,
+    addRestaurant,
+    toggleRestaurant,
+    removeWithUndo,
+    skipEntryToday,
+    includeEntries,
+  };
 }

@@ -1,6 +1,7 @@
 import type { SearchResult } from '@noshwheel/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 
+import { useRetryOnReconnect } from './useRetryOnReconnect';
 import { useGetRestaurantQuery } from '../api/restaurantApi';
 import { useAppSelector } from '../store/hooks';
 import { selectIsOffline } from '../store/slices/deviceSlice';
@@ -9,13 +10,13 @@ import { findEntry } from '../utils/entryList';
 import { type RestaurantSnapshot, updateSnapshot } from '../utils/restaurantSnapshot';
 import type { WheelEntry } from '../utils/wheelEntry';
 
-export type RefreshProblem = 'unlisted' | 'offline' | 'failed';
+export type RefreshFailure = 'unlisted' | 'offline' | 'failed';
 
 interface LatestRestaurant {
   restaurant: RestaurantSnapshot;
   /** The restaurant's entry in the active list. */
   savedEntry: WheelEntry | undefined;
-  refreshProblem: RefreshProblem | null;
+  refreshFailure: RefreshFailure | null;
   retryRefresh: () => void;
 }
 
@@ -23,9 +24,10 @@ interface LatestRestaurant {
 export function useLatestRestaurant(snapshot: SearchResult | WheelEntry): LatestRestaurant {
   const isOffline = useAppSelector(selectIsOffline);
   const savedEntry = useAppSelector(state => findEntry(selectEntries(state), snapshot));
-  const query = useGetRestaurantQuery(snapshot.providerId ?? skipToken, { skip: isOffline });
+  const query = useGetRestaurantQuery(snapshot.providerId ?? skipToken);
+  useRetryOnReconnect(query.isError, query.refetch);
 
-  function getRefreshProblem(): RefreshProblem | null {
+  function getRefreshFailure(): RefreshFailure | null {
     if (snapshot.providerId === null) {
       return null;
     }
@@ -44,7 +46,7 @@ export function useLatestRestaurant(snapshot: SearchResult | WheelEntry): Latest
       ? updateSnapshot(storedSnapshot, query.currentData)
       : storedSnapshot,
     savedEntry,
-    refreshProblem: getRefreshProblem(),
+    refreshFailure: getRefreshFailure(),
     retryRefresh: query.refetch,
   };
 }

@@ -2,7 +2,9 @@ import type { SearchResult } from '@noshwheel/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
+import { useAppForeground } from './useAppForeground';
 import { useCurrentTime } from './useCurrentTime';
+import { useRetryOnReconnect } from './useRetryOnReconnect';
 import { type ApiFailure, getApiFailure } from '../api/apiFailure';
 import { useSearchRestaurantsInfiniteQuery } from '../api/restaurantApi';
 import { useAppSelector } from '../store/hooks';
@@ -11,7 +13,7 @@ import { selectCachedSearches } from '../store/slices/searchCacheSlice';
 import { findCachedSearch } from '../utils/searchCache';
 import type { SearchFilters } from '../utils/searchFilters';
 import type { SearchArea } from '../utils/searchRequest';
-import { mergePages, removeClosedResults, type ResultSet } from '../utils/searchResults';
+import { isStale, mergePages, removeClosedResults, type ResultSet } from '../utils/searchResults';
 
 export interface RestaurantSearch {
   /** The loaded pages or, after a failure, the cached ones. */
@@ -39,7 +41,7 @@ export function useRestaurantSearch(
   const isOffline = useAppSelector(selectIsOffline);
   const cachedSearches = useAppSelector(selectCachedSearches);
   const request = area && { area, filters };
-  const query = useSearchRestaurantsInfiniteQuery(request ?? skipToken, { skip: isOffline });
+  const query = useSearchRestaurantsInfiniteQuery(request ?? skipToken);
 
   const queryFailure = query.isError ? getApiFailure(query.error) : null;
   const firstPageFailure = query.isFetchNextPageError ? null : queryFailure;
@@ -47,8 +49,23 @@ export function useRestaurantSearch(
 
   const pages = query.currentData?.pages;
   const loadedResultSet = useMemo(() => mergePages(pages ?? []), [pages]);
-  const cachedSearch = request && failure ? findCachedSearch(cachedSearches, request, now) : null;
+  // `error` remains set during a retry, so the cached results stay listed.
+  const cachedSearch =
+    request && (failure || query.error) ? findCachedSearch(cachedSearches, request, now) : null;
   const resultSet = loadedResultSet ?? cachedSearch?.resultSet;
+
+  async function refreshResults(): Promise<void> {
+    if (!query.isUninitialized) {
+      await query.refetch();
+    }
+  }
+
+  useRetryOnReconnect(firstPageFailure !== null, refreshResults);
+  useAppForeground(() => {
+    if (resultSet && isStale(resultSet, Date.now())) {
+      refreshResults();
+    }
+  });
 
   return {
     resultSet,
@@ -60,10 +77,6 @@ export function useRestaurantSearch(
     hasNextPage: query.hasNextPage && !isOffline,
     isLoadingNextPage: query.isFetchingNextPage,
     loadNextPage: query.fetchNextPage,
-    async refreshResults() {
-      if (!query.isUninitialized) {
-        await query.refetch();
-      }
-    },
+    refreshResults,
   };
 }

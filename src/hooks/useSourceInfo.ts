@@ -1,12 +1,13 @@
 import type { SourceInfo } from '@noshwheel/contract';
 
+import { useRetryOnReconnect } from './useRetryOnReconnect';
 import { useGetSourceInfoQuery } from '../api/restaurantApi';
 import { useAppSelector } from '../store/hooks';
-import { selectIsOffline } from '../store/slices/deviceSlice';
 import { selectSourceInfo } from '../store/slices/searchCacheSlice';
 
 /** Returns the stored `/source` response, and refreshes it when online. */
 export function useSourceInfo(): SourceInfo | null {
-  useGetSourceInfoQuery(undefined, { skip: useAppSelector(selectIsOffline) });
+  const { isError, refetch } = useGetSourceInfoQuery();
+  useRetryOnReconnect(isError, refetch);
   return useAppSelector(selectSourceInfo);
 }

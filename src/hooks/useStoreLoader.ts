@@ -1,27 +1,45 @@
 import { useEffect, useState } from 'react';
 
-import type { Services } from '../services/Services';
+import type { KeyValueStorage } from '../services/Services';
 import { useServices } from '../services/ServicesContext';
-import { SETTINGS_FORMAT, WHEEL_FORMAT } from '../store/persistence/storedFormats';
-import { type ReadFault, readStoredState } from '../store/persistence/storedState';
+import {
+  SETTINGS_FORMAT,
+  type StoredFormat,
+  WHEEL_FORMAT,
+} from '../store/persistence/storedFormats';
+import {
+  type ReadFailure,
+  readStoredState,
+  type StoredState,
+} from '../store/persistence/storedState';
 import { createPersistedStore, type PersistedStore, type UserData } from '../store/store';
 
 const SLOW_READ_MS = 5_000;
 
 type LoadState =
   | { status: 'loading' }
-  | { status: 'failed'; readFault: ReadFault<object> }
+  | { status: 'failed'; readFailure: ReadFailure<object> }
   | { status: 'ready'; persistedStore: PersistedStore };
 
-async function readUserData({ storage }: Services): Promise<UserData | ReadFault<object>> {
-  const [wheel, settings] = await Promise.all([
-    readStoredState(storage, WHEEL_FORMAT),
-    readStoredState(storage, SETTINGS_FORMAT),
-  ]);
-  if ('fault' in wheel) {
+async function readUserData(
+  storage: KeyValueStorage,
+  onSlowRead: (failure: ReadFailure<object>) => void,
+): Promise<UserData | ReadFailure<object>> {
+  async function readSlice<State extends object>(
+    format: StoredFormat<State>,
+  ): Promise<StoredState<State> | ReadFailure<State>> {
+    const timer = setTimeout(() => onSlowRead({ reason: 'slowRead', format }), SLOW_READ_MS);
+    const result = await readStoredState(storage, format);
+    clearTimeout(timer);
+    return result;
+  }
+
+  const wheel = await readSlice(WHEEL_FORMAT);
+  if ('reason' in wheel) {
     return wheel;
   }
-  return 'fault' in settings ? settings : { wheel, settings };
+  const settings = await readSlice(SETTINGS_FORMAT);
+  return 'reason' in settings ? settings : { wheel, settings };
 }
 
 /** The store, and with it any write, exists only after the stored data has been validated. */
@@ -32,26 +50,23 @@ export function useStoreLoader(): { loadState: LoadState; retryLoad: () => void 
 
   useEffect(() => {
     let isSuperseded = false;
-    // The read continues, and its result replaces this state.
-    const slowReadTimer = setTimeout(() => {
-      setLoadState({ status: 'failed', readFault: { fault: 'slowRead', format: WHEEL_FORMAT } });
-    }, SLOW_READ_MS);
 
-    readUserData(services).then(result => {
-      clearTimeout(slowReadTimer);
+    function handleResult(result: UserData | ReadFailure<object>): void {
       if (isSuperseded) {
         return;
       }
       setLoadState(
-        'fault' in result
-          ? { status: 'failed', readFault: result }
+        'reason' in result
+          ? { status: 'failed', readFailure: result }
           : { status: 'ready', persistedStore: createPersistedStore(services, result) },
       );
-    });
+    }
+
+    // A slow read continues after it is reported, and its result replaces the report.
+    readUserData(services.storage, handleResult).then(handleResult);
 
     return () => {
       isSuperseded = true;
-      clearTimeout(slowReadTimer);
     };
   }, [services, attemptCount]);
 

@@ -23,7 +23,7 @@ const HIGHLIGHT_CONFIG = {
   easing: Easing.out(Easing.exp),
   reduceMotion: ReduceMotion.Never,
 };
-const CALM_HIGHLIGHT_CONFIG = { ...HIGHLIGHT_CONFIG, duration: 1_500 };
+const REDUCED_MOTION_HIGHLIGHT_CONFIG = { ...HIGHLIGHT_CONFIG, duration: 1_500 };
 const POINTER_DEFLECTION_ANGLE = -20;
 
 export interface WheelMotion {
@@ -74,7 +74,7 @@ export function useWheelAnimation(restingAngle: number, hasHaptics: boolean): Wh
   function animateSpin(finalAngle: number, segmentCount: number, onEnd: () => void): void {
     const highlight = withTiming(
       1,
-      isMotionReduced ? CALM_HIGHLIGHT_CONFIG : HIGHLIGHT_CONFIG,
+      isMotionReduced ? REDUCED_MOTION_HIGHLIGHT_CONFIG : HIGHLIGHT_CONFIG,
       isFinished => {
         if (isFinished) {
           scheduleOnRN(onEnd);

@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectSettings } from '../store/slices/settingsSlice';
 import { recordSpin, selectRestingAngle } from '../store/slices/wheelSlice';
 import { announceMessage } from '../utils/announceMessage';
-import { MIN_SPIN_ENTRY_COUNT } from '../utils/entryList';
+import { hasEnoughToSpin } from '../utils/entryList';
 import { createId } from '../utils/random';
 import { createSpinPlan } from '../utils/spinPlan';
 import type { WheelEntry } from '../utils/wheelEntry';
@@ -27,7 +27,7 @@ interface WheelSpin {
   /** Null while the wheel is idle. */
   spin: Spin | null;
   motion: WheelMotion;
-  /** Does nothing during a spin, or with too few entries. */
+  /** Does nothing during a spin, under another screen, or with too few entries. */
   startSpin: (wheelKind: WheelKind, entries: WheelEntry[]) => void;
 }
 
@@ -73,7 +73,7 @@ export function useWheelSpin(): WheelSpin {
   }
 
   function startSpin(wheelKind: WheelKind, entries: WheelEntry[]): void {
-    if (isSpinning.current || entries.length < MIN_SPIN_ENTRY_COUNT) {
+    if (isSpinning.current || !navigation.isFocused() || !hasEnoughToSpin(entries)) {
       return;
     }
     const plan = createSpinPlan(entries, restingAngle, getRandomBytes);

@@ -58,7 +58,9 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
 
   function deleteEntry(entry: WheelEntry): void {
     removeWithUndo([entry]);
-    showList();
+    skipConfirmation();
+    // Also closes the entry's Details and Result screens.
+    navigation.reset({ index: 1, routes: [{ name: 'Wheel' }, { name: 'EntryList' }] });
   }
 
   const categorySheet = isPickingCategory && (

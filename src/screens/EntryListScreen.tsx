@@ -7,27 +7,24 @@ import { EntryListToolbar } from '../components/EntryList/EntryListToolbar';
 import { EntryRow } from '../components/EntryList/EntryRow';
 import { Dialog } from '../components/Popups/Dialog';
 import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
-import { API_FAILURE_CONTENT } from '../components/Search/searchStatusContent';
 import { EntryOptionsSheet } from '../components/Sheets/EntryOptionsSheet';
 import { Screen } from '../components/UI/Screen';
 import { ScreenFooter } from '../components/UI/ScreenFooter';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { StatusMessage } from '../components/UI/StatusMessage';
-import { showToast } from '../components/UI/Toast';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useEntryActions } from '../hooks/useEntryActions';
+import { useEntryRefresh } from '../hooks/useEntryRefresh';
 import { useRefreshControl } from '../hooks/useRefreshControl';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useAppSelector } from '../store/hooks';
 import { selectActiveList } from '../store/slices/wheelSlice';
-import { refreshEntries } from '../store/thunks/refreshEntries';
 import { SPACING } from '../theme';
+import { formatPlaceCount } from '../utils/countText';
 import { getIncludedEntries } from '../utils/exclusion';
 import { getSegmentColors } from '../utils/segmentColors';
-import { formatPlaceCount } from '../utils/text';
 import type { WheelEntry } from '../utils/wheelEntry';
 
 export function EntryListScreen(): ReactElement {
-  const dispatch = useAppDispatch();
   const list = useAppSelector(selectActiveList);
   const now = useCurrentTime();
   const { removeWithUndo } = useEntryActions();
@@ -37,12 +34,7 @@ export function EntryListScreen(): ReactElement {
   const includedEntries = getIncludedEntries(list.entries, now);
   const isEmpty = list.entries.length === 0;
 
-  const { refreshControl, startRefresh } = useRefreshControl(async () => {
-    const failure = await dispatch(refreshEntries());
-    if (failure) {
-      showToast(API_FAILURE_CONTENT[failure].title);
-    }
-  });
+  const { refreshControl } = useRefreshControl(useEntryRefresh());
 
   function getSegmentColor(entry: WheelEntry): string | undefined {
     const index = includedEntries.indexOf(entry);
@@ -80,7 +72,7 @@ export function EntryListScreen(): ReactElement {
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       >
-        <EntryListToolbar list={list} now={now} onRefresh={startRefresh} />
+        <EntryListToolbar list={list} now={now} />
         {list.entries.map(entry => (
           <EntryRow
             key={entry.id}

@@ -12,14 +12,13 @@ import type { ScreenProps } from '../navigation/routes';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { addEntries, selectEntries } from '../store/slices/wheelSlice';
+import { formatCount, formatPlaceCount } from '../utils/countText';
 import {
   classifyPastedNames,
   isAccepted,
   MAX_PASTE_LENGTH,
   parsePastedNames,
 } from '../utils/pastedNames';
-import { formatCount } from '../utils/restaurantText';
-import { formatPlaceCount } from '../utils/text';
 import { createCustomEntry } from '../utils/wheelEntry';
 
 export function PasteEntriesScreen({ navigation }: ScreenProps<'PasteEntries'>): ReactElement {

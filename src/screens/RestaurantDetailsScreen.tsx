@@ -27,7 +27,7 @@ export function RestaurantDetailsScreen({
   navigation,
   route,
 }: ScreenProps<'RestaurantDetails'>): ReactElement {
-  const { restaurant, savedEntry, refreshProblem, retryRefresh } = useLatestRestaurant(
+  const { restaurant, savedEntry, refreshFailure, retryRefresh } = useLatestRestaurant(
     route.params.restaurant,
   );
   const { addRestaurant, removeWithUndo } = useEntryActions();
@@ -45,7 +45,7 @@ export function RestaurantDetailsScreen({
         }}
       />
       <ScrollView contentContainerStyle={styles.content}>
-        {refreshProblem && <RefreshNotice problem={refreshProblem} onRetry={retryRefresh} />}
+        {refreshFailure && <RefreshNotice failure={refreshFailure} onRetry={retryRefresh} />}
         <RestaurantImage restaurant={restaurant} iconSize={72} style={styles.image} />
         <View>
           <AppText role="heading" variant="title">

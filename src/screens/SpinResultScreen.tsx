@@ -29,7 +29,7 @@ export function SpinResultScreen({ navigation, route }: ScreenProps<'SpinResult'
   const paddingBottom = useBottomPadding();
   const now = useCurrentTime();
   const { shareText } = useLinking();
-  const { restaurant, savedEntry, refreshProblem } = useLatestRestaurant(entry);
+  const { restaurant, savedEntry, refreshFailure } = useLatestRestaurant(entry);
   const quickSpinFilters = useAppSelector(selectQuickSpinFilters);
   const unit = useAppSelector(selectUnit);
 
@@ -67,7 +67,7 @@ export function SpinResultScreen({ navigation, route }: ScreenProps<'SpinResult'
           <SelectedRestaurantCard
             restaurant={restaurant}
             notes={savedEntry?.notes ?? null}
-            isUnlisted={refreshProblem === 'unlisted'}
+            isUnlisted={refreshFailure === 'unlisted'}
             now={now}
           />
           {entry.source === 'found' && <SourceAttribution />}

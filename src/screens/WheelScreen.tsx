@@ -15,8 +15,8 @@ import { useWheelSpin } from '../hooks/useWheelSpin';
 import type { ScreenProps, WheelKind } from '../navigation/routes';
 import { useAppSelector } from '../store/hooks';
 import { selectActiveList } from '../store/slices/wheelSlice';
-import { type EntryList, MIN_SPIN_ENTRY_COUNT } from '../utils/entryList';
-import { formatPlaceCount } from '../utils/text';
+import { formatPlaceCount } from '../utils/countText';
+import { type EntryList, hasEnoughToSpin } from '../utils/entryList';
 
 function formatListLabel({ name, entries }: EntryList, includedCount: number): string {
   const includedPrefix = includedCount < entries.length ? `${includedCount} of ` : '';
@@ -32,12 +32,11 @@ export function WheelScreen({ navigation, route }: ScreenProps<'Wheel'>): ReactE
   const quickSpin = useQuickSpin();
   const [isManagingLists, setIsManagingLists] = useState(false);
   const scrollView = useRef<ScrollView>(null);
-  const canSpin = wheelEntries.saved.length >= MIN_SPIN_ENTRY_COUNT;
+  const canSpin = hasEnoughToSpin(wheelEntries.saved);
   const requestedSpin = route.params?.requestedSpin;
 
   const startRequestedSpin = useEffectEvent((wheelKind: WheelKind) => {
     navigation.setParams({ requestedSpin: undefined });
-    setIsManagingLists(false);
     startSpin(wheelKind, wheelEntries[wheelKind]);
   });
 
@@ -57,6 +56,11 @@ export function WheelScreen({ navigation, route }: ScreenProps<'Wheel'>): ReactE
       quickSpin.cancelSearch();
       startSpin('saved', wheelEntries.saved);
     }
+  }
+
+  function showLists(): void {
+    quickSpin.cancelSearch();
+    setIsManagingLists(true);
   }
 
   const overlay = isManagingLists ? (
@@ -83,7 +87,7 @@ export function WheelScreen({ navigation, route }: ScreenProps<'Wheel'>): ReactE
               : formatListLabel(activeList, wheelEntries.saved.length)
           }
           isDisabled={isSpinning}
-          onListPress={() => setIsManagingLists(true)}
+          onListPress={showLists}
         />
         <Wheel
           names={(spin?.entries ?? wheelEntries.saved).map(entry => entry.name)}

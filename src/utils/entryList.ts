@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type WheelEntry, wheelEntrySchema } from './wheelEntry';
 
-export const MIN_SPIN_ENTRY_COUNT = 2;
+const MIN_SPIN_ENTRY_COUNT = 2;
 export const MAX_ENTRY_COUNT = 30;
 export const MAX_LIST_COUNT = 20;
 export const LIST_FULL_MESSAGE = `The wheel holds up to ${MAX_ENTRY_COUNT} places`;
@@ -17,10 +17,14 @@ export const entryListSchema = z.object({
 });
 export type EntryList = z.infer<typeof entryListSchema>;
 
-export type InsertionError = 'duplicate' | 'listFull';
+type InsertionFailure = 'duplicate' | 'listFull';
 
 export function createEntryList(id: string, name: string): EntryList {
   return { id, name, entries: [], nextSortIndex: 0 };
+}
+
+export function hasEnoughToSpin(entries: unknown[]): boolean {
+  return entries.length >= MIN_SPIN_ENTRY_COUNT;
 }
 
 /** Matches a found restaurant by `providerId` and a custom entry by `id`. */
@@ -33,7 +37,7 @@ export function findEntry(
   );
 }
 
-export function getInsertionError(list: EntryList, entry: WheelEntry): InsertionError | null {
+export function getInsertionFailure(list: EntryList, entry: WheelEntry): InsertionFailure | null {
   if (findEntry(list.entries, entry)) {
     return 'duplicate';
   }

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@noshwheel/contract';
 
-import { convertToRadians } from './wheelGeometry';
+import { convertToRadians } from './radians';
 import type { MapRegion } from '../services/PlatformComponents';
 
 const METERS_PER_LATITUDE_DEGREE = 111_320;

@@ -1,8 +1,9 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { MAX_ENTRY_COUNT } from './entryList';
+import { getNameKey } from './nameMatching';
 import { MAX_NAME_LENGTH } from './restaurantSnapshot';
-import { getNameKey, normalizeLine } from './text';
+import { normalizeLine } from './text';
 
 export const MAX_PASTE_LENGTH = 5_000;
 

@@ -1,5 +1,6 @@
 import type { PriceLevel } from '@noshwheel/contract';
 
+import { formatReviewCount } from './countText';
 import { describeDistance, type DistanceUnit } from './distance';
 import type { RestaurantSnapshot } from './restaurantSnapshot';
 import { joinParts } from './text';
@@ -13,22 +14,12 @@ const PRICE_DESCRIPTIONS: Record<PriceLevel, string> = {
   4: 'Very expensive',
 };
 
-const countFormat = new Intl.NumberFormat('en-US');
-
 export function formatPrice(priceLevel: PriceLevel): string {
   return '$'.repeat(priceLevel);
 }
 
 export function describePrice(priceLevel: PriceLevel): string {
   return PRICE_DESCRIPTIONS[priceLevel];
-}
-
-export function formatCount(count: number): string {
-  return countFormat.format(count);
-}
-
-export function formatReviewCount(reviewCount: number): string {
-  return `${formatCount(reviewCount)} ${reviewCount === 1 ? 'review' : 'reviews'}`;
 }
 
 export function describeRestaurant(restaurant: RestaurantSnapshot, unit: DistanceUnit): string {

@@ -1,7 +1,7 @@
-import { calculateDistanceMeters } from '@noshwheel/contract';
 import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 
+import { isSamePosition } from './coordinates';
 import { DAY_MS } from './duration';
 import {
   createFilterParameters,
@@ -10,25 +10,23 @@ import {
   searchRequestSchema,
 } from './searchRequest';
 import { resultSetSchema } from './searchResults';
-import { countUtf8Bytes } from './text';
+import { countUtf8Bytes } from './utf8';
 
-export const MAX_CACHED_SEARCH_COUNT = 10;
-export const MAX_CACHE_BYTES = 1_000_000;
+const MAX_CACHED_SEARCH_COUNT = 10;
+const MAX_CACHE_BYTES = 1_000_000;
 const MAX_CACHE_AGE_MS = DAY_MS;
-/** Successive position fixes of a stationary device differ by up to this distance. */
-const SAME_AREA_TOLERANCE_METERS = 250;
 
 export const cachedSearchSchema = z.object({
   request: searchRequestSchema,
   resultSet: resultSetSchema,
 });
-export type CachedSearch = z.infer<typeof cachedSearchSchema>;
+type CachedSearch = z.infer<typeof cachedSearchSchema>;
 
 function isSameArea(first: SearchArea, second: SearchArea): boolean {
   if (first.mode === 'zip' || second.mode === 'zip') {
     return shallowEqual(first, second);
   }
-  return calculateDistanceMeters(first, second) <= SAME_AREA_TOLERANCE_METERS;
+  return isSamePosition(first, second);
 }
 
 function isSameRequest(first: SearchRequest, second: SearchRequest): boolean {

@@ -1,8 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-/** Hermes has this global, but React Native's types omit it. */
-declare const TextEncoder: new () => { encode(text: string): Uint8Array };
-
 const ELLIPSIS = '…';
 const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 /** Zero-width spaces and direction controls. Joiners stay, since emoji and Persian need them. */
@@ -26,30 +23,6 @@ export function truncateText(text: string, maxGraphemeCount: number): string {
   }
   const prefix = graphemes.slice(0, maxGraphemeCount - 1).join('');
   return prefix.trimEnd() + ELLIPSIS;
-}
-
-/** Names that differ only in case, spacing, accents or apostrophes have the same key. */
-export function getNameKey(name: string): string {
-  return normalizeLine(name)
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F'‘’]/g, '')
-    .toLowerCase();
-}
-
-export function findByName<Item extends { name: string }>(
-  items: Item[],
-  name: string,
-): Item | undefined {
-  const nameKey = getNameKey(name);
-  return items.find(item => getNameKey(item.name) === nameKey);
-}
-
-export function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
-
-export function formatPlaceCount(count: number): string {
-  return count === 1 ? '1 place' : `${count} places`;
 }
 
 /** Joins the parts that are not null, false or empty. */

@@ -5,7 +5,7 @@ import { DAY_MS } from './duration';
 import { convertToLocalTime, formatTimeOfDay, parseLocalTime } from './localTime';
 import type { OpeningHours } from './openStatus';
 
-export interface DailyHours {
+interface DailyHours {
   dayLabel: string;
   rangeLabels: string[];
 }

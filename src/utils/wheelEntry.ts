@@ -1,13 +1,13 @@
 import { CATEGORY_ALIASES, getCategoryLabel, timestampSchema } from '@noshwheel/contract';
 import { z } from 'zod';
 
+import { getNameKey } from './nameMatching';
 import { createId, type RandomByteSource } from './random';
 import {
   createSnapshot,
   type RestaurantSnapshot,
   restaurantSnapshotSchema,
 } from './restaurantSnapshot';
-import { getNameKey } from './text';
 
 export const wheelEntrySchema = restaurantSnapshotSchema.extend({
   id: z.string(),
@@ -16,7 +16,7 @@ export const wheelEntrySchema = restaurantSnapshotSchema.extend({
   addedAt: timestampSchema,
   /** Assigned by the list that the entry is added to. */
   sortIndex: z.int(),
-  /** The end of a skip. */
+  /** The end of a skip. `indefinite` lasts until an opening is known or the user ends it. */
   excludedUntil: z.union([timestampSchema, z.literal('indefinite')]).nullable(),
   isUnlisted: z.boolean(),
 });

@@ -1,6 +1,8 @@
 // Angles are in degrees, clockwise from the pointer at the top. At rotation 0, the center of
 // segment 0 is under the pointer. Lengths are in SVG units from the center of the wheel.
 
+import { convertToRadians } from './radians';
+
 export const WHEEL_RADIUS = 180;
 export const SEGMENT_RADIUS = 167;
 export const HUB_RADIUS = 27;
@@ -24,10 +26,6 @@ export function getSegmentAngle(segmentCount: number): number {
 export function getSegmentIndexAtAngle(rotationAngle: number, segmentCount: number): number {
   'worklet';
   return Math.round(normalizeAngle(-rotationAngle) / getSegmentAngle(segmentCount)) % segmentCount;
-}
-
-export function convertToRadians(angle: number): number {
-  return (angle * Math.PI) / 180;
 }
 
 export function getPointAtAngle(angle: number, radius: number): Point {

@@ -1,7 +1,8 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { convertToRadians } from './radians';
 import { truncateText } from './text';
-import { convertToRadians, getSegmentAngle, HUB_RADIUS, SEGMENT_RADIUS } from './wheelGeometry';
+import { getSegmentAngle, HUB_RADIUS, SEGMENT_RADIUS } from './wheelGeometry';
 
 /** A label runs along its segment's center line, between these two radii, and ends at the outer. */
 export const LABEL_OUTER_RADIUS = SEGMENT_RADIUS - 12;
@@ -19,6 +20,9 @@ const GLYPH_WIDTHS = [
   { pattern: /^[mwMW…]/, widthEm: 1.06 },
   { pattern: /^[a-z0-9]/, widthEm: 0.68 },
   { pattern: /^[A-Z&-]/, widthEm: 0.8 },
+  { pattern: /^[\u0590-\u06FF\u0E00-\u0E7F]/, widthEm: 0.7 }, // Hebrew, Arabic, Thai
+  { pattern: /^[α-ωа-я]/, widthEm: 0.8 },
+  { pattern: /^[Α-ΩА-Я]/, widthEm: 1.06 },
 ];
 /** Covers emoji, CJK and the other scripts that a system font draws. */
 const DEFAULT_GLYPH_WIDTH_EM = 1.4;

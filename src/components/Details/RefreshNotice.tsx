@@ -3,16 +3,16 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
-import type { RefreshProblem } from '../../hooks/useLatestRestaurant';
+import type { RefreshFailure } from '../../hooks/useLatestRestaurant';
 import { Notice } from '../UI/Notice';
 
 interface RefreshNoticeProps {
-  problem: RefreshProblem;
+  failure: RefreshFailure;
   onRetry: () => void;
 }
 
-export function RefreshNotice({ problem, onRetry }: RefreshNoticeProps): ReactElement {
-  switch (problem) {
+export function RefreshNotice({ failure, onRetry }: RefreshNoticeProps): ReactElement {
+  switch (failure) {
     case 'unlisted':
       return <Notice icon={MapPinOff} message="No longer listed — showing saved details" />;
     case 'offline':

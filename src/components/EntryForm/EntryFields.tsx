@@ -6,7 +6,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { SPACING } from '../../theme';
 import { MAX_NOTES_LENGTH } from '../../utils/formSchemas';
-import { findByName } from '../../utils/text';
+import { findByName } from '../../utils/nameMatching';
 import type { CustomEntryInput, WheelEntry } from '../../utils/wheelEntry';
 import { AppText } from '../UI/AppText';
 import { FormField } from '../UI/FormField';

@@ -13,7 +13,7 @@ import { Section } from '../UI/Section';
 
 const MAX_ROW_COUNT = 50;
 
-const STATUS_REMARKS: Record<PastedNameStatus, string | null> = {
+const STATUS_MESSAGES: Record<PastedNameStatus, string | null> = {
   new: null,
   duplicate: 'This name will be on the wheel more than once',
   tooLong: `Longer than ${MAX_NAME_LENGTH} characters`,
@@ -32,7 +32,7 @@ export function PastedNameList({ title, pastedNames }: PastedNameListProps): Rea
   return (
     <Section title={`${title} (${pastedNames.length})`}>
       {pastedNames.slice(0, MAX_ROW_COUNT).map((pastedName, index) => {
-        const remark = STATUS_REMARKS[pastedName.status];
+        const message = STATUS_MESSAGES[pastedName.status];
         return (
           <View key={index} accessible style={styles.row}>
             {isAccepted(pastedName) ? (
@@ -42,9 +42,9 @@ export function PastedNameList({ title, pastedNames }: PastedNameListProps): Rea
             )}
             <View style={styles.text}>
               <AppText numberOfLines={2}>{pastedName.name}</AppText>
-              {remark !== null && (
+              {message !== null && (
                 <AppText variant="caption" color="warning">
-                  {remark}
+                  {message}
                 </AppText>
               )}
             </View>

@@ -1,31 +1,24 @@
-import Clock from 'lucide-react-native/icons/clock';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ExpiredHoursNotice } from './ExpiredHoursNotice';
 import { useLinking } from '../../hooks/useLinking';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme';
 import { type EntryList, MAX_ENTRY_COUNT } from '../../utils/entryList';
-import { getOpenStatus } from '../../utils/openStatus';
 import { formatListShareText } from '../../utils/shareText';
-import { formatPlaceCount } from '../../utils/text';
 import { AppText } from '../UI/AppText';
 import { Button } from '../UI/Button';
-import { Notice } from '../UI/Notice';
 
 interface EntryListToolbarProps {
   list: EntryList;
   now: number;
-  onRefresh: () => void;
 }
 
-export function EntryListToolbar({ list, now, onRefresh }: EntryListToolbarProps): ReactElement {
+export function EntryListToolbar({ list, now }: EntryListToolbarProps): ReactElement {
   const navigation = useAppNavigation();
   const { shareText } = useLinking();
-  const expiredCount = list.entries.filter(
-    entry => !entry.isUnlisted && getOpenStatus(entry, now).kind === 'expired',
-  ).length;
 
   return (
     <View style={styles.toolbar}>
@@ -47,13 +40,7 @@ export function EntryListToolbar({ list, now, onRefresh }: EntryListToolbarProps
           />
         )}
       </View>
-      {expiredCount > 0 && (
-        <Notice
-          icon={Clock}
-          message={`Hours are out of date for ${formatPlaceCount(expiredCount)}`}
-          action={{ label: 'Refresh', onPress: onRefresh }}
-        />
-      )}
+      <ExpiredHoursNotice entries={list.entries} now={now} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Dialog } from './Dialog';
 import type { EntryList } from '../../utils/entryList';
 import { listNameFormSchema } from '../../utils/formSchemas';
-import { findByName } from '../../utils/text';
+import { findByName } from '../../utils/nameMatching';
 import { FormField } from '../UI/FormField';
 
 interface ListNameDialogProps {

@@ -6,14 +6,10 @@ import { useColors } from '../../hooks/useColors';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnit } from '../../store/slices/settingsSlice';
 import { ICON_SIZES, SPACING, TEXT_STYLES } from '../../theme';
+import { formatCount, formatReviewCount } from '../../utils/countText';
 import { formatDistance } from '../../utils/distance';
 import type { RestaurantSnapshot } from '../../utils/restaurantSnapshot';
-import {
-  describeRestaurant,
-  formatCount,
-  formatPrice,
-  formatReviewCount,
-} from '../../utils/restaurantText';
+import { describeRestaurant, formatPrice } from '../../utils/restaurantText';
 import { joinParts } from '../../utils/text';
 import { AppText } from '../UI/AppText';
 

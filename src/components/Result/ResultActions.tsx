@@ -5,15 +5,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useEntryActions } from '../../hooks/useEntryActions';
+import { useOpenSearch } from '../../hooks/useOpenSearch';
 import { useWheelEntries } from '../../hooks/useWheelEntries';
 import { type RouteParams, useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { removeQuickSpinEntry } from '../../store/slices/quickSpinSlice';
-import { updateSettings } from '../../store/slices/settingsSlice';
-import { selectActiveList, setExclusions } from '../../store/slices/wheelSlice';
+import { selectActiveList } from '../../store/slices/wheelSlice';
 import { SPACING } from '../../theme';
-import { findEntry, MIN_SPIN_ENTRY_COUNT } from '../../utils/entryList';
-import { getNextDayRollover } from '../../utils/exclusion';
+import { findEntry, hasEnoughToSpin } from '../../utils/entryList';
 import type { RestaurantSnapshot } from '../../utils/restaurantSnapshot';
 import type { WheelEntry } from '../../utils/wheelEntry';
 import { DirectionsButton, DirectionsHint } from '../Restaurant/DirectionsButton';
@@ -31,10 +30,11 @@ export function ResultActions({ result, restaurant, now }: ResultActionsProps): 
   const { entry, wheelKind, selectionKind } = result;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { addRestaurant, removeWithUndo } = useEntryActions();
+  const { addRestaurant, removeWithUndo, skipEntryToday } = useEntryActions();
+  const openSearch = useOpenSearch();
   const activeList = useAppSelector(selectActiveList);
   const wheelEntries = useWheelEntries(now)[wheelKind];
-  const canSpin = wheelEntries.length >= MIN_SPIN_ENTRY_COUNT;
+  const canSpin = selectionKind === 'spin' && hasEnoughToSpin(wheelEntries);
   // Undefined after the entry is removed on the Details screen.
   const removableEntry = canSpin ? findEntry(wheelEntries, entry) : undefined;
   const isSaved = findEntry(activeList.entries, entry) !== undefined;
@@ -52,23 +52,19 @@ export function ResultActions({ result, restaurant, now }: ResultActionsProps): 
     }
   }
 
-  function skipEntry({ id }: WheelEntry): void {
-    dispatch(setExclusions([{ entryId: id, excludedUntil: getNextDayRollover(now) }]));
+  function skipEntry(wheelEntry: WheelEntry): void {
+    skipEntryToday(wheelEntry);
     selectFromOtherEntries();
   }
 
   function removeEntry(wheelEntry: WheelEntry): void {
     if (wheelKind === 'saved') {
-      removeWithUndo([wheelEntry]);
+      // At the bottom, the toast would cover the next result's buttons.
+      removeWithUndo([wheelEntry], 'top');
     } else {
       dispatch(removeQuickSpinEntry(wheelEntry.id));
     }
     selectFromOtherEntries();
-  }
-
-  function editFilters(): void {
-    dispatch(updateSettings({ searchMode: 'near' }));
-    navigation.replace('RestaurantSearch', { showFilters: true });
   }
 
   return (
@@ -85,7 +81,11 @@ export function ResultActions({ result, restaurant, now }: ResultActionsProps): 
           <Button label="Spin again" icon={RotateCw} variant="outline" onPress={spinAgain} />
         )}
         {selectionKind === 'onlyMatch' && (
-          <Button label="Change filters" variant="outline" onPress={editFilters} />
+          <Button
+            label="Change filters"
+            variant="outline"
+            onPress={() => openSearch('near', { showFilters: true })}
+          />
         )}
       </ButtonRow>
       <View>

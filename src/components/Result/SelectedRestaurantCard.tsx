@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Pencil from 'lucide-react-native/icons/pencil';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -37,17 +38,24 @@ export function SelectedRestaurantCard({
 }: SelectedRestaurantCardProps): ReactElement {
   // In a short window, the image would push Directions off the screen.
   const hasImage = !useIsWindowShort();
-  const status = getOpenStatus(restaurant, now);
+
+  function getStatusFact(): FactProps {
+    if (restaurant.providerId === null) {
+      return { icon: Pencil, text: 'One of your own' };
+    }
+    if (isUnlisted) {
+      return { icon: MapPinOff, text: 'No longer listed', color: 'warning' };
+    }
+    const { kind, label } = getOpenStatus(restaurant, now);
+    return { icon: Clock, text: label, color: OPEN_STATUS_COLORS[kind] };
+  }
+
   return (
     <Card>
       {hasImage && <RestaurantImage restaurant={restaurant} iconSize={60} style={styles.image} />}
       <View style={styles.facts}>
         <RestaurantSummary restaurant={restaurant} />
-        {isUnlisted ? (
-          <Fact icon={MapPinOff} text="No longer listed" color="warning" />
-        ) : (
-          <Fact icon={Clock} text={status.label} color={OPEN_STATUS_COLORS[status.kind]} />
-        )}
+        <Fact {...getStatusFact()} />
         {restaurant.address !== null && <Fact icon={MapPin} text={restaurant.address} />}
         {notes !== null && <Fact icon={StickyNote} text={notes} />}
       </View>

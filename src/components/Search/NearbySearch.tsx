@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 
-import { LocationFailureMessage, LocationFallbackNotice } from './LocationFailureMessage';
+import { LocationFailureMessage, LocationFallbackNotice } from './LocationFailureViews';
 import { ResultList } from './ResultList';
 import type { SearchModeProps } from './SearchModeProps';
 import { useAppForeground } from '../../hooks/useAppForeground';

@@ -6,8 +6,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveList } from '../../store/slices/wheelSlice';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
-import { MIN_SPIN_ENTRY_COUNT } from '../../utils/entryList';
-import { getIncludedEntries } from '../../utils/exclusion';
+import { hasEnoughToSpin } from '../../utils/entryList';
+import { createClosedExclusions, getIncludedEntries } from '../../utils/exclusion';
 import { joinParts } from '../../utils/text';
 import { AppText } from '../UI/AppText';
 import { Button } from '../UI/Button';
@@ -16,8 +16,16 @@ import { ScreenFooter } from '../UI/ScreenFooter';
 export function SearchFooter(): ReactElement {
   const navigation = useAppNavigation();
   const list = useAppSelector(selectActiveList);
-  const includedCount = getIncludedEntries(list.entries, useCurrentTime()).length;
+  const now = useCurrentTime();
+  const includedEntries = getIncludedEntries(list.entries, now);
+  const includedCount = includedEntries.length;
   const excludedCount = list.entries.length - includedCount;
+
+  function requestSpin(): void {
+    // With closed restaurants on it, the wheel first offers to skip them.
+    const hasClosedEntries = createClosedExclusions(includedEntries, now).length > 0;
+    navigation.popTo('Wheel', hasClosedEntries ? undefined : { requestedSpin: 'saved' });
+  }
 
   return (
     <ScreenFooter>
@@ -37,8 +45,8 @@ export function SearchFooter(): ReactElement {
         </View>
         <Button
           label="Spin"
-          isDisabled={includedCount < MIN_SPIN_ENTRY_COUNT}
-          onPress={() => navigation.popTo('Wheel', { requestedSpin: 'saved' })}
+          isDisabled={!hasEnoughToSpin(includedEntries)}
+          onPress={requestSpin}
           style={styles.button}
         />
       </View>

@@ -8,9 +8,7 @@ import type { ReactElement } from 'react';
 import { Sheet } from './Sheet';
 import { useEntryActions } from '../../hooks/useEntryActions';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAppDispatch } from '../../store/hooks';
-import { setExclusions } from '../../store/slices/wheelSlice';
-import { getNextDayRollover, isExcluded } from '../../utils/exclusion';
+import { isExcluded } from '../../utils/exclusion';
 import type { WheelEntry } from '../../utils/wheelEntry';
 import { ListRow } from '../UI/ListRow';
 
@@ -21,9 +19,8 @@ interface EntryOptionsSheetProps {
 }
 
 export function EntryOptionsSheet({ entry, now, onClose }: EntryOptionsSheetProps): ReactElement {
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { removeWithUndo } = useEntryActions();
+  const { removeWithUndo, skipEntryToday, includeEntries } = useEntryActions();
   const isSkipped = isExcluded(entry, now);
 
   function runOption(action: () => void): void {
@@ -32,8 +29,11 @@ export function EntryOptionsSheet({ entry, now, onClose }: EntryOptionsSheetProp
   }
 
   function toggleExclusion(): void {
-    const excludedUntil = isSkipped ? null : getNextDayRollover(now);
-    dispatch(setExclusions([{ entryId: entry.id, excludedUntil }]));
+    if (isSkipped) {
+      includeEntries([entry]);
+    } else {
+      skipEntryToday(entry);
+    }
   }
 
   return (

@@ -1,12 +1,10 @@
-import type { SearchMode } from '@noshwheel/contract';
 import type { ReactElement } from 'react';
 
 import { Sheet } from './Sheet';
+import { useOpenSearch } from '../../hooks/useOpenSearch';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAppDispatch } from '../../store/hooks';
-import { updateSettings } from '../../store/slices/settingsSlice';
 import type { QuickSpinFailure } from '../../store/thunks/createQuickSpin';
-import { LocationFailureMessage } from '../Search/LocationFailureMessage';
+import { LocationFailureMessage } from '../Search/LocationFailureViews';
 import { API_FAILURE_CONTENT, NO_RESULTS_CONTENT } from '../Search/searchStatusContent';
 import { StatusMessage } from '../UI/StatusMessage';
 
@@ -25,16 +23,11 @@ export function QuickSpinFailureSheet({
   onRetry,
   onClose,
 }: QuickSpinFailureSheetProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const openSearch = useOpenSearch();
   const navigation = useAppNavigation();
-  const offlineAction = canSpinList
+  const alternativeAction = canSpinList
     ? { label: 'Spin my list', onPress: onSpinList }
     : { label: 'Add my own', onPress: () => navigation.navigate('EntryForm') };
-
-  function openSearch(searchMode: SearchMode, showFilters = false): void {
-    dispatch(updateSettings({ searchMode }));
-    navigation.navigate('RestaurantSearch', { showFilters });
-  }
 
   return (
     <Sheet title="Open near me" onClose={onClose}>
@@ -49,14 +42,16 @@ export function QuickSpinFailureSheet({
       {result.status === 'searchFailed' && (
         <StatusMessage
           {...API_FAILURE_CONTENT[result.failure]}
-          actions={[{ label: 'Retry', onPress: onRetry }, offlineAction]}
+          actions={[{ label: 'Retry', onPress: onRetry }, alternativeAction]}
         />
       )}
       {result.status === 'noResults' && (
         <StatusMessage
           {...NO_RESULTS_CONTENT}
           description="Places that close within 30 minutes are left out."
-          actions={[{ label: 'Change filters', onPress: () => openSearch('near', true) }]}
+          actions={[
+            { label: 'Change filters', onPress: () => openSearch('near', { showFilters: true }) },
+          ]}
         />
       )}
     </Sheet>

@@ -1,7 +1,6 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 
-import { MessageScreen } from './MessageScreen';
+import { CrashScreen } from './CrashScreen';
 import type { CrashReporter } from '../../services/Services';
 
 interface ErrorBoundaryProps {
@@ -25,18 +24,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   }
 
   render(): ReactNode {
-    if (!this.state.hasError) {
-      return this.props.children;
-    }
-    return (
-      <MessageScreen
-        icon={TriangleAlert}
-        title="Something went wrong"
-        description="Sorry about that. Your lists are safe."
-        actions={[
-          { label: 'Back to the wheel', onPress: () => this.setState({ hasError: false }) },
-        ]}
-      />
+    return this.state.hasError ? (
+      <CrashScreen onReset={() => this.setState({ hasError: false })} />
+    ) : (
+      this.props.children
     );
   }
 }

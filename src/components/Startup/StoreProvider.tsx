@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 
-import { ReadFaultScreen } from './ReadFaultScreen';
+import { ReadFailureScreen } from './ReadFailureScreen';
 import { WriteFailureNotice } from './WriteFailureNotice';
 import { useAppForeground } from '../../hooks/useAppForeground';
 import { useStoreLoader } from '../../hooks/useStoreLoader';
@@ -23,7 +24,7 @@ export function StoreProvider({ children }: StoreProviderProps): ReactElement {
     case 'loading':
       return <Screen backgroundColor="secondary" />;
     case 'failed':
-      return <ReadFaultScreen readFault={loadState.readFault} onRetry={retryLoad} />;
+      return <ReadFailureScreen readFailure={loadState.readFailure} onRetry={retryLoad} />;
     case 'ready':
       return <LoadedStoreProvider {...loadState.persistedStore}>{children}</LoadedStoreProvider>;
   }
@@ -40,6 +41,11 @@ function LoadedStoreProvider({
     () => network.subscribe(isOffline => store.dispatch(setOffline(isOffline))),
     [network, store],
   );
+  // Leaving the app may be the last opportunity to complete a failed write.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', retryWrites);
+    return () => subscription.remove();
+  }, [retryWrites]);
   useAppForeground(() => store.dispatch(deleteExpiredSearches(Date.now())));
 
   return (

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useContext, useEffect } from 'react'
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
-import { hideToast } from './Toast';
+import { moveToastToTop } from './Toast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -25,8 +25,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
   const navigation = useContext(NavigationContext);
   useHardwareBack(onClose);
   useAnnouncement(label);
-  // A toast is drawn above every screen, where it would cover the overlay's controls.
-  useEffect(hideToast, []);
+  // A toast is drawn above every screen, and at the bottom it would cover the overlay's controls.
+  useEffect(moveToastToTop, []);
 
   // The iOS back swipe would close the screen under the overlay.
   useEffect(() => {

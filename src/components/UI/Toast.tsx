@@ -1,6 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import ToastMessage, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastMessage, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastPosition,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
@@ -17,20 +23,37 @@ const FOOTER_CLEARANCE = 72;
 
 type ToastProps = ToastConfigParams<{ action?: ButtonAction }>;
 
-export function showToast(message: string, action?: ButtonAction): void {
+interface ToastOptions {
+  action?: ButtonAction;
+  position?: ToastPosition;
+}
+
+let visibleToast: ToastShowParams | null = null;
+
+export function showToast(
+  message: string,
+  { action, position = 'bottom' }: ToastOptions = {},
+): void {
   announceMessage(message);
   // On Android, the keyboard would cover the toast.
   Keyboard.dismiss();
-  ToastMessage.show({
-    type: 'message',
+  visibleToast = {
     text1: message,
     props: { action },
+    position,
     visibilityTime: action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS,
-  });
+  };
+  ToastMessage.show(visibleToast);
 }
 
-export function hideToast(): void {
-  ToastMessage.hide();
+export function moveToastToTop(): void {
+  if (visibleToast) {
+    ToastMessage.show({ ...visibleToast, position: 'top' });
+  }
+}
+
+function clearVisibleToast(): void {
+  visibleToast = null;
 }
 
 function Toast({ text1, isVisible, hide, props: { action } }: ToastProps): ReactElement | null {
@@ -69,12 +92,16 @@ function Toast({ text1, isVisible, hide, props: { action } }: ToastProps): React
 const TOAST_CONFIG: ToastConfig = { message: toastProps => <Toast {...toastProps} /> };
 
 export function ToastHost(): ReactElement {
+  const topOffset = useSafeAreaInsets().top + SPACING.xs;
   const bottomOffset = useBottomPadding() + FOOTER_CLEARANCE;
+  useEffect(() => clearVisibleToast, []);
+
   return (
     <ToastMessage
       config={TOAST_CONFIG}
       type="message"
-      position="bottom"
+      topOffset={topOffset}
+      onHide={clearVisibleToast}
       bottomOffset={bottomOffset}
     />
   );

@@ -9,9 +9,9 @@ import {
   renameList,
   selectLists,
 } from '../../store/slices/wheelSlice';
+import { formatPlaceCount } from '../../utils/countText';
 import type { EntryList } from '../../utils/entryList';
 import { createId } from '../../utils/random';
-import { formatPlaceCount } from '../../utils/text';
 import { Dialog } from '../Popups/Dialog';
 import { ListNameDialog } from '../Popups/ListNameDialog';
 import { ListsSheet } from '../Sheets/ListsSheet';

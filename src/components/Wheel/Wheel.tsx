@@ -10,7 +10,7 @@ import { WheelPointer } from './WheelPointer';
 import { useColors } from '../../hooks/useColors';
 import type { WheelMotion } from '../../hooks/useWheelAnimation';
 import { RADII, SPACING } from '../../theme';
-import { formatPlaceCount } from '../../utils/text';
+import { formatPlaceCount } from '../../utils/countText';
 import { HUB_RADIUS, WHEEL_RADIUS } from '../../utils/wheelGeometry';
 
 /** Points per second. */
@@ -108,5 +108,4 @@ const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0 },
   passThrough: { pointerEvents: 'none' },
   hub: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
-  pointer: { position: 'absolute', top: -SPACING.lg, transformOrigin: '50% 15%' },
 });

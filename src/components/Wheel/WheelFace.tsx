@@ -5,7 +5,7 @@ import { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { WheelCanvas } from './WheelCanvas';
 import { useColors } from '../../hooks/useColors';
 import { EMPTY_SEGMENT_FILLS, FONTS } from '../../theme';
-import { MIN_SPIN_ENTRY_COUNT } from '../../utils/entryList';
+import { hasEnoughToSpin } from '../../utils/entryList';
 import { getSegmentColors } from '../../utils/segmentColors';
 import {
   createSectorPath,
@@ -43,7 +43,7 @@ interface PositionedLabel extends WheelLabel {
 
 export function WheelFace({ names, diameter }: WheelFaceProps): ReactElement {
   const colors = useColors();
-  const canSpin = names.length >= MIN_SPIN_ENTRY_COUNT;
+  const canSpin = hasEnoughToSpin(names);
   const segmentCount = canSpin ? names.length : PLACEHOLDER_SEGMENT_COUNT;
   const segmentAngle = getSegmentAngle(segmentCount);
   const labels = names.map((name, index): PositionedLabel => ({

@@ -3,12 +3,14 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useEntryActions } from '../../hooks/useEntryActions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectEntries, setExclusions } from '../../store/slices/wheelSlice';
 import { SPACING } from '../../theme';
-import { MIN_SPIN_ENTRY_COUNT } from '../../utils/entryList';
+import { formatPlaceCount } from '../../utils/countText';
+import { hasEnoughToSpin } from '../../utils/entryList';
 import { createClosedExclusions, getIncludedEntries } from '../../utils/exclusion';
-import { formatPlaceCount } from '../../utils/text';
+import { ExpiredHoursNotice } from '../EntryList/ExpiredHoursNotice';
 import { AppText } from '../UI/AppText';
 import { Notice } from '../UI/Notice';
 
@@ -25,15 +27,12 @@ function formatSubject(count: number): string {
 /** What to know about the active list before spinning it. */
 export function WheelNotices({ now, isHidden }: WheelNoticesProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { includeEntries } = useEntryActions();
   const entries = useAppSelector(selectEntries);
   const includedEntries = getIncludedEntries(entries, now);
   const excludedCount = entries.length - includedEntries.length;
   const closedExclusions = createClosedExclusions(includedEntries, now);
-  const canSpin = includedEntries.length >= MIN_SPIN_ENTRY_COUNT;
-
-  function includeAllEntries(): void {
-    dispatch(setExclusions(entries.map(({ id }) => ({ entryId: id, excludedUntil: null }))));
-  }
+  const canSpin = hasEnoughToSpin(includedEntries);
 
   return (
     <View aria-hidden={isHidden} style={[styles.notices, isHidden && styles.hidden]}>
@@ -46,7 +45,7 @@ export function WheelNotices({ now, isHidden }: WheelNoticesProps): ReactElement
         <Notice
           icon={EyeOff}
           message={`${formatSubject(excludedCount)} skipped`}
-          action={{ label: 'Bring back', onPress: includeAllEntries }}
+          action={{ label: 'Bring back', onPress: () => includeEntries(entries) }}
         />
       )}
       {canSpin && closedExclusions.length > 0 && (
@@ -58,6 +57,9 @@ export function WheelNotices({ now, isHidden }: WheelNoticesProps): ReactElement
             onPress: () => dispatch(setExclusions(closedExclusions)),
           }}
         />
+      )}
+      {canSpin && closedExclusions.length === 0 && (
+        <ExpiredHoursNotice entries={entries} now={now} />
       )}
     </View>
   );

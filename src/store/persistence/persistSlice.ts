@@ -15,7 +15,7 @@ interface PersistOptions<State> {
 }
 
 /**
- * Replaces redux-persist's own read and its timeout: after any read fault, they overwrite the
+ * Replaces redux-persist's own read and its timeout: after any failed read, they overwrite the
  * stored value with the initial state.
  */
 export function persistSlice<State>(

@@ -11,7 +11,7 @@ export async function readSearchCache(
   // The wheel does not need the cache, and is rendered first.
   await new Promise(resolve => requestAnimationFrame(resolve));
   const result = await readStoredState(storage, SEARCH_CACHE_FORMAT);
-  return 'fault' in result ? undefined : result.state;
+  return 'reason' in result ? undefined : result.state;
 }
 
 /** Responses that arrived during the read take precedence over the stored ones. */

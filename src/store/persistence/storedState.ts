@@ -14,8 +14,8 @@ export interface StoredState<State> {
   state: State | undefined;
 }
 
-export interface ReadFault<State> {
-  fault: 'slowRead' | 'readFailed' | 'corrupt' | 'newerVersion';
+export interface ReadFailure<State> {
+  reason: 'slowRead' | 'readFailed' | 'corrupt' | 'newerVersion';
   format: StoredFormat<State>;
   salvagedState?: State;
 }
@@ -33,14 +33,14 @@ function getPointerKey(format: StoredFormat<unknown>): string {
 export async function readStoredState<State>(
   storage: KeyValueStorage,
   format: StoredFormat<State>,
-): Promise<StoredState<State> | ReadFault<State>> {
+): Promise<StoredState<State> | ReadFailure<State>> {
   let storageKey: string;
   let text: string | null;
   try {
     storageKey = (await storage.getItem(getPointerKey(format))) ?? getDefaultStorageKey(format);
     text = await storage.getItem(storageKey);
   } catch {
-    return { fault: 'readFailed', format };
+    return { reason: 'readFailed', format };
   }
   if (text === null) {
     return { storageKey, state: undefined };
@@ -50,12 +50,12 @@ export async function readStoredState<State>(
   try {
     const envelope = envelopeSchema.parse(JSON.parse(text));
     if (envelope._persist.version > format.version) {
-      return { fault: 'newerVersion', format };
+      return { reason: 'newerVersion', format };
     }
     migratedValue = await createMigrate(format.migrations)(envelope, format.version);
     return { storageKey, state: format.schema.parse(migratedValue) };
   } catch {
-    return { fault: 'corrupt', format, salvagedState: format.salvageState?.(migratedValue) };
+    return { reason: 'corrupt', format, salvagedState: format.salvageState?.(migratedValue) };
   }
 }
 
@@ -65,7 +65,7 @@ export async function readStoredState<State>(
  */
 export async function replaceUnreadableState(
   storage: KeyValueStorage,
-  { format, salvagedState }: ReadFault<object>,
+  { format, salvagedState }: ReadFailure<object>,
 ): Promise<void> {
   const storageKey = `${getDefaultStorageKey(format)}:${Date.now()}`;
   if (salvagedState) {

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-interface DeviceState {
+export interface DeviceState {
   isOffline: boolean;
   /** By slice name: whether the latest write to storage failed. */
   writeFailures: Record<string, boolean>;

@@ -77,7 +77,7 @@ describe('any sequence of actions', () => {
     ({ earlierState }) => [
       restoreEntries({ listId: earlierState.activeListId, entries: selectEntries(earlierState) }),
     ],
-    ({ number }) => buildCustomEntries(number).map(({ id, name }) => addList({ id, name })),
+    ({ number }) => buildCustomEntries(number).map(({ id }) => addList({ id, name: id })),
     ({ earlierState }) => [activateList(earlierState.activeListId)],
     ({ earlierState }) => [deleteList(earlierState.activeListId)],
   ];

@@ -7,10 +7,11 @@ import {
   createEntryList,
   type EntryList,
   entryListSchema,
-  getInsertionError,
+  getInsertionFailure,
   MAX_LIST_COUNT,
 } from '../../utils/entryList';
 import type { Exclusion } from '../../utils/exclusion';
+import { findByName } from '../../utils/nameMatching';
 import { updateSnapshot } from '../../utils/restaurantSnapshot';
 import {
   createCustomContent,
@@ -64,6 +65,9 @@ function updateFoundEntries(state: WheelState, restaurants: Restaurant[]): void 
     const restaurant = entry.providerId && restaurantsById.get(entry.providerId);
     if (restaurant) {
       Object.assign(entry, updateSnapshot(entry, restaurant), { isUnlisted: false });
+      if (entry.excludedUntil === 'indefinite') {
+        entry.excludedUntil = restaurant.openIntervals?.[0]?.opensAt ?? 'indefinite';
+      }
     }
   }
 }
@@ -76,7 +80,7 @@ export const wheelSlice = createSlice({
     addEntries(state, { payload: entries }: PayloadAction<WheelEntry[]>) {
       const list = getActiveList(state);
       for (const entry of entries) {
-        if (getInsertionError(list, entry) === null) {
+        if (getInsertionFailure(list, entry) === null) {
           list.entries.push({ ...entry, sortIndex: list.nextSortIndex });
           list.nextSortIndex += 1;
         }
@@ -92,7 +96,7 @@ export const wheelSlice = createSlice({
         return;
       }
       for (const entry of payload.entries) {
-        if (getInsertionError(list, entry) === null) {
+        if (getInsertionFailure(list, entry) === null) {
           list.entries.push(entry);
         }
       }
@@ -113,7 +117,7 @@ export const wheelSlice = createSlice({
       }
     },
     addList(state, { payload }: PayloadAction<{ id: string; name: string }>) {
-      if (state.lists.length < MAX_LIST_COUNT) {
+      if (state.lists.length < MAX_LIST_COUNT && !findByName(state.lists, payload.name)) {
         state.lists.push(createEntryList(payload.id, payload.name));
         state.activeListId = payload.id;
       }

@@ -26,22 +26,25 @@ async function fetchNearestResults(
   dispatch: AppDispatch,
   request: SearchRequest,
 ): Promise<SearchResult[] | ApiFailure> {
-  let query = await dispatch(
+  const firstQuery = await dispatch(
     searchRestaurants.initiate(request, { subscribe: false, forceRefetch: true }),
   );
-  if (query.isSuccess && query.hasNextPage) {
-    query = await dispatch(
-      searchRestaurants.initiate(request, { subscribe: false, direction: 'forward' }),
-    );
+  if (firstQuery.isError) {
+    return getApiFailure(firstQuery.error);
   }
-  return query.isError
-    ? getApiFailure(query.error)
-    : (mergePages(query.data?.pages ?? [])?.results ?? []);
+  // When the second page fails, `data` still holds the first.
+  const { data } = firstQuery.hasNextPage
+    ? await dispatch(
+        searchRestaurants.initiate(request, { subscribe: false, direction: 'forward' }),
+      )
+    : firstQuery;
+  return mergePages(data?.pages ?? [])?.results ?? [];
 }
 
 /** Finds the entries of a temporary wheel near the device, with the saved filters. */
 export function createQuickSpin(): AppThunk<Promise<QuickSpinResult>> {
   return async (dispatch, getState, { getRandomBytes }) => {
+    // Checked first, so the user does not wait for a position that cannot be used.
     if (selectIsOffline(getState())) {
       return { status: 'searchFailed', failure: 'offline' };
     }

@@ -1,8 +1,8 @@
 import type { Coordinates } from '@noshwheel/contract';
 
 import type { PositionFailure } from '../../services/Services';
-import { roundCoordinates } from '../../utils/coordinates';
-import { updateSettings } from '../slices/settingsSlice';
+import { isSamePosition, roundCoordinates } from '../../utils/coordinates';
+import { selectLastPosition, updateSettings } from '../slices/settingsSlice';
 import type { AppThunk } from '../store';
 
 export type LocationFailure = PositionFailure | 'blocked';
@@ -13,7 +13,7 @@ export type LocationResult =
 
 /** Resolves to the rounded device position, which it also saves as the last known one. */
 export function locateDevice(options: { canPrompt: boolean }): AppThunk<Promise<LocationResult>> {
-  return async (dispatch, _getState, { location }) => {
+  return async (dispatch, getState, { location }) => {
     const permission = options.canPrompt
       ? await location.requestPermission()
       : await location.checkPermission();
@@ -26,7 +26,11 @@ export function locateDevice(options: { canPrompt: boolean }): AppThunk<Promise<
       return position;
     }
 
-    const coordinates = roundCoordinates(position.coordinates);
+    const newPosition = roundCoordinates(position.coordinates);
+    const lastPosition = selectLastPosition(getState());
+    // A drifting fix would otherwise start a new search.
+    const coordinates =
+      lastPosition && isSamePosition(lastPosition, newPosition) ? lastPosition : newPosition;
     dispatch(
       updateSettings({ lastLatitude: coordinates.latitude, lastLongitude: coordinates.longitude }),
     );

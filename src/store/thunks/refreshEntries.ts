@@ -1,6 +1,5 @@
 import { type ApiFailure, getApiFailure } from '../../api/apiFailure';
 import { getRestaurant } from '../../api/restaurantApi';
-import { selectIsOffline } from '../slices/deviceSlice';
 import { selectEntries } from '../slices/wheelSlice';
 import type { AppThunk } from '../store';
 
@@ -9,9 +8,6 @@ const BATCH_SIZE = 3;
 /** Refreshes the found entries of the active list. Stops at the first failure and resolves to it. */
 export function refreshEntries(): AppThunk<Promise<ApiFailure | null>> {
   return async (dispatch, getState) => {
-    if (selectIsOffline(getState())) {
-      return 'offline';
-    }
     // Oldest first, so a retry continues where a failed refresh stopped.
     const foundEntries = selectEntries(getState())
       .flatMap(({ providerId, fetchedAt }) =>

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 
 import { MessageScreen } from './MessageScreen';
 import { useServices } from '../../services/ServicesContext';
-import { type ReadFault, replaceUnreadableState } from '../../store/persistence/storedState';
+import { type ReadFailure, replaceUnreadableState } from '../../store/persistence/storedState';
 import { Dialog } from '../Popups/Dialog';
 import { showToast } from '../UI/Toast';
 
-const FAULT_DESCRIPTIONS: Record<ReadFault<object>['fault'], string> = {
+const FAILURE_DESCRIPTIONS: Record<ReadFailure<object>['reason'], string> = {
   slowRead:
     "Your phone's storage is slow to respond. We're still trying, and nothing has been deleted.",
   readFailed:
@@ -16,25 +16,25 @@ const FAULT_DESCRIPTIONS: Record<ReadFault<object>['fault'], string> = {
   newerVersion: 'They were saved by a newer version of Noshwheel. Update the app to get them back.',
 };
 
-interface ReadFaultScreenProps {
-  readFault: ReadFault<object>;
+interface ReadFailureScreenProps {
+  readFailure: ReadFailure<object>;
   onRetry: () => void;
 }
 
-export function ReadFaultScreen({ readFault, onRetry }: ReadFaultScreenProps): ReactElement {
+export function ReadFailureScreen({ readFailure, onRetry }: ReadFailureScreenProps): ReactElement {
   const { storage } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const subject = readFault.format.sliceName === 'wheel' ? 'lists' : 'settings';
+  const subject = readFailure.format.sliceName === 'wheel' ? 'lists' : 'settings';
   const retryAction = { label: 'Try again', onPress: onRetry };
 
   function replaceState(): void {
     setIsConfirming(false);
-    replaceUnreadableState(storage, readFault).then(onRetry, () =>
+    replaceUnreadableState(storage, readFailure).then(onRetry, () =>
       showToast("Couldn't save to this phone. Free up some space and try again."),
     );
   }
 
-  if (readFault.salvagedState) {
+  if (readFailure.salvagedState) {
     return (
       <MessageScreen
         icon={Database}
@@ -49,13 +49,13 @@ export function ReadFaultScreen({ readFault, onRetry }: ReadFaultScreenProps): R
     <MessageScreen
       icon={Database}
       title={`Your saved ${subject} couldn't be opened`}
-      description={FAULT_DESCRIPTIONS[readFault.fault]}
+      description={FAILURE_DESCRIPTIONS[readFailure.reason]}
       actions={[retryAction, { label: 'Start over', onPress: () => setIsConfirming(true) }]}
       overlay={
         isConfirming && (
           <Dialog
             title="Start over?"
-            message={`Noshwheel will open without your old ${subject}. They are set aside on this phone, not deleted.`}
+            message={`Your old ${subject} stay on this phone, but Noshwheel won't open them again.`}
             confirmAction={{ label: 'Start over', onPress: replaceState }}
             onCancel={() => setIsConfirming(false)}
           />
