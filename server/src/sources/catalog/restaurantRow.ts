@@ -5,7 +5,8 @@ import {
   type Restaurant,
 } from '@noshwheel/contract';
 
-import { evaluateSchedule, type Schedule } from './schedule';
+import { evaluateRowHours, type HoursColumns } from './rowHours';
+import type { Schedule } from './schedule';
 import type { MinuteRange } from '../../openingHours/ranges';
 import type { SearchPage } from '../RestaurantSource';
 
@@ -23,8 +24,8 @@ export interface CatalogRestaurant extends Coordinates {
   schedule: Schedule | null;
 }
 
-/** A row of the `restaurants` table, with ranges in PostgreSQL's text format. */
-export interface RestaurantRow {
+/** A row of the `restaurants` table. */
+export interface RestaurantRow extends HoursColumns {
   provider_id: string;
   name: string;
   category_titles: string[];
@@ -34,9 +35,6 @@ export interface RestaurantRow {
   address: string | null;
   phone: string | null;
   provider_url: string;
-  time_zone: string;
-  open_minutes: string | null;
-  dated_period: string | null;
 }
 
 interface InsertRow extends RestaurantRow {
@@ -53,20 +51,6 @@ export function formatCube(coordinates: Coordinates): string {
 
 function formatRange({ startMinute, endMinute }: MinuteRange): string {
   return `[${startMinute},${endMinute})`;
-}
-
-/** Parses `[1,2),[3,4)`, which is JSON but for its closing parentheses. */
-function parseRanges(text: string): MinuteRange[] {
-  const bounds: [number, number][] = JSON.parse(`[${text.replaceAll(')', ']')}]`);
-  return bounds.map(([startMinute, endMinute]) => ({ startMinute, endMinute }));
-}
-
-function parseSchedule(row: RestaurantRow): Schedule | null {
-  if (row.open_minutes === null) {
-    return null;
-  }
-  const [datedPeriod = null] = parseRanges(row.dated_period ?? '');
-  return { openRanges: parseRanges(row.open_minutes.slice(1, -1)), datedPeriod };
 }
 
 export function convertToRow({ schedule, ...restaurant }: CatalogRestaurant): InsertRow {
@@ -87,8 +71,12 @@ export function convertToRow({ schedule, ...restaurant }: CatalogRestaurant): In
   };
 }
 
-export function convertToRestaurant(row: RestaurantRow, now: Date): Restaurant {
-  const { isClosed, openIntervals } = evaluateSchedule(parseSchedule(row), row.time_zone, now);
+export function convertToRestaurant(
+  row: RestaurantRow,
+  now: Date,
+  fetchedAt = now.toISOString(),
+): Restaurant {
+  const { isClosed, openIntervals } = evaluateRowHours(row, now);
   return {
     providerId: row.provider_id,
     name: row.name,
@@ -105,15 +93,16 @@ export function convertToRestaurant(row: RestaurantRow, now: Date): Restaurant {
     imageUrl: null,
     isClosed,
     openIntervals,
-    fetchedAt: now.toISOString(),
+    fetchedAt,
   };
 }
 
 /** A row beyond `limit` shows that another page follows. */
 export function convertToSearchPage(rows: SearchRow[], limit: number, now: Date): SearchPage {
+  const fetchedAt = now.toISOString();
   return {
     results: rows.slice(0, limit).map(row =>
-      Object.assign(convertToRestaurant(row, now), {
+      Object.assign(convertToRestaurant(row, now, fetchedAt), {
         distanceMeters: Math.round(row.distance_meters),
       }),
     ),

@@ -18,7 +18,7 @@ function isKnownAt({ datedPeriod }: Schedule, localMinute: number): boolean {
   );
 }
 
-function getDayRanges({ openRanges, datedPeriod }: Schedule, day: LocalDay): MinuteRange[] {
+export function getDayRanges({ openRanges, datedPeriod }: Schedule, day: LocalDay): MinuteRange[] {
   const midnight = (datedPeriod ? day.epochDay : day.weekday) * MINUTES_PER_DAY;
   return sliceRanges(openRanges, midnight, MINUTES_PER_DAY);
 }
