@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
 // Every variable is defined, so that the developer's server/.env has no effect.
-const BASE_SETTINGS = {
+export const BASE_SETTINGS = {
   DATABASE_URL: '',
   YELP_API_KEY: '',
   YELP_API_URL: '',

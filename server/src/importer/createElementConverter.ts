@@ -7,7 +7,7 @@ import { readAddress } from './tags/address';
 import { isOpenToPublic } from './tags/amenity';
 import { readCategoryAliases, readCategoryTitles } from './tags/categories';
 import { readPhone } from './tags/phone';
-import { readTag } from './tags/readTag';
+import { readTag, readTagValues } from './tags/readTag';
 import { readWebsite } from './tags/website';
 import { findTimeZone } from '../openingHours/findTimeZone';
 import type { CatalogRestaurant } from '../sources/catalog/restaurantRow';
@@ -37,7 +37,7 @@ export function createElementConverter(now: Date): ConvertElement {
 
   return element => {
     const { type, id, tags, center } = element;
-    const name = readTag(tags, 'name');
+    const [name] = readTagValues(tags, 'name');
     if (!name || !center || !isOpenToPublic(tags)) {
       return null;
     }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
 import { createCatalogRestaurant } from '../../test/catalogFixtures';
+import { BASE_SETTINGS } from '../../test/entryPointProcess';
 import { createImportFixture } from '../../test/importFixture';
 import { createRestaurantNode, encodePbfFile } from '../../test/pbfFile';
 import { lockTable } from '../../test/tableLock';
@@ -25,7 +26,12 @@ afterAll(() => fixture.remove());
 
 function startImporter(args, environment = {}) {
   return spawn(process.execPath, ['--import=tsx', path.join(__dirname, 'main.ts'), ...args], {
-    env: { ...process.env, DATABASE_URL: fixture.database.databaseUrl, ...environment },
+    env: {
+      ...process.env,
+      ...BASE_SETTINGS,
+      DATABASE_URL: fixture.database.databaseUrl,
+      ...environment,
+    },
   });
 }
 
@@ -48,6 +54,14 @@ async function expectFailure({ exitCode, stderr }, expectedMessage) {
 describe('catalog:import', () => {
   it('replaces the catalog with --replace', async () => {
     await runImporter([extractPath, '--replace']);
+
+    expect(await fixture.listProviderIds()).toEqual(['osm-node-1']);
+  });
+
+  it('resolves a relative path against the directory that npm was run in', async () => {
+    await runImporter(['--replace', path.basename(extractPath)], {
+      INIT_CWD: path.dirname(extractPath),
+    });
 
     expect(await fixture.listProviderIds()).toEqual(['osm-node-1']);
   });

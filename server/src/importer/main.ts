@@ -16,9 +16,13 @@ function printCounts(counts: ImportCounts): void {
 
 async function runImport(): Promise<void> {
   const { values, positionals: filePaths } = parseArgs({
-    options: { replace: { type: 'boolean', default: false } },
+    options: { replace: { type: 'boolean', default: false }, help: { type: 'boolean' } },
     allowPositionals: true,
   });
+  if (values.help) {
+    console.log(USAGE);
+    return;
+  }
   if (filePaths.length === 0) {
     throw new Error(`no file given; ${USAGE}`);
   }
@@ -27,6 +31,9 @@ async function runImport(): Promise<void> {
   if (!databaseUrl) {
     throw new Error('DATABASE_URL is required; see server/.env.example');
   }
+
+  // npm runs a script in the project's root, and a relative path is meant from the shell's directory.
+  process.chdir(process.env.INIT_CWD ?? '.');
 
   const progressBar = new SingleBar({
     format: '{bar} {percentage}% {step}',
@@ -48,6 +55,7 @@ process.env.TZ = 'UTC';
 
 runImport().catch((error: NodeJS.ErrnoException) => {
   // A refused connection to a host with several addresses has a code and no message.
-  console.error(`Import failed: ${error.message || error.code}`);
+  const [firstLine] = error.message.split('\n');
+  console.error(`Import failed: ${firstLine || error.code}`);
   process.exitCode = 1;
 });

@@ -104,6 +104,8 @@ describe('hours that are not definite', () => {
     'sunrise-sunset',
     'Mo-Fr 08:00-15:00; SH off',
     'ask the owner',
+    'We; Th; Fr; Sa',
+    'Mo,Su off',
   ])('returns null for %j', value => {
     expect(buildSchedule(value, 'US', IMPORTED_AT)).toBeNull();
   });

@@ -22,6 +22,9 @@ const PLACEHOLDER_RANGE: MinuteRange = {
 /** The library would estimate solar times, and needs a school district for school holidays. */
 const UNSUPPORTED_SELECTOR_PATTERN = /\b(dawn|sunrise|sunset|dusk|SH)\b/;
 
+/** The library reads days without times, such as `We-Sa`, as open for 24 hours. */
+const DEFINITE_HOURS_PATTERN = /\d\d:\d\d|24\/7|^(closed|off)\b/;
+
 function parseValue(value: string, countryCode: string): OpeningHours {
   if (UNSUPPORTED_SELECTOR_PATTERN.test(value)) {
     throw new Error('opening_hours depends on solar times or school holidays');
@@ -54,7 +57,10 @@ function getPartAfterMidnight({ endMinute }: MinuteRange): MinuteRange {
     : PLACEHOLDER_RANGE;
 }
 
-/** The library reads a Date's local fields, so those stand for the restaurant's wall clock. */
+/**
+ * The library reads a Date's local fields, so those stand for the restaurant's wall clock. The
+ * process's time zone must have no clock changes; the importer's entry point sets it to UTC.
+ */
 function evaluateDay(openingHours: OpeningHours, epochDay: number): MinuteRange[] {
   const dayStart = new Date(1970, 0, 1 + epochDay);
   const dayEnd = new Date(1970, 0, 2 + epochDay);
@@ -79,6 +85,9 @@ function evaluateDay(openingHours: OpeningHours, epochDay: number): MinuteRange[
  */
 export function parseOpeningHours(value: string, countryCode: string): ParsedOpeningHours {
   const normalized = parseValue(value, countryCode).prettifyValue();
+  if (!DEFINITE_HOURS_PATTERN.test(normalized)) {
+    throw new Error('opening_hours names days but no times');
+  }
   const beforeMidnight = parseValue(mapOpenRanges(normalized, getPartBeforeMidnight), countryCode);
   const afterMidnight = parseValue(mapOpenRanges(normalized, getPartAfterMidnight), countryCode);
 

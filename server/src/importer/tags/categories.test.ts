@@ -33,6 +33,10 @@ describe('readCategoryAliases', () => {
     [{ 'diet:vegan': 'no', 'diet:vegetarian': 'limited' }, []],
     [{ amenity: 'ice_cream' }, ['dessert']],
     [{ name: 'Waffle House', cuisine: 'american' }, ['waffles']],
+    [{ name: 'China Pearl' }, ['chinese', 'asian']],
+    [{ name: 'Lucia Ristorante' }, ['italian']],
+    [{ name: 'Diya Indian Cuisine' }, ['indian']],
+    [{ name: "Rita's Italian Ice" }, []],
     [{ name: 'Indian Trail Diner' }, []],
     [{ name: 'Tacoma Photo Cafe' }, []],
   ])('maps the tags %j to %j', (tags, expectedAliases) => {

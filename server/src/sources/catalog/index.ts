@@ -1,1 +1,1 @@
-export { createCatalogSource, type CatalogSourceOptions } from './createCatalogSource';
+export { createCatalogSource } from './createCatalogSource';

@@ -53,9 +53,9 @@ export async function writeCatalog(options: WriteCatalogOptions): Promise<void> 
   });
   // A lost connection also fails the next query. Without a listener the process would exit.
   client.on('error', () => {});
-  await client.connect();
 
   try {
+    await client.connect();
     await migrateDatabase(client);
 
     await client.query('BEGIN');
