@@ -5,7 +5,7 @@ import { SourceRateLimitError } from '../errors';
 import type { RequestContext } from '../RestaurantSource';
 
 /** A tenth of the 5,000 calls that Yelp allows a day. */
-export const MAX_DAILY_CALLS_PER_CLIENT = 500;
+const MAX_DAILY_CALLS_PER_CLIENT = 500;
 
 // Exceeds the number of clients that can make a successful call in one day.
 const MAX_COUNTER_COUNT = 50_000;

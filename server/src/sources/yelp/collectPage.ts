@@ -21,8 +21,20 @@ export async function collectPage(
   const requiredCount = Math.min(pageEnd + 1, MAX_RESULT_COUNT);
   const resultsById = new Map<string, SearchResult>();
 
+  function selectPageResults(): SearchResult[] {
+    return [...resultsById.values()].slice(criteria.offset, pageEnd).sort(compareByDistance);
+  }
+
   for (let batchIndex = 0; resultsById.size < requiredCount; batchIndex += 1) {
-    const { listings, isLast } = await loadBatch(batchIndex);
+    const isPageFull = resultsById.size >= pageEnd;
+    // A failed call that would only have decided hasMore does not fail the page.
+    const batch = isPageFull
+      ? await loadBatch(batchIndex).catch(() => null)
+      : await loadBatch(batchIndex);
+    if (batch === null) {
+      return { results: selectPageResults(), hasMore: true };
+    }
+    const { listings, isLast } = batch;
     const nearbyListings = selectWithinRadius(listings, criteria);
 
     for (const { listing, distanceMeters } of nearbyListings) {
@@ -40,7 +52,7 @@ export async function collectPage(
   }
 
   return {
-    results: [...resultsById.values()].slice(criteria.offset, pageEnd).sort(compareByDistance),
+    results: selectPageResults(),
     hasMore: resultsById.size > pageEnd,
   };
 }

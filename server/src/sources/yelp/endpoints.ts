@@ -18,6 +18,7 @@ const UNLISTED_ERROR_CODES = ['BUSINESS_NOT_FOUND', 'BUSINESS_UNAVAILABLE'];
 export const BUSINESS_ID_PATTERN = /^[\w-]{22}$/;
 
 const searchBodySchema = z.object({ businesses: z.array(z.unknown()), total: z.number().catch(0) });
+const missingCoordinatesSchema = z.object({ coordinates: z.object({ latitude: z.null() }) });
 const migrationBodySchema = z.object({
   error: z.object({ new_business_id: z.string().regex(BUSINESS_ID_PATTERN) }),
 });
@@ -65,12 +66,18 @@ export async function fetchBatch(
     throw createResponseError(response);
   }
 
-  // `total` can be wrong and a batch can be short, so neither marks the end on its own.
   const businessCount = body.businesses.length;
+  const listings = body.businesses.flatMap(business => parseBusiness(business) ?? []);
+  // A full batch without one valid record means that the format has changed.
+  if (businessCount === limit && listings.length === 0) {
+    throw createResponseError(response);
+  }
+
+  // `total` can be wrong and a batch can be short, so neither marks the end on its own.
   const isExhausted =
     businessCount === 0 || (businessCount < limit && offset + limit >= body.total);
   return {
-    listings: body.businesses.flatMap(business => parseBusiness(business) ?? []),
+    listings,
     isLast: isExhausted || offset + limit >= MAX_BUSINESS_COUNT,
   };
 }
@@ -86,7 +93,8 @@ export async function fetchBusiness(
     response = await sendRequest(`/v3/businesses/${migration.error.new_business_id}`);
   }
 
-  if (UNLISTED_ERROR_CODES.includes(getErrorCode(response))) {
+  const hasNoCoordinates = missingCoordinatesSchema.safeParse(response.body).success;
+  if (hasNoCoordinates || UNLISTED_ERROR_CODES.includes(getErrorCode(response))) {
     return null;
   }
   const listing = parseBusiness(response.body);

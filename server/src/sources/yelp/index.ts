@@ -57,7 +57,7 @@ export function createYelpSource({
     searchRestaurants(criteria, context) {
       const deadline = AbortSignal.timeout(timeoutMs);
 
-      function loadBatch(batchIndex: number): Promise<Batch> {
+      async function loadBatch(batchIndex: number): Promise<Batch> {
         const request = createBatchRequest(criteria, batchIndex);
         return batchCache.getOrLoad(request.path, () =>
           fetchBatch(request, createSender(context, deadline)),

@@ -44,6 +44,12 @@ describe('GET /place over Yelp', () => {
     expect((await api.getPlace(BUSINESS_ID)).json().error.code).toBe('restaurant_not_found');
   });
 
+  it('returns restaurant_not_found for a business without coordinates', async () => {
+    const response = await getRestaurant({ coordinates: { latitude: null, longitude: null } });
+
+    expect(response.error.code).toBe('restaurant_not_found');
+  });
+
   it('returns 503 for a 404 that is not about the business', async () => {
     api.yelp.intercept = () => ({ status: 404, body: '<html>Not Found</html>' });
 

@@ -162,3 +162,17 @@ describe('Yelp paging', () => {
     },
   );
 });
+
+it('serves a full page when the call that decides hasMore fails', async () => {
+  api.yelp.businesses = createYelpBusinesses(60);
+  api.yelp.intercept = url =>
+    url.searchParams.get('offset') === '50' ? { status: 500, body: '' } : undefined;
+
+  expect(await searchResults({ offset: 30 })).toHaveLength(20);
+});
+
+it('returns 503 when a full batch has no valid record', async () => {
+  api.yelp.businesses = createYelpBusinesses(50).map(business => ({ ...business, url: null }));
+
+  expect((await api.search()).statusCode).toBe(503);
+});
