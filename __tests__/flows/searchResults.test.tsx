@@ -127,3 +127,14 @@ it('refreshes stale results on return to the app', async () => {
 
   expect(getRequestUrls('/search')).toHaveLength(2);
 });
+
+it('skips no result when restaurants close before "Load more"', async () => {
+  await openSearch();
+  await advanceTime(25 * 60_000);
+  const openCount = getListedResults().length;
+
+  await pressButton('Load more');
+
+  expect(openCount).toBeLessThan(20);
+  expect(getLastSearchParameters().offset).toBe(String(openCount));
+});

@@ -1,6 +1,4 @@
 import {
-  MAX_RESULT_COUNT,
-  PAGE_SIZE,
   type Restaurant,
   restaurantSchema,
   type SearchResponse,
@@ -13,7 +11,7 @@ import { createApi } from '@reduxjs/toolkit/query/react';
 import type { ApiFailure } from './apiFailure';
 import { axiosBaseQuery } from './axiosBaseQuery';
 import { createSearchParameters, type SearchRequest } from '../utils/searchRequest';
-import type { ResultSet } from '../utils/searchResults';
+import { getNextOffset, type ResultSet } from '../utils/searchResults';
 
 const REUSE_RESPONSE_SECONDS = 60;
 
@@ -31,10 +29,7 @@ export const restaurantApi = createApi({
       transformResponse: response => ({ ...response, receivedAt: Date.now() }),
       infiniteQueryOptions: {
         initialPageParam: 0,
-        getNextPageParam: (lastPage, _pages, lastOffset) => {
-          const nextOffset = lastOffset + PAGE_SIZE;
-          return lastPage.hasMore && nextOffset < MAX_RESULT_COUNT ? nextOffset : undefined;
-        },
+        getNextPageParam: getNextOffset,
         refetchCachedPages: false,
       },
     }),

@@ -1,4 +1,9 @@
-import { searchResponseSchema, type SearchResult } from '@noshwheel/contract';
+import {
+  MAX_RESULT_COUNT,
+  PAGE_SIZE,
+  searchResponseSchema,
+  type SearchResult,
+} from '@noshwheel/contract';
 import { z } from 'zod';
 
 import { MINUTE_MS } from './duration';
@@ -35,4 +40,23 @@ export function removeClosedResults(results: SearchResult[], now: number): Searc
 
 export function isStale(resultSet: ResultSet, now: number): boolean {
   return now - resultSet.receivedAt > STALE_AFTER_MS;
+}
+
+/**
+ * Returns undefined after the last page. The server omits the restaurants that have closed since
+ * that page, which moves the later ones to lower offsets.
+ */
+export function getNextOffset(
+  lastPage: ResultSet,
+  pages: ResultSet[],
+  lastOffset: number,
+): number | undefined {
+  if (!lastPage.hasMore || pages.length * PAGE_SIZE >= MAX_RESULT_COUNT) {
+    return undefined;
+  }
+  const results = mergePages(pages)?.results ?? [];
+  const closedCount =
+    removeClosedResults(results, lastPage.receivedAt).length -
+    removeClosedResults(results, Date.now()).length;
+  return Math.max(lastOffset + PAGE_SIZE - Math.max(closedCount, 0), 0);
 }
