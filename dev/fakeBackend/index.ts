@@ -7,8 +7,6 @@ import { allowPreviewOrigin } from '../allowPreviewOrigin';
 export type { Scenario };
 
 export interface FakeBackendOptions {
-  /** Default: an ephemeral port. */
-  port?: number;
   getNow?: () => Date;
 }
 
@@ -34,10 +32,7 @@ export interface FakeBackend {
  * Under Jest's fake timers, Fastify starts only with
  * `doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']`.
  */
-export async function startFakeBackend({
-  port = 0,
-  getNow,
-}: FakeBackendOptions = {}): Promise<FakeBackend> {
+export async function startFakeBackend({ getNow }: FakeBackendOptions = {}): Promise<FakeBackend> {
   const source = new FakeSource();
   const server = buildFakeServer(source, getNow);
   await allowPreviewOrigin(server);
@@ -48,7 +43,7 @@ export async function startFakeBackend({
   });
 
   return {
-    url: await server.listen({ host: '127.0.0.1', port }),
+    url: await server.listen({ host: '127.0.0.1', port: 0 }),
     requestUrls,
     setScenario(scenario) {
       source.scenario = scenario;

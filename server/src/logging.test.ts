@@ -39,10 +39,10 @@ describe('logging', () => {
     ]);
   });
 
-  it('omits a path that the router rejects', async () => {
+  it('logs nothing for a path that the router rejects', async () => {
     await api.server.inject('/place/osm-node-123%zz');
 
-    expect(api.logLines.join()).not.toContain('osm-node-123');
+    expect(api.logLines).toEqual([]);
   });
 
   it('logs why the source is unavailable', async () => {

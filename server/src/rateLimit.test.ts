@@ -87,6 +87,16 @@ describe('rate limit', () => {
     expect(await getSearchStatus('10.0.0.1', '198.51.100.2')).toBe(200);
   });
 
+  it.each(['198.51.100.1', '[2001:db8::1]'])(
+    'ignores the port that a proxy adds to %s',
+    async address => {
+      startApi(PROXY_OPTIONS);
+      await getSearchStatus('10.0.0.1', `${address}:5001`);
+
+      expect(await getSearchStatus('10.0.0.1', `${address}:5002`)).toBe(429);
+    },
+  );
+
   it('ignores addresses that a client prepends behind a trusted proxy', async () => {
     startApi(PROXY_OPTIONS);
     await getSearchStatus('10.0.0.1', '203.0.113.1, 198.51.100.1');

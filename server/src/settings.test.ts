@@ -37,6 +37,12 @@ describe('parseSettings', () => {
 
   it.each([
     ['DATABASE_URL', 'mysql://app:password@127.0.0.1', 'must be a postgres:// URL'],
+    [
+      'DATABASE_URL',
+      'postgres://app:p/w@127.0.0.1/db',
+      'must be a valid URL, with a percent-encoded password',
+    ],
+    ['TRUST_PROXY', '0.0.0.0/0', 'must not contain a /0 range'],
     ['YELP_API_KEY', 'Bearer key', 'must be ASCII without whitespace'],
     ['YELP_API_URL', 'localhost', 'must be an http:// or https:// origin'],
     ['YELP_API_URL', 'http://127.0.0.1/v3', 'must be an origin without a path'],

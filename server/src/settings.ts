@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { config as loadEnvFile } from 'dotenv';
+import { parse as parseConnectionString } from 'pg-connection-string';
 import { z } from 'zod';
 
 const ENV_FILE_PATH = path.join(__dirname, '../.env');
@@ -17,11 +18,21 @@ const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   error: 'must be a comma-separated list of IP addresses and CIDR ranges',
 });
 
+function isValidConnectionString(url: string): boolean {
+  try {
+    parseConnectionString(url);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const settingsSchema = z
   .object({
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL')
+      .refine(isValidConnectionString, 'must be a valid URL, with a percent-encoded password')
       .optional(),
     YELP_API_KEY: z
       .string()
@@ -40,6 +51,7 @@ const settingsSchema = z
       .default(3000),
     TRUST_PROXY: z
       .string()
+      .refine(list => !/\/0\b/.test(list), 'must not contain a /0 range')
       .transform(list => list.split(',').map(address => address.trim()))
       .pipe(z.array(proxyAddressSchema))
       .optional(),
