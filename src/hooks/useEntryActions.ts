@@ -18,7 +18,11 @@ import { findEntry, getInsertionFailure, LIST_FULL_MESSAGE } from '../utils/entr
 import { getNextDayRollover } from '../utils/exclusion';
 import type { RandomByteSource } from '../utils/random';
 import type { RestaurantSnapshot } from '../utils/restaurantSnapshot';
+import { truncateText } from '../utils/text';
 import { createFoundEntry, type WheelEntry } from '../utils/wheelEntry';
+
+/** Keeps the toast to one line on most phones. */
+const MAX_TOAST_NAME_LENGTH = 22;
 
 interface EntryActions {
   /** Returns false, after showing the reason, when the active list rejects the entry. */
@@ -77,7 +81,11 @@ function createEntryActions(
   function removeWithUndo(entries: WheelEntry[], toastPosition?: ToastPosition): void {
     const listId = selectActiveList(getState()).id;
     dispatch(removeEntries(entries.map(entry => entry.id)));
-    const subject = entries.length === 1 ? entries[0]?.name : formatPlaceCount(entries.length);
+    const [firstEntry] = entries;
+    const subject =
+      firstEntry && entries.length === 1
+        ? truncateText(firstEntry.name, MAX_TOAST_NAME_LENGTH)
+        : formatPlaceCount(entries.length);
     showToast(`${subject} removed`, {
       action: { label: 'Undo', onPress: () => undoRemoval(listId, entries) },
       position: toastPosition,
