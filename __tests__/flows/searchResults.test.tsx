@@ -11,6 +11,7 @@ import {
   pressButton,
   pullToRefresh,
   queryButton,
+  renderAppWithResults,
   tickResults,
 } from '../support/userActions';
 
@@ -137,4 +138,15 @@ it('skips no result when restaurants close before "Load more"', async () => {
 
   expect(openCount).toBeLessThan(20);
   expect(getLastSearchParameters().offset).toBe(String(openCount));
+});
+
+it('does not write the search cache when the source is unchanged', async () => {
+  await renderAppWithResults(1);
+  await advanceTime(70_000);
+  const setItem = jest.spyOn(services.storage, 'setItem');
+
+  await pressButton('My list');
+
+  expect(getRequestUrls('/source')).toHaveLength(2);
+  expect(setItem).not.toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
 import { sourceInfoSchema } from '@noshwheel/contract';
-import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { z } from 'zod';
 
 import { getSourceInfo, searchRestaurants } from '../../api/restaurantApi';
@@ -40,7 +41,8 @@ export const searchCacheSlice = createSlice({
         }
       })
       .addMatcher(getSourceInfo.matchFulfilled, (state, { payload: sourceInfo }) => {
-        state.sourceInfo = sourceInfo;
+        // Keeps the stored object when the response equals it, so the cache is not written again.
+        state.sourceInfo = copyWithStructuralSharing(original(state)?.sourceInfo, sourceInfo);
       });
   },
   selectors: {
