@@ -13,7 +13,7 @@ export type EarthCenteredPoint = [x: number, y: number, z: number];
 
 const WGS84_SEMI_MAJOR_AXIS_METERS = 6_378_137;
 const WGS84_ECCENTRICITY_SQUARED = 0.00669437999014;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Converts a point on the WGS84 ellipsoid to earth-centered, earth-fixed meters. */
 export function convertToEarthCenteredPoint(coordinates: Coordinates): EarthCenteredPoint {

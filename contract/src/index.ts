@@ -2,6 +2,7 @@ export * from './categories';
 export * from './coordinates';
 export * from './errors';
 export * from './health';
+export * from './lenientArray';
 export * from './limits';
 export * from './restaurant';
 export * from './searchQuery';

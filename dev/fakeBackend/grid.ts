@@ -1,11 +1,10 @@
-import type { Coordinates } from '@noshwheel/contract';
+import { type Coordinates, RADIANS_PER_DEGREE } from '@noshwheel/contract';
 
 // The globe is divided into rows of equal height, and each row into roughly square cells.
 // A cell's side is about 4.4 km, so any two points in one cell are less than 5 miles apart.
 const ROW_COUNT = 4_500;
 const ROW_HEIGHT_DEGREES = 180 / ROW_COUNT;
 const MIN_METERS_PER_DEGREE = 110_500;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Row 0 touches the south pole, and column 0 starts at longitude -180. */
 export interface Cell {

@@ -30,6 +30,7 @@ export function ReviewPageScreen({ route }: ScreenProps<'ReviewPage'>): ReactEle
 
   const browserAction = {
     label: 'Open in browser',
+    icon: ExternalLink,
     onPress: () => openUrl(url, "Couldn't open a browser"),
   };
 
@@ -41,7 +42,7 @@ export function ReviewPageScreen({ route }: ScreenProps<'ReviewPage'>): ReactEle
 
   return (
     <Screen>
-      <ScreenHeader title={title} action={{ ...browserAction, icon: ExternalLink }} />
+      <ScreenHeader title={title} action={browserAction} />
       <View style={[styles.page, { marginBottom: insets.bottom }]}>
         {hasFailed ? (
           <ScrollView contentContainerStyle={styles.message}>

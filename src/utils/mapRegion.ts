@@ -1,6 +1,5 @@
-import type { Coordinates } from '@noshwheel/contract';
+import { type Coordinates, RADIANS_PER_DEGREE } from '@noshwheel/contract';
 
-import { convertToRadians } from './radians';
 import type { MapRegion } from '../services/PlatformComponents';
 
 const METERS_PER_LATITUDE_DEGREE = 111_320;
@@ -18,6 +17,6 @@ export const UNITED_STATES_REGION: MapRegion = {
 export function createRegionAround(center: Coordinates, radiusMeters: number): MapRegion {
   const diameterMeters = 2 * Math.max(radiusMeters, MIN_RADIUS_METERS) * MARGIN_FACTOR;
   const latitudeDelta = diameterMeters / METERS_PER_LATITUDE_DEGREE;
-  const longitudeDelta = latitudeDelta / Math.cos(convertToRadians(center.latitude));
+  const longitudeDelta = latitudeDelta / Math.cos(center.latitude * RADIANS_PER_DEGREE);
   return { ...center, latitudeDelta, longitudeDelta: Math.min(longitudeDelta, 180) };
 }

@@ -1,7 +1,7 @@
 // Angles are in degrees, clockwise from the pointer at the top. At rotation 0, the center of
 // segment 0 is under the pointer. Lengths are in SVG units from the center of the wheel.
 
-import { convertToRadians } from './radians';
+import { RADIANS_PER_DEGREE } from '@noshwheel/contract';
 
 export const WHEEL_RADIUS = 180;
 export const SEGMENT_RADIUS = 167;
@@ -29,7 +29,7 @@ export function getSegmentIndexAtAngle(rotationAngle: number, segmentCount: numb
 }
 
 export function getPointAtAngle(angle: number, radius: number): Point {
-  const radians = convertToRadians(angle);
+  const radians = angle * RADIANS_PER_DEGREE;
   return { x: radius * Math.sin(radians), y: -radius * Math.cos(radians) };
 }
 

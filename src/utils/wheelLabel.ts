@@ -1,6 +1,6 @@
+import { RADIANS_PER_DEGREE } from '@noshwheel/contract';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { convertToRadians } from './radians';
 import { truncateText } from './text';
 import { getSegmentAngle, HUB_RADIUS, SEGMENT_RADIUS } from './wheelGeometry';
 
@@ -49,7 +49,9 @@ export function createWheelLabel(name: string, segmentCount: number): WheelLabel
 
   // The segment is narrowest at the label's inner end, where half a line must fit on each side:
   // fontSize * HALF_LINE_HEIGHT_EM <= (LABEL_OUTER_RADIUS - fontSize * widthEm) * boundarySlope
-  const boundarySlope = Math.tan(convertToRadians(Math.min(getSegmentAngle(segmentCount) / 2, 45)));
+  const boundarySlope = Math.tan(
+    Math.min(getSegmentAngle(segmentCount) / 2, 45) * RADIANS_PER_DEGREE,
+  );
   const heightLimit =
     (LABEL_OUTER_RADIUS * boundarySlope) / (HALF_LINE_HEIGHT_EM + widthEm * boundarySlope);
 

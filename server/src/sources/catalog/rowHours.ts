@@ -17,7 +17,10 @@ export interface HoursColumns {
   dated_period: string | null;
 }
 
-/** Weekly hours expand to the same ranges all day. The key holds the hours, so none goes stale. */
+/**
+ * Weekly hours expand to the same ranges all day. The key holds the hours, so none goes stale.
+ * Dated hours are not cached: the query cuts them to a window that moves every minute.
+ */
 const weeklyRangeCache = new LRUCache<string, FormattedRange[]>({ max: 20_000 });
 
 /** Parses `[1,2)` or `{[1,2),[3,4)}`, which differ from JSON only in their brackets. */

@@ -1,5 +1,6 @@
 import {
   coordinatesSchema,
+  createLenientArraySchema,
   httpsUrlSchema,
   priceLevelSchema,
   restaurantSchema,
@@ -8,7 +9,6 @@ import { z } from 'zod';
 
 import { convertFromYelpAliases } from './categories';
 import { createSchedule, specialHoursSchema, weeklyHoursSchema } from './hours';
-import { createLenientArraySchema } from './lenientArray';
 import type { GetDayRanges } from '../../openingHours/calculateOpenStatus';
 import { findTimeZone } from '../../openingHours/findTimeZone';
 import type { Listing } from '../listing';

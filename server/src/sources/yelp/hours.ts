@@ -1,6 +1,6 @@
+import { createLenientArraySchema } from '@noshwheel/contract';
 import { z } from 'zod';
 
-import { createLenientArraySchema } from './lenientArray';
 import type { GetDayRanges } from '../../openingHours/calculateOpenStatus';
 import { MINUTES_PER_DAY } from '../../openingHours/localTime';
 import type { MinuteRange } from '../../openingHours/ranges';

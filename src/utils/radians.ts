@@ -1,3 +1,0 @@
-export function convertToRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
