@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
 import { httpsUrlSchema } from './restaurant';
-
-export const optionalFilterSchema = z.enum(['priceLevels', 'includeUnknownHours']);
-export type OptionalFilter = z.infer<typeof optionalFilterSchema>;
+import { optionalFilterSchema } from './searchFilters';
 
 export const sourceInfoSchema = z.object({
   attributionText: z.string(),

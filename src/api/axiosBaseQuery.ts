@@ -5,7 +5,7 @@ import axios from 'axios';
 import type { ApiFailure } from './apiFailure';
 import type { Services } from '../services/Services';
 import { type DeviceState, selectIsOffline } from '../store/slices/deviceSlice';
-import type { QueryParameters } from '../utils/searchRequest';
+import type { QueryParameters } from '../utils/search/searchRequest';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 

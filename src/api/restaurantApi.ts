@@ -1,17 +1,15 @@
-import {
-  type Restaurant,
-  restaurantSchema,
-  type SearchResponse,
-  searchResponseSchema,
-  type SourceInfo,
-  sourceInfoSchema,
-} from '@noshwheel/contract';
+import { type Restaurant, type SearchResponse, type SourceInfo } from '@noshwheel/contract';
 import { createApi } from '@reduxjs/toolkit/query/react';
 
 import type { ApiFailure } from './apiFailure';
 import { axiosBaseQuery } from './axiosBaseQuery';
-import { createSearchParameters, type SearchRequest } from '../utils/searchRequest';
-import { getNextOffset, type ResultSet } from '../utils/searchResults';
+import {
+  lenientRestaurantSchema,
+  lenientSearchResponseSchema,
+  lenientSourceInfoSchema,
+} from './responseSchemas';
+import { createSearchParameters, type SearchRequest } from '../utils/search/searchRequest';
+import { getNextOffset, type ResultSet } from '../utils/search/searchResults';
 
 const REUSE_RESPONSE_SECONDS = 60;
 
@@ -25,7 +23,7 @@ export const restaurantApi = createApi({
         url: '/search',
         params: createSearchParameters(request, offset),
       }),
-      rawResponseSchema: searchResponseSchema,
+      rawResponseSchema: lenientSearchResponseSchema,
       transformResponse: response => ({ ...response, receivedAt: Date.now() }),
       infiniteQueryOptions: {
         initialPageParam: 0,
@@ -35,11 +33,11 @@ export const restaurantApi = createApi({
     }),
     getRestaurant: build.query<Restaurant, string>({
       query: providerId => ({ url: `/place/${encodeURIComponent(providerId)}` }),
-      responseSchema: restaurantSchema,
+      responseSchema: lenientRestaurantSchema,
     }),
     getSourceInfo: build.query<SourceInfo, void>({
       query: () => ({ url: '/source' }),
-      responseSchema: sourceInfoSchema,
+      responseSchema: lenientSourceInfoSchema,
     }),
   }),
 });

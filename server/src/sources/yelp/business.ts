@@ -39,9 +39,11 @@ const businessSchema = z.object({
   phone: textSchema.nullable().catch(null),
   image_url: imageUrlSchema.nullable().catch(null),
   location: z
-    .object({ display_address: createLenientArraySchema(textSchema) })
+    .object({ display_address: createLenientArraySchema(textSchema).catch([]) })
     .catch({ display_address: [] }),
-  categories: createLenientArraySchema(z.object({ alias: textSchema, title: textSchema })),
+  categories: createLenientArraySchema(z.object({ alias: textSchema, title: textSchema })).catch(
+    [],
+  ),
   // The search endpoint sends business_hours, and the details endpoint the other two.
   business_hours: weeklyHoursSchema,
   hours: weeklyHoursSchema,

@@ -19,14 +19,14 @@ export const weeklyHoursSchema = createLenientArraySchema(
     hours_type: z.literal('REGULAR').optional(),
     open: z.array(shiftSchema.extend({ day: z.int().min(0).max(6) })).min(1),
   }),
-);
+).catch([]);
 
 export const specialHoursSchema = createLenientArraySchema(
   z.union([
     z.object({ date: z.iso.date(), is_closed: z.literal(true) }),
     shiftSchema.extend({ date: z.iso.date() }),
   ]),
-);
+).catch([]);
 
 // is_overnight is unreliable: it is false for a shift that ends at midnight, and can be either
 // value for one of 24 hours.
