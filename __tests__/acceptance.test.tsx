@@ -20,7 +20,7 @@ import {
   renderAppWithResults,
   selectOption,
   spinWheel,
-  tickResults,
+  checkSearchResults,
 } from './support/userActions';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -165,7 +165,7 @@ describe.each(PLATFORMS)('on $os', platform => {
 
   it('11a. does not offer to add a restaurant that another search has added', async () => {
     await openSearch();
-    await tickResults(1);
+    await checkSearchResults(1);
     await selectOption('Map');
 
     await openFirstResult();
@@ -178,7 +178,7 @@ describe.each(PLATFORMS)('on $os', platform => {
     await renderAppWithEntries(buildCustomEntries(30));
     await pressButton('Find restaurants');
 
-    await tickResults(1);
+    await checkSearchResults(1);
 
     expect(screen.getByText('The wheel holds up to 30 places')).toBeOnTheScreen();
     expect(screen.getByText('30 on the wheel')).toBeVisible();

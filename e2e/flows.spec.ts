@@ -10,7 +10,7 @@ test('a zip code search leads to directions for the selected restaurant', async 
   const searchResponse = page.waitForResponse(/\/search\?/);
   await app.fillField('Zip code', '02108');
   const { results } = await (await searchResponse).json();
-  await app.tickResults(3);
+  await app.checkSearchResults(3);
   await app.spinWheel();
 
   const mapsPage = context.waitForEvent('page');

@@ -19,7 +19,7 @@ test('write the README picture', async ({ app, page }) => {
 
   await app.pressButton('Close');
   await app.pressButton('Find restaurants');
-  await app.tickResults(2);
+  await app.checkSearchResults(2);
   await takeScreenshot();
 
   await page.emulateMedia({ colorScheme: 'dark' });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { DAY_MS } from '../../src/utils/duration';
+import { DAY_MS } from '../../src/utils/hours/duration';
 import { buildCustomEntries, buildCustomEntry, buildFoundEntry } from '../support/fixtures';
 import { backend, restartApp, runEvent, setScenario } from '../support/testApp';
 import {

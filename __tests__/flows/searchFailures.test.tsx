@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeBackend } from '../../dev/fakeBackend';
-import { DAY_MS, MINUTE_MS } from '../../src/utils/duration';
+import { DAY_MS, MINUTE_MS } from '../../src/utils/hours/duration';
 import { emitAppState, getAnnouncements } from '../support/systemEvents';
 import {
   advanceTime,

@@ -12,7 +12,7 @@ import {
   pullToRefresh,
   queryButton,
   renderAppWithResults,
-  tickResults,
+  checkSearchResults,
 } from '../support/userActions';
 
 it('loads pages of 20 up to 200 distinct results', async () => {
@@ -60,16 +60,16 @@ it('requests only the first page on a pull', async () => {
 
 it('removes a restaurant when its checkbox is unticked', async () => {
   await openSearch();
-  await tickResults(1);
+  await checkSearchResults(1);
 
-  await tickResults(1);
+  await checkSearchResults(1);
 
   expect(screen.getByText('0 on the wheel')).toBeVisible();
 });
 
 it('updates a saved entry from a later search', async () => {
   await openSearch();
-  const [result] = await tickResults(1);
+  const [result] = await checkSearchResults(1);
 
   backend.overrideRestaurant(result.providerId, { rating: 1.2 });
   await pullToRefresh('result-list');
@@ -104,7 +104,7 @@ it('does not write the search cache when a card is ticked', async () => {
   await openSearch();
   const setItem = jest.spyOn(services.storage, 'setItem');
 
-  await tickResults(1);
+  await checkSearchResults(1);
 
   expect(setItem.mock.calls.map(([key]) => key)).toEqual(['persist:wheel']);
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/duration';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/hours/duration';
 import { buildCustomEntries, buildFoundEntry, buildInterval } from '../support/fixtures';
 import { advanceTime, backend, device, restartApp } from '../support/testApp';
 import {

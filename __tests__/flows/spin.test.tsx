@@ -16,7 +16,7 @@ import {
   renderAppWithEntries,
   renderAppWithResults,
   spinWheel,
-  tickResults,
+  checkSearchResults,
 } from '../support/userActions';
 
 it('spins for at least 3 seconds', async () => {
@@ -104,7 +104,7 @@ it('announces the result to a screen reader', async () => {
 
 it('starts from the footer of Search', async () => {
   await openSearch();
-  const results = await tickResults(2);
+  const results = await checkSearchResults(2);
 
   await spinWheel();
 

@@ -9,7 +9,7 @@ import {
   openSearch,
   pressButton,
   selectOption,
-  tickResults,
+  checkSearchResults,
 } from '../support/userActions';
 
 async function openSearchMode(label) {
@@ -76,7 +76,7 @@ describe('Map', () => {
   it('colors only the pins of restaurants on the wheel red', async () => {
     await openSearchMode('Map');
 
-    const [result] = await tickResults(1);
+    const [result] = await checkSearchResults(1);
 
     const redPins = getMapProps().pins.filter(pin => pin.color === PALETTES.light.primary);
     expect(redPins.map(pin => pin.id)).toEqual([result.providerId]);

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import { createCustomEntry, createFoundEntry } from '../../src/utils/wheelEntry';
+import { createCustomEntry, createFoundEntry } from '../../src/utils/lists/wheelEntry';
 
 /** A Friday at 9:40 PM at the fake device's position. */
 export const START_TIME = Date.parse('2027-01-08T21:40:00-08:00');

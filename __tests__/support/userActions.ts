@@ -77,7 +77,7 @@ export function getListedResults() {
   return screen.getByTestId('result-list').props.data;
 }
 
-export async function tickResults(count) {
+export async function checkSearchResults(count) {
   for (const checkbox of screen.getAllByRole('checkbox').slice(0, count)) {
     await pressElement(checkbox);
   }
@@ -87,7 +87,7 @@ export async function tickResults(count) {
 /** Goes from a fresh install to a wheel of restaurants that the backend lists, and returns them. */
 export async function renderAppWithResults(count) {
   await openSearch();
-  const results = await tickResults(count);
+  const results = await checkSearchResults(count);
   await pressButton('Back');
   return results;
 }

@@ -63,7 +63,7 @@ export class AppDriver {
   }
 
   /** Ticks the first `count` results and returns their names. */
-  async tickResults(count: number) {
+  async checkSearchResults(count: number) {
     const names = [];
     for (let index = 0; index < count; index++) {
       const checkbox = this.page.getByRole('checkbox', { name: 'On wheel' }).nth(index);
@@ -75,7 +75,7 @@ export class AppDriver {
 
   async openWheelWithResults(count: number) {
     await this.openSearch();
-    const names = await this.tickResults(count);
+    const names = await this.checkSearchResults(count);
     await this.pressButton('Back');
     return names;
   }

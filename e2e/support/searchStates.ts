@@ -20,7 +20,7 @@ async function openDetails(app) {
 export const SEARCH_STATES = {
   async 'search-results'(app) {
     await app.openSearch();
-    await app.tickResults(3);
+    await app.checkSearchResults(3);
   },
   async 'search-filters'(app) {
     await app.openSearch();
@@ -46,7 +46,7 @@ export const SEARCH_STATES = {
   },
   async 'search-offline-stale'(app) {
     await app.openSearch();
-    await app.tickResults(1);
+    await app.checkSearchResults(1);
     await app.setOffline();
     await app.page.clock.fastForward('45:00');
     await app.waitForText('out of date');
@@ -75,7 +75,7 @@ export const SEARCH_STATES = {
   },
   async 'map-results'(app) {
     await app.openMap();
-    await app.tickResults(1);
+    await app.checkSearchResults(1);
   },
   async 'map-unavailable'(app) {
     await app.openSearch({ map: 'none' });

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../src/utils/duration';
+import { DAY_MS } from '../../src/utils/hours/duration';
 
 const LONG_NAME = 'The Original Pancake and Waffle House of Westwood Village';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useAppForeground } from './useAppForeground';
-import { MINUTE_MS } from '../utils/duration';
+import { MINUTE_MS } from '../utils/hours/duration';
 
 /** Returns epoch milliseconds, updated at the start of each minute and on return to the app. */
 export function useCurrentTime({ isPaused = false }: { isPaused?: boolean } = {}): number {

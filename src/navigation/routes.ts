@@ -5,7 +5,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { WheelEntry } from '../utils/wheelEntry';
+import type { WheelEntry } from '../utils/lists/wheelEntry';
 
 /** `saved` is the active list; `temporary` is the wheel of a quick spin. */
 export type WheelKind = 'saved' | 'temporary';
@@ -27,7 +27,7 @@ export type RouteParams = {
   Settings: undefined;
 };
 
-export type ScreenProps<Route extends keyof RouteParams> = NativeStackScreenProps<
+export type RouteProps<Route extends keyof RouteParams> = NativeStackScreenProps<
   RouteParams,
   Route
 >;

@@ -2,24 +2,28 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { EntryFields } from '../components/EntryForm/EntryFields';
+import { EntryFields } from '../components/Lists/EntryFields';
 import { CategorySheet } from '../components/Sheets/CategorySheet';
 import { Button } from '../components/UI/Button';
 import { FormLayout } from '../components/UI/FormLayout';
 import { Notice } from '../components/UI/Notice';
 import { Screen } from '../components/UI/Screen';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
+import { useEntryActions } from '../hooks/lists/useEntryActions';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
-import { useEntryActions } from '../hooks/useEntryActions';
-import type { ScreenProps } from '../navigation/routes';
+import type { RouteProps } from '../navigation/routes';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { editCustomEntry, selectEntries } from '../store/slices/wheelSlice';
-import { LIST_FULL_MESSAGE, MAX_ENTRY_COUNT } from '../utils/entryList';
-import { entryFormSchema } from '../utils/formSchemas';
-import { createCustomEntry, type CustomEntryInput, type WheelEntry } from '../utils/wheelEntry';
+import { editCustomEntry, selectEntries } from '../store/slices/listsSlice';
+import { LIST_FULL_MESSAGE, MAX_ENTRY_COUNT } from '../utils/lists/entryList';
+import { entryFormSchema } from '../utils/lists/formSchemas';
+import {
+  createCustomEntry,
+  type CustomEntryInput,
+  type WheelEntry,
+} from '../utils/lists/wheelEntry';
 
-export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>): ReactElement {
+export function EntryFormScreen({ navigation, route }: RouteProps<'EntryForm'>): ReactElement {
   const editedEntry = route.params?.entry;
   const { getRandomBytes } = useServices();
   const dispatch = useAppDispatch();

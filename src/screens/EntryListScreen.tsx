@@ -2,9 +2,9 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AddEntryButtons } from '../components/EntryList/AddEntryButtons';
-import { EntryListToolbar } from '../components/EntryList/EntryListToolbar';
-import { EntryRow } from '../components/EntryList/EntryRow';
+import { AddEntryButtons } from '../components/Lists/AddEntryButtons';
+import { EntryListToolbar } from '../components/Lists/EntryListToolbar';
+import { EntryRow } from '../components/Lists/EntryRow';
 import { Dialog } from '../components/Popups/Dialog';
 import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
 import { EntryOptionsSheet } from '../components/Sheets/EntryOptionsSheet';
@@ -12,17 +12,17 @@ import { Screen } from '../components/UI/Screen';
 import { ScreenFooter } from '../components/UI/ScreenFooter';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { StatusMessage } from '../components/UI/StatusMessage';
+import { useEntryActions } from '../hooks/lists/useEntryActions';
+import { useEntryRefresh } from '../hooks/lists/useEntryRefresh';
 import { useCurrentTime } from '../hooks/useCurrentTime';
-import { useEntryActions } from '../hooks/useEntryActions';
-import { useEntryRefresh } from '../hooks/useEntryRefresh';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useAppSelector } from '../store/hooks';
-import { selectActiveList } from '../store/slices/wheelSlice';
+import { selectActiveList } from '../store/slices/listsSlice';
 import { SPACING } from '../theme';
-import { formatPlaceCount } from '../utils/countText';
-import { getIncludedEntries } from '../utils/exclusion';
-import { getSegmentColors } from '../utils/segmentColors';
-import type { WheelEntry } from '../utils/wheelEntry';
+import { getIncludedEntries } from '../utils/lists/skip';
+import type { WheelEntry } from '../utils/lists/wheelEntry';
+import { formatPlaceCount } from '../utils/text/countText';
+import { getSegmentColors } from '../utils/wheel/segmentColors';
 
 export function EntryListScreen(): ReactElement {
   const list = useAppSelector(selectActiveList);
@@ -82,7 +82,7 @@ export function EntryListScreen(): ReactElement {
             onShowOptions={() => setOptionsEntryId(entry.id)}
           />
         ))}
-        <View style={styles.trailer}>
+        <View style={styles.footer}>
           {isEmpty && (
             <StatusMessage
               icon={Utensils}
@@ -102,5 +102,5 @@ export function EntryListScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  trailer: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  footer: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

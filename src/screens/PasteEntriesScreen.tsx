@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { PastedNameList } from '../components/EntryForm/PastedNameList';
+import { PastedNameList } from '../components/Lists/PastedNameList';
 import { Button } from '../components/UI/Button';
 import { FormLayout } from '../components/UI/FormLayout';
 import { Screen } from '../components/UI/Screen';
@@ -8,20 +8,20 @@ import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { TextField } from '../components/UI/TextField';
 import { showToast } from '../components/UI/Toast';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
-import type { ScreenProps } from '../navigation/routes';
+import type { RouteProps } from '../navigation/routes';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { addEntries, selectEntries } from '../store/slices/wheelSlice';
-import { formatCount, formatPlaceCount } from '../utils/countText';
+import { addEntries, selectEntries } from '../store/slices/listsSlice';
 import {
   classifyPastedNames,
   isAccepted,
   MAX_PASTE_LENGTH,
   parsePastedNames,
-} from '../utils/pastedNames';
-import { createCustomEntry } from '../utils/wheelEntry';
+} from '../utils/listImport/pastedNames';
+import { createCustomEntry } from '../utils/lists/wheelEntry';
+import { formatCount, formatPlaceCount } from '../utils/text/countText';
 
-export function PasteEntriesScreen({ navigation }: ScreenProps<'PasteEntries'>): ReactElement {
+export function PasteEntriesScreen({ navigation }: RouteProps<'PasteEntries'>): ReactElement {
   const { getRandomBytes } = useServices();
   const dispatch = useAppDispatch();
   const existingNames = useAppSelector(selectEntries).map(entry => entry.name);

@@ -4,9 +4,9 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { DetailRows } from '../components/Details/DetailRows';
-import { RefreshNotice } from '../components/Details/RefreshNotice';
+import { DetailRows } from '../components/Restaurant/DetailRows';
 import { DirectionsButton, DirectionsHint } from '../components/Restaurant/DirectionsButton';
+import { RefreshNotice } from '../components/Restaurant/RefreshNotice';
 import { RestaurantImage } from '../components/Restaurant/RestaurantImage';
 import { RestaurantSummary } from '../components/Restaurant/RestaurantSummary';
 import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
@@ -16,17 +16,17 @@ import { ButtonRow } from '../components/UI/ButtonRow';
 import { Screen } from '../components/UI/Screen';
 import { ScreenFooter } from '../components/UI/ScreenFooter';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
-import { useEntryActions } from '../hooks/useEntryActions';
-import { useLatestRestaurant } from '../hooks/useLatestRestaurant';
+import { useEntryActions } from '../hooks/lists/useEntryActions';
+import { useLatestRestaurant } from '../hooks/restaurant/useLatestRestaurant';
 import { useLinking } from '../hooks/useLinking';
-import type { ScreenProps } from '../navigation/routes';
+import type { RouteProps } from '../navigation/routes';
 import { RADII, SPACING } from '../theme';
-import { formatRestaurantShareText } from '../utils/shareText';
+import { formatRestaurantShareText } from '../utils/lists/shareText';
 
 export function RestaurantDetailsScreen({
   navigation,
   route,
-}: ScreenProps<'RestaurantDetails'>): ReactElement {
+}: RouteProps<'RestaurantDetails'>): ReactElement {
   const { restaurant, savedEntry, refreshFailure, retryRefresh } = useLatestRestaurant(
     route.params.restaurant,
   );

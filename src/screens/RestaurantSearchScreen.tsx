@@ -12,12 +12,12 @@ import { FilterSheet } from '../components/Sheets/FilterSheet';
 import { Screen } from '../components/UI/Screen';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { SegmentedControl, type SegmentOption } from '../components/UI/SegmentedControl';
-import { useSourceInfo } from '../hooks/useSourceInfo';
-import type { ScreenProps } from '../navigation/routes';
+import { useSourceInfo } from '../hooks/search/useSourceInfo';
+import type { RouteProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectSettings, updateSettings } from '../store/slices/settingsSlice';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../theme';
-import { restrictFilters, type SearchFilters } from '../utils/searchFilters';
+import { restrictFilters, type SearchFilters } from '../utils/search/searchFilters';
 
 const MODE_OPTIONS: SegmentOption<SearchMode>[] = [
   { value: 'near', label: 'Near me' },
@@ -31,7 +31,7 @@ const MODE_COMPONENTS: Record<SearchMode, ComponentType<SearchModeProps>> = {
   zip: ZipCodeSearch,
 };
 
-export function RestaurantSearchScreen({ route }: ScreenProps<'RestaurantSearch'>): ReactElement {
+export function RestaurantSearchScreen({ route }: RouteProps<'RestaurantSearch'>): ReactElement {
   const dispatch = useAppDispatch();
   const { searchMode, filters: savedFilters } = useAppSelector(selectSettings);
   const sourceInfo = useSourceInfo();

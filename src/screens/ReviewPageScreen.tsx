@@ -10,12 +10,12 @@ import { StatusMessage } from '../components/UI/StatusMessage';
 import { useColors } from '../hooks/useColors';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useLinking } from '../hooks/useLinking';
-import type { ScreenProps } from '../navigation/routes';
+import type { RouteProps } from '../navigation/routes';
 import type { WebPageHandle } from '../services/PlatformComponents';
 import { useServices } from '../services/ServicesContext';
 import { SPACING } from '../theme';
 
-export function ReviewPageScreen({ route }: ScreenProps<'ReviewPage'>): ReactElement {
+export function ReviewPageScreen({ route }: RouteProps<'ReviewPage'>): ReactElement {
   const { title, url } = route.params;
   const { WebPage } = useServices().components;
   const colors = useColors();

@@ -18,7 +18,7 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { clearSearches } from '../store/slices/searchCacheSlice';
 import { selectSettings, updateSettings } from '../store/slices/settingsSlice';
 import { SPACING } from '../theme';
-import type { DistanceUnit } from '../utils/distance';
+import type { DistanceUnit } from '../utils/restaurant/distance';
 
 const UNIT_OPTIONS: SegmentOption<DistanceUnit>[] = [
   { value: 'mi', label: 'Miles' },

@@ -4,26 +4,26 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
-import { ResultActions } from '../components/Result/ResultActions';
-import { ResultHero } from '../components/Result/ResultHero';
-import { SelectedRestaurantCard } from '../components/Result/SelectedRestaurantCard';
+import { SpinResultActions } from '../components/SpinResult/SpinResultActions';
+import { SpinResultCard } from '../components/SpinResult/SpinResultCard';
+import { SpinResultHeader } from '../components/SpinResult/SpinResultHeader';
 import { IconButton } from '../components/UI/IconButton';
 import { Screen } from '../components/UI/Screen';
 import { HeaderBar } from '../components/UI/ScreenHeader';
+import { useLatestRestaurant } from '../hooks/restaurant/useLatestRestaurant';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useColors } from '../hooks/useColors';
 import { useCurrentTime } from '../hooks/useCurrentTime';
-import { useLatestRestaurant } from '../hooks/useLatestRestaurant';
 import { useLinking } from '../hooks/useLinking';
-import type { ScreenProps } from '../navigation/routes';
+import type { RouteProps } from '../navigation/routes';
 import { useAppSelector } from '../store/hooks';
 import { selectQuickSpinFilters } from '../store/slices/quickSpinSlice';
 import { selectUnit } from '../store/slices/settingsSlice';
 import { SPACING } from '../theme';
-import { formatActiveFilters } from '../utils/searchFilters';
-import { formatResultShareText } from '../utils/shareText';
+import { formatResultShareText } from '../utils/lists/shareText';
+import { formatActiveFilters } from '../utils/search/searchFilters';
 
-export function SpinResultScreen({ navigation, route }: ScreenProps<'SpinResult'>): ReactElement {
+export function SpinResultScreen({ navigation, route }: RouteProps<'SpinResult'>): ReactElement {
   const { entry, wheelKind, selectionKind } = route.params;
   const colors = useColors();
   const paddingBottom = useBottomPadding();
@@ -56,7 +56,7 @@ export function SpinResultScreen({ navigation, route }: ScreenProps<'SpinResult'
         style={{ backgroundColor: colors.background }}
         contentContainerStyle={styles.content}
       >
-        <ResultHero
+        <SpinResultHeader
           name={restaurant.name}
           selectionKind={selectionKind}
           filtersLabel={
@@ -64,14 +64,14 @@ export function SpinResultScreen({ navigation, route }: ScreenProps<'SpinResult'
           }
         />
         <View style={[styles.body, { paddingBottom }]}>
-          <SelectedRestaurantCard
+          <SpinResultCard
             restaurant={restaurant}
             notes={savedEntry?.notes ?? null}
             isUnlisted={refreshFailure === 'unlisted'}
             now={now}
           />
           {entry.source === 'found' && <SourceAttribution />}
-          <ResultActions result={route.params} restaurant={restaurant} now={now} />
+          <SpinResultActions result={route.params} restaurant={restaurant} now={now} />
         </View>
       </ScrollView>
     </Screen>

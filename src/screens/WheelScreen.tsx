@@ -1,29 +1,29 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { ListManager } from '../components/Lists/ListManager';
 import { QuickSpinFailureSheet } from '../components/Sheets/QuickSpinFailureSheet';
 import { Screen } from '../components/UI/Screen';
-import { ListManager } from '../components/Wheel/ListManager';
 import { Wheel } from '../components/Wheel/Wheel';
 import { WheelActions } from '../components/Wheel/WheelActions';
 import { WheelHeader } from '../components/Wheel/WheelHeader';
 import { WheelNotices } from '../components/Wheel/WheelNotices';
 import { useCurrentTime } from '../hooks/useCurrentTime';
-import { useQuickSpin } from '../hooks/useQuickSpin';
-import { useWheelEntries } from '../hooks/useWheelEntries';
-import { useWheelSpin } from '../hooks/useWheelSpin';
-import type { ScreenProps, WheelKind } from '../navigation/routes';
+import { useQuickSpin } from '../hooks/wheel/useQuickSpin';
+import { useWheelEntries } from '../hooks/wheel/useWheelEntries';
+import { useWheelSpin } from '../hooks/wheel/useWheelSpin';
+import type { RouteProps, WheelKind } from '../navigation/routes';
 import { useAppSelector } from '../store/hooks';
-import { selectActiveList } from '../store/slices/wheelSlice';
-import { formatPlaceCount } from '../utils/countText';
-import { type EntryList, hasEnoughToSpin } from '../utils/entryList';
+import { selectActiveList } from '../store/slices/listsSlice';
+import { type EntryList, hasEnoughToSpin } from '../utils/lists/entryList';
+import { formatPlaceCount } from '../utils/text/countText';
 
 function formatListLabel({ name, entries }: EntryList, includedCount: number): string {
   const includedPrefix = includedCount < entries.length ? `${includedCount} of ` : '';
   return `${name} · ${includedPrefix}${formatPlaceCount(entries.length)}`;
 }
 
-export function WheelScreen({ navigation, route }: ScreenProps<'Wheel'>): ReactElement {
+export function WheelScreen({ navigation, route }: RouteProps<'Wheel'>): ReactElement {
   const { spin, motion, startSpin } = useWheelSpin();
   const isSpinning = spin !== null;
   const now = useCurrentTime({ isPaused: isSpinning && !spin.hasEnded });

@@ -15,10 +15,10 @@ import { createStateWriter, type StateWriter } from './persistence/stateWriter';
 import { SEARCH_CACHE_FORMAT, SETTINGS_FORMAT, WHEEL_FORMAT } from './persistence/storedFormats';
 import { getDefaultStorageKey, type StoredState } from './persistence/storedState';
 import { deviceSlice, setWriteStatus } from './slices/deviceSlice';
+import { wheelSlice, type WheelState } from './slices/listsSlice';
 import { quickSpinSlice } from './slices/quickSpinSlice';
 import { searchCacheSlice, type SearchCacheState } from './slices/searchCacheSlice';
 import { settingsSlice, type SettingsState } from './slices/settingsSlice';
-import { wheelSlice, type WheelState } from './slices/wheelSlice';
 import { restaurantApi } from '../api/restaurantApi';
 import type { Services } from '../services/Services';
 

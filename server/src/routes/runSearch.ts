@@ -8,8 +8,8 @@ import {
 } from '@noshwheel/contract';
 
 import { ApiError } from '../ApiError';
+import { findZipCodeCenter } from '../geocoding/zipTable';
 import type { RequestContext, RestaurantSource } from '../sources/RestaurantSource';
-import { findZipCodeCenter } from '../zip/zipTable';
 
 function assertFiltersSupported(query: SearchQuery, supportedFilters: OptionalFilter[]): void {
   const isRequested: Record<OptionalFilter, boolean> = {

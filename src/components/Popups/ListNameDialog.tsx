@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Dialog } from './Dialog';
-import type { EntryList } from '../../utils/entryList';
-import { listNameFormSchema } from '../../utils/formSchemas';
-import { findByName } from '../../utils/nameMatching';
+import type { EntryList } from '../../utils/lists/entryList';
+import { listNameFormSchema } from '../../utils/lists/formSchemas';
+import { findByName } from '../../utils/text/nameMatching';
 import { FormField } from '../UI/FormField';
 
 interface ListNameDialogProps {

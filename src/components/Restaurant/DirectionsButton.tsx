@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { useLinking } from '../../hooks/useLinking';
-import { createDirectionsUrl } from '../../utils/directionsUrl';
-import type { RestaurantSnapshot } from '../../utils/restaurantSnapshot';
+import { createDirectionsUrl } from '../../utils/restaurant/directionsUrl';
+import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { AppText } from '../UI/AppText';
 import { Button } from '../UI/Button';
 

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { getCategoryIcon } from './categoryIcons';
 import { useServices } from '../../services/ServicesContext';
-import type { RestaurantSnapshot } from '../../utils/restaurantSnapshot';
+import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 
 interface RestaurantImageProps {
   restaurant: RestaurantSnapshot;

@@ -6,11 +6,11 @@ import { useColors } from '../../hooks/useColors';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnit } from '../../store/slices/settingsSlice';
 import { ICON_SIZES, SPACING, TEXT_STYLES } from '../../theme';
-import { formatCount, formatReviewCount } from '../../utils/countText';
-import { formatDistance } from '../../utils/distance';
-import type { RestaurantSnapshot } from '../../utils/restaurantSnapshot';
-import { describeRestaurant, formatPrice } from '../../utils/restaurantText';
-import { joinParts } from '../../utils/text';
+import { formatDistance } from '../../utils/restaurant/distance';
+import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
+import { describeRestaurant, formatPrice } from '../../utils/restaurant/restaurantText';
+import { formatCount, formatReviewCount } from '../../utils/text/countText';
+import { joinParts } from '../../utils/text/text';
 import { AppText } from '../UI/AppText';
 
 interface RestaurantSummaryProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useSourceInfo } from '../../hooks/search/useSourceInfo';
 import { useLinking } from '../../hooks/useLinking';
-import { useSourceInfo } from '../../hooks/useSourceInfo';
 import { AppText } from '../UI/AppText';
 import { TouchTarget } from '../UI/TouchTarget';
 

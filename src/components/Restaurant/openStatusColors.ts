@@ -1,5 +1,5 @@
 import type { ColorToken } from '../../theme';
-import type { OpenStatus } from '../../utils/openStatus';
+import type { OpenStatus } from '../../utils/hours/openStatus';
 
 export const OPEN_STATUS_COLORS: Record<OpenStatus['kind'], ColorToken> = {
   open: 'success',

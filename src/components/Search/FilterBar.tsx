@@ -6,9 +6,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnit } from '../../store/slices/settingsSlice';
 import { SPACING } from '../../theme';
-import { formatRadius } from '../../utils/distance';
-import { describePrice, formatPrice } from '../../utils/restaurantText';
-import { DEFAULT_FILTERS, isFilterSupported, type SearchFilters } from '../../utils/searchFilters';
+import { formatRadius } from '../../utils/restaurant/distance';
+import { describePrice, formatPrice } from '../../utils/restaurant/restaurantText';
+import {
+  DEFAULT_FILTERS,
+  isFilterSupported,
+  type SearchFilters,
+} from '../../utils/search/searchFilters';
 import { AppText } from '../UI/AppText';
 import { Chip, Pill } from '../UI/Chip';
 import { Icon } from '../UI/Icon';

@@ -2,15 +2,15 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ResultList, type ResultListHandle } from './ResultList';
-import { ResultMap } from './ResultMap';
 import type { SearchModeProps } from './SearchModeProps';
-import { useRestaurantSearch } from '../../hooks/useRestaurantSearch';
+import { SearchResultList, type SearchResultListHandle } from './SearchResultList';
+import { SearchResultMap } from './SearchResultMap';
+import { useRestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectLastPosition, selectSettings } from '../../store/slices/settingsSlice';
 import { SPACING } from '../../theme';
-import { getRadiusMeters } from '../../utils/distance';
+import { getRadiusMeters } from '../../utils/restaurant/distance';
 import { StatusMessage } from '../UI/StatusMessage';
 
 export function MapSearch({ filters, onEditFilters, onSelectMode }: SearchModeProps): ReactElement {
@@ -18,7 +18,7 @@ export function MapSearch({ filters, onEditFilters, onSelectMode }: SearchModePr
   const { lastSearchCenter } = useAppSelector(selectSettings);
   const lastPosition = useAppSelector(selectLastPosition);
   const [center, setCenter] = useState(lastSearchCenter ?? lastPosition);
-  const list = useRef<ResultListHandle>(null);
+  const list = useRef<SearchResultListHandle>(null);
   const search = useRestaurantSearch(PinMap && center && { mode: 'map', ...center }, filters);
 
   if (PinMap === null) {
@@ -39,7 +39,7 @@ export function MapSearch({ filters, onEditFilters, onSelectMode }: SearchModePr
 
   return (
     <>
-      <ResultMap
+      <SearchResultMap
         PinMap={PinMap}
         search={search}
         searchCenter={center}
@@ -47,7 +47,7 @@ export function MapSearch({ filters, onEditFilters, onSelectMode }: SearchModePr
         onSearchArea={setCenter}
         onPinPress={providerId => list.current?.showResult(providerId)}
       />
-      <ResultList
+      <SearchResultList
         ref={list}
         search={search}
         originLabel="this area"

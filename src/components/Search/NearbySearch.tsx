@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { LocationFailureMessage, LocationFallbackNotice } from './LocationFailureViews';
-import { ResultList } from './ResultList';
 import type { SearchModeProps } from './SearchModeProps';
+import { SearchResultList } from './SearchResultList';
+import { useDeviceLocation } from '../../hooks/search/useDeviceLocation';
+import { useRestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { useAppForeground } from '../../hooks/useAppForeground';
-import { useDeviceLocation } from '../../hooks/useDeviceLocation';
-import { useRestaurantSearch } from '../../hooks/useRestaurantSearch';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/deviceSlice';
 import { selectLastPosition } from '../../store/slices/settingsSlice';
@@ -43,7 +43,7 @@ export function NearbySearch({
   useAppForeground(checkLocation);
 
   return (
-    <ResultList
+    <SearchResultList
       search={search}
       originLabel={getOriginLabel(location)}
       header={

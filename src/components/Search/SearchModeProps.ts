@@ -1,6 +1,6 @@
 import type { SearchMode } from '@noshwheel/contract';
 
-import type { SearchFilters } from '../../utils/searchFilters';
+import type { SearchFilters } from '../../utils/search/searchFilters';
 
 /** The props of each mode's component. */
 export interface SearchModeProps {

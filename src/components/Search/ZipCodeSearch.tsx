@@ -6,12 +6,12 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { ResultList } from './ResultList';
 import type { SearchModeProps } from './SearchModeProps';
-import { useRestaurantSearch } from '../../hooks/useRestaurantSearch';
+import { SearchResultList } from './SearchResultList';
+import { useRestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings, updateSettings } from '../../store/slices/settingsSlice';
-import { zipCodeFormSchema } from '../../utils/formSchemas';
+import { zipCodeFormSchema } from '../../utils/lists/formSchemas';
 import { IconButton } from '../UI/IconButton';
 import { StatusMessage } from '../UI/StatusMessage';
 import { TextField } from '../UI/TextField';
@@ -35,7 +35,7 @@ export function ZipCodeSearch({ filters, onEditFilters }: SearchModeProps): Reac
   }
 
   return (
-    <ResultList
+    <SearchResultList
       search={search}
       originLabel={zip ?? ''}
       header={<ZipCodeForm initialZipCode={zip ?? ''} onSubmit={searchZipCode} />}

@@ -6,10 +6,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { Sheet } from './Sheet';
-import { useEntryActions } from '../../hooks/useEntryActions';
+import { useEntryActions } from '../../hooks/lists/useEntryActions';
 import { useAppNavigation } from '../../navigation/routes';
-import { isExcluded } from '../../utils/exclusion';
-import type { WheelEntry } from '../../utils/wheelEntry';
+import { isExcluded } from '../../utils/lists/skip';
+import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import { ListRow } from '../UI/ListRow';
 
 interface EntryOptionsSheetProps {

@@ -12,15 +12,15 @@ import { Sheet } from './Sheet';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnit } from '../../store/slices/settingsSlice';
 import { SPACING } from '../../theme';
-import { formatRadius } from '../../utils/distance';
-import { describePrice, formatPrice } from '../../utils/restaurantText';
+import { formatRadius } from '../../utils/restaurant/distance';
+import { describePrice, formatPrice } from '../../utils/restaurant/restaurantText';
 import {
   DEFAULT_FILTERS,
   isFilterSupported,
   RADIUS_OPTIONS_MILES,
   type SearchFilters,
   toggleValue,
-} from '../../utils/searchFilters';
+} from '../../utils/search/searchFilters';
 import { Button } from '../UI/Button';
 import { Chip, ChipGroup } from '../UI/Chip';
 import { Section } from '../UI/Section';

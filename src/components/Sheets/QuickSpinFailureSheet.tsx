@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Sheet } from './Sheet';
-import { useOpenSearch } from '../../hooks/useOpenSearch';
+import { useOpenSearch } from '../../hooks/search/useOpenSearch';
 import { useAppNavigation } from '../../navigation/routes';
 import type { QuickSpinFailure } from '../../store/thunks/createQuickSpin';
 import { LocationFailureMessage } from '../Search/LocationFailureViews';

@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 
 import { WheelCanvas } from './WheelCanvas';
 import { useColors } from '../../hooks/useColors';
-import { createSectorPath, getSegmentAngle } from '../../utils/wheelGeometry';
+import { createSectorPath, getSegmentAngle } from '../../utils/wheel/wheelGeometry';
 
 interface SegmentHighlightProps {
   index: number;

@@ -8,10 +8,10 @@ import { SegmentHighlight } from './SegmentHighlight';
 import { WheelFace } from './WheelFace';
 import { WheelPointer } from './WheelPointer';
 import { useColors } from '../../hooks/useColors';
-import type { WheelMotion } from '../../hooks/useWheelAnimation';
+import type { WheelMotion } from '../../hooks/wheel/useWheelAnimation';
 import { RADII, SPACING } from '../../theme';
-import { formatPlaceCount } from '../../utils/countText';
-import { HUB_RADIUS, WHEEL_RADIUS } from '../../utils/wheelGeometry';
+import { formatPlaceCount } from '../../utils/text/countText';
+import { HUB_RADIUS, WHEEL_RADIUS } from '../../utils/wheel/wheelGeometry';
 
 /** Points per second. */
 const MIN_FLICK_VELOCITY = 300;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useColors } from '../../hooks/useColors';
 import { RADII, SPACING } from '../../theme';
-import { AddEntryButtons } from '../EntryList/AddEntryButtons';
+import { AddEntryButtons } from '../Lists/AddEntryButtons';
 import { Button } from '../UI/Button';
 
 interface WheelActionsProps {

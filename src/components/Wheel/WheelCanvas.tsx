@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import Svg from 'react-native-svg';
 
-import { WHEEL_RADIUS } from '../../utils/wheelGeometry';
+import { WHEEL_RADIUS } from '../../utils/wheel/wheelGeometry';
 
 const VIEW_BOX = [-WHEEL_RADIUS, -WHEEL_RADIUS, 2 * WHEEL_RADIUS, 2 * WHEEL_RADIUS].join(' ');
 

@@ -5,21 +5,21 @@ import { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { WheelCanvas } from './WheelCanvas';
 import { useColors } from '../../hooks/useColors';
 import { EMPTY_SEGMENT_FILLS, FONTS } from '../../theme';
-import { hasEnoughToSpin } from '../../utils/entryList';
-import { getSegmentColors } from '../../utils/segmentColors';
+import { hasEnoughToSpin } from '../../utils/lists/entryList';
+import { getSegmentColors } from '../../utils/wheel/segmentColors';
 import {
   createSectorPath,
   getPointAtAngle,
   getSegmentAngle,
   SEGMENT_RADIUS,
   WHEEL_RADIUS,
-} from '../../utils/wheelGeometry';
+} from '../../utils/wheel/wheelGeometry';
 import {
   createWheelLabel,
   LABEL_INNER_RADIUS,
   LABEL_OUTER_RADIUS,
   type WheelLabel,
-} from '../../utils/wheelLabel';
+} from '../../utils/wheel/wheelLabel';
 
 /** A wheel with too few entries to spin is filled up to this count with blank segments. */
 const PLACEHOLDER_SEGMENT_COUNT = 8;

@@ -3,14 +3,14 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useEntryActions } from '../../hooks/useEntryActions';
+import { useEntryActions } from '../../hooks/lists/useEntryActions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectEntries, setExclusions } from '../../store/slices/wheelSlice';
+import { selectEntries, setExclusions } from '../../store/slices/listsSlice';
 import { SPACING } from '../../theme';
-import { formatPlaceCount } from '../../utils/countText';
-import { hasEnoughToSpin } from '../../utils/entryList';
-import { createClosedExclusions, getIncludedEntries } from '../../utils/exclusion';
-import { ExpiredHoursNotice } from '../EntryList/ExpiredHoursNotice';
+import { hasEnoughToSpin } from '../../utils/lists/entryList';
+import { createClosedExclusions, getIncludedEntries } from '../../utils/lists/skip';
+import { formatPlaceCount } from '../../utils/text/countText';
+import { ExpiredHoursNotice } from '../Lists/ExpiredHoursNotice';
 import { AppText } from '../UI/AppText';
 import { Notice } from '../UI/Notice';
 

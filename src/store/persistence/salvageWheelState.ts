@@ -1,9 +1,9 @@
 import { createLenientArraySchema } from '@noshwheel/contract';
 import { z } from 'zod';
 
-import { entryListSchema } from '../../utils/entryList';
-import { wheelEntrySchema } from '../../utils/wheelEntry';
-import { spinRecordSchema, type WheelState, wheelStateSchema } from '../slices/wheelSlice';
+import { entryListSchema } from '../../utils/lists/entryList';
+import { wheelEntrySchema } from '../../utils/lists/wheelEntry';
+import { spinRecordSchema, type WheelState, wheelStateSchema } from '../slices/listsSlice';
 
 /** Drops the invalid entries, lists and spin records. Returns undefined when no list is valid. */
 export function salvageWheelState(value: unknown): WheelState | undefined {

@@ -1,7 +1,7 @@
 import { SEARCH_CACHE_FORMAT } from './storedFormats';
 import { readStoredState } from './storedState';
 import type { KeyValueStorage } from '../../services/Services';
-import { pruneSearches } from '../../utils/searchCache';
+import { pruneSearches } from '../../utils/search/searchCache';
 import type { SearchCacheState } from '../slices/searchCacheSlice';
 
 /** The cache is disposable, so an unreadable one counts as absent and is replaced. */

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../services/Services';
-import { countUtf8Bytes } from '../../utils/utf8';
+import { countUtf8Bytes } from '../../utils/text/utf8';
 
 /** Android writes a larger value but cannot read it back. */
 export const MAX_STORED_VALUE_BYTES = 2_000_000;

@@ -2,9 +2,9 @@ import type { MigrationManifest } from 'redux-persist';
 import type { z } from 'zod';
 
 import { salvageWheelState } from './salvageWheelState';
+import { type WheelState, wheelStateSchema } from '../slices/listsSlice';
 import { type SearchCacheState, searchCacheStateSchema } from '../slices/searchCacheSlice';
 import { type SettingsState, settingsStateSchema } from '../slices/settingsSlice';
-import { type WheelState, wheelStateSchema } from '../slices/wheelSlice';
 
 /** A change to `schema` needs a higher `version` and a migration under that number. */
 export interface StoredFormat<State> {

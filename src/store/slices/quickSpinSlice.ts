@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { DEFAULT_FILTERS, type SearchFilters } from '../../utils/searchFilters';
-import type { WheelEntry } from '../../utils/wheelEntry';
+import type { WheelEntry } from '../../utils/lists/wheelEntry';
+import { DEFAULT_FILTERS, type SearchFilters } from '../../utils/search/searchFilters';
 
 interface QuickSpinState {
   entries: WheelEntry[];

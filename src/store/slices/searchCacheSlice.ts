@@ -4,8 +4,8 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { z } from 'zod';
 
 import { getSourceInfo, searchRestaurants } from '../../api/restaurantApi';
-import { cachedSearchSchema, insertSearch, isExpired } from '../../utils/searchCache';
-import { mergePages } from '../../utils/searchResults';
+import { cachedSearchSchema, insertSearch, isExpired } from '../../utils/search/searchCache';
+import { mergePages } from '../../utils/search/searchResults';
 
 export const searchCacheStateSchema = z.object({
   /** Newest first. */

@@ -9,9 +9,9 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import { z } from 'zod';
 
 import { searchRestaurants } from '../../api/restaurantApi';
-import { roundCoordinates } from '../../utils/coordinates';
-import { distanceUnitSchema } from '../../utils/distance';
-import { DEFAULT_FILTERS, searchFiltersSchema } from '../../utils/searchFilters';
+import { distanceUnitSchema } from '../../utils/restaurant/distance';
+import { roundCoordinates } from '../../utils/search/coordinates';
+import { DEFAULT_FILTERS, searchFiltersSchema } from '../../utils/search/searchFilters';
 
 export const settingsStateSchema = z.object({
   unit: distanceUnitSchema,

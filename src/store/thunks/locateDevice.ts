@@ -1,7 +1,7 @@
 import type { Coordinates } from '@noshwheel/contract';
 
 import type { PositionFailure } from '../../services/Services';
-import { isSamePosition, roundCoordinates } from '../../utils/coordinates';
+import { isSamePosition, roundCoordinates } from '../../utils/search/coordinates';
 import { selectLastPosition, updateSettings } from '../slices/settingsSlice';
 import type { AppThunk } from '../store';
 

@@ -1,6 +1,6 @@
 import { type ApiFailure, getApiFailure } from '../../api/apiFailure';
 import { getRestaurant } from '../../api/restaurantApi';
-import { selectEntries } from '../slices/wheelSlice';
+import { selectEntries } from '../slices/listsSlice';
 import type { AppThunk } from '../store';
 
 const BATCH_SIZE = 3;

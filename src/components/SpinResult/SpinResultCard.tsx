@@ -1,0 +1,82 @@
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
+import { type ColorToken, SPACING } from '../../theme';
+import { getOpenStatus } from '../../utils/hours/openStatus';
+import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
+import { OPEN_STATUS_COLORS } from '../Restaurant/openStatusColors';
+import { RestaurantImage } from '../Restaurant/RestaurantImage';
+import { RestaurantSummary } from '../Restaurant/RestaurantSummary';
+import { AppText } from '../UI/AppText';
+import { Card } from '../UI/Card';
+import { Icon, type IconComponent } from '../UI/Icon';
+
+interface SpinResultCardProps {
+  restaurant: RestaurantSnapshot;
+  notes: string | null;
+  isUnlisted: boolean;
+  now: number;
+}
+
+interface FactProps {
+  icon: IconComponent;
+  text: string;
+  color?: ColorToken;
+}
+
+export function SpinResultCard({
+  restaurant,
+  notes,
+  isUnlisted,
+  now,
+}: SpinResultCardProps): ReactElement {
+  // In a short window, the image would push Directions off the screen.
+  const hasImage = !useIsWindowShort();
+
+  function getStatusFact(): FactProps {
+    if (restaurant.providerId === null) {
+      return { icon: Pencil, text: 'One of your own' };
+    }
+    if (isUnlisted) {
+      return { icon: MapPinOff, text: 'No longer listed', color: 'warning' };
+    }
+    const { kind, label } = getOpenStatus(restaurant, now);
+    return { icon: Clock, text: label, color: OPEN_STATUS_COLORS[kind] };
+  }
+
+  return (
+    <Card>
+      {hasImage && <RestaurantImage restaurant={restaurant} iconSize={60} style={styles.image} />}
+      <View style={styles.facts}>
+        <RestaurantSummary restaurant={restaurant} />
+        <Fact {...getStatusFact()} />
+        {restaurant.address !== null && <Fact icon={MapPin} text={restaurant.address} />}
+        {notes !== null && <Fact icon={StickyNote} text={notes} />}
+      </View>
+    </Card>
+  );
+}
+
+function Fact({ icon, text, color = 'mutedText' }: FactProps): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Icon icon={icon} color={color} size="small" />
+      <AppText color={color} style={styles.factText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { height: 140 },
+  facts: { gap: 6, padding: SPACING.lg },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  factText: { flex: 1 },
+});

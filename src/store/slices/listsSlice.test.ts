@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+
+import {
+  activateList,
+  addEntries,
+  addList,
+  deleteList,
+  recordSpin,
+  removeEntries,
+  restoreEntries,
+  wheelSlice,
+  wheelStateSchema,
+} from './listsSlice';
+import {
+  buildCustomEntries,
+  buildCustomEntry,
+  buildFoundEntry,
+} from '../../../__tests__/support/fixtures';
+import { checkProperty } from '../../../__tests__/support/properties';
+
+const { selectEntries } = wheelSlice.getSelectors();
+
+function applyActions(actions, state = wheelSlice.getInitialState()) {
+  return actions.reduce(wheelSlice.reducer, state);
+}
+
+it('does not add the same providerId twice', () => {
+  const state = applyActions([addEntries([buildFoundEntry()]), addEntries([buildFoundEntry()])]);
+
+  expect(selectEntries(state)).toHaveLength(1);
+});
+
+it('adds the same providerId to two lists', () => {
+  const state = applyActions([
+    addEntries([buildFoundEntry()]),
+    addList({ id: 'second', name: 'Second' }),
+    addEntries([buildFoundEntry()]),
+  ]);
+
+  expect(state.lists.map(list => list.entries.length)).toEqual([1, 1]);
+});
+
+it('restores entries ahead of those added since their removal', () => {
+  const filledState = applyActions([addEntries(buildCustomEntries(2))]);
+  const entries = selectEntries(filledState);
+
+  const state = applyActions(
+    [
+      removeEntries(entries.map(entry => entry.id)),
+      addEntries([buildCustomEntry('Later')]),
+      restoreEntries({ listId: filledState.activeListId, entries }),
+    ],
+    filledState,
+  );
+
+  expect(selectEntries(state).map(entry => entry.name)).toEqual(['Place 1', 'Place 2', 'Later']);
+});
+
+it('keeps the last 50 spin records', () => {
+  const { spinRecords } = applyActions(Array.from({ length: 51 }, (_, id) => recordSpin({ id })));
+
+  expect([spinRecords.length, spinRecords[0].id]).toEqual([50, 50]);
+});
+
+describe('any sequence of actions', () => {
+  /** Each creates actions from the current state, an earlier state, and an arbitrary number. */
+  const ACTION_FACTORIES = [
+    ({ number }) => [addEntries(buildCustomEntries(number))],
+    ({ number }) => [addEntries([buildFoundEntry({ providerId: `r${number % 3}` })])],
+    ({ state, number }) => [
+      removeEntries(
+        selectEntries(state)
+          .slice(number)
+          .map(({ id }) => id),
+      ),
+    ],
+    ({ earlierState }) => [
+      restoreEntries({ listId: earlierState.activeListId, entries: selectEntries(earlierState) }),
+    ],
+    ({ number }) => buildCustomEntries(number).map(({ id }) => addList({ id, name: id })),
+    ({ earlierState }) => [activateList(earlierState.activeListId)],
+    ({ earlierState }) => [deleteList(earlierState.activeListId)],
+  ];
+
+  function expectUnique(values) {
+    expect(new Set(values).size).toBe(values.length);
+  }
+
+  function expectListRules(state) {
+    expect(wheelStateSchema.parse(state)).toEqual(state);
+    expect(state.lists.length).toBeLessThanOrEqual(20);
+    expect(state.lists.map(list => list.id)).toContain(state.activeListId);
+    for (const { entries } of state.lists) {
+      const sortIndexes = entries.map(entry => entry.sortIndex);
+      expect(entries.length).toBeLessThanOrEqual(30);
+      expect(sortIndexes).toEqual(sortIndexes.toSorted((a, b) => a - b));
+      expectUnique(sortIndexes);
+      expectUnique(entries.map(entry => entry.providerId ?? entry.id));
+    }
+  }
+
+  it('keeps the list rules', () => {
+    const arbitraryStep = fc.tuple(fc.constantFrom(...ACTION_FACTORIES), fc.nat(20));
+
+    checkProperty(fc.array(arbitraryStep, { maxLength: 30, size: 'max' }), steps => {
+      const states = [wheelSlice.getInitialState()];
+      for (const [createActions, number] of steps) {
+        const state = states.at(-1);
+        const earlierState = states[number % states.length];
+        states.push(applyActions(createActions({ state, earlierState, number }), state));
+      }
+
+      expectListRules(states.at(-1));
+    });
+  });
+});

@@ -1,0 +1,50 @@
+import type { RestaurantSnapshot } from './restaurantSnapshot';
+import { normalizeLine } from '../text/text';
+
+type Destination = Pick<RestaurantSnapshot, 'name' | 'address' | 'latitude' | 'longitude'>;
+
+interface PlatformInfo {
+  OS: string;
+  Version: string | number;
+}
+
+interface MapsUrlPrefixes {
+  directions: string;
+  search: string;
+}
+
+const GOOGLE_MAPS: MapsUrlPrefixes = {
+  directions: 'https://www.google.com/maps/dir/?api=1&destination=',
+  search: 'https://www.google.com/maps/search/?api=1&query=',
+};
+const APPLE_MAPS: MapsUrlPrefixes = {
+  directions: 'https://maps.apple.com/directions?destination=',
+  search: 'https://maps.apple.com/search?query=',
+};
+const APPLE_MAPS_BEFORE_IOS_18_4: MapsUrlPrefixes = {
+  directions: 'https://maps.apple.com/?daddr=',
+  search: 'https://maps.apple.com/?q=',
+};
+
+function getMapsUrlPrefixes(platform: PlatformInfo): MapsUrlPrefixes {
+  if (platform.OS !== 'ios') {
+    return GOOGLE_MAPS;
+  }
+  const [major = 0, minor = 0] = String(platform.Version).split('.').map(Number);
+  return major > 18 || (major === 18 && minor >= 4) ? APPLE_MAPS : APPLE_MAPS_BEFORE_IOS_18_4;
+}
+
+/** Returns null when the destination has neither coordinates nor an address. */
+export function createDirectionsUrl(
+  { name, address, latitude, longitude }: Destination,
+  platform: PlatformInfo,
+): string | null {
+  const prefixes = getMapsUrlPrefixes(platform);
+  if (latitude !== null && longitude !== null) {
+    return `${prefixes.directions}${latitude},${longitude}`;
+  }
+  if (address === null) {
+    return null;
+  }
+  return prefixes.search + encodeURIComponent(normalizeLine(`${name}, ${address}`));
+}

@@ -1,0 +1,22 @@
+import { type Coordinates, RADIANS_PER_DEGREE } from '@noshwheel/contract';
+
+import type { MapRegion } from '../../services/PlatformComponents';
+
+const METERS_PER_LATITUDE_DEGREE = 111_320;
+const MIN_RADIUS_METERS = 250;
+/** Keeps the outermost pins clear of the map's edges and its button. */
+const MARGIN_FACTOR = 1.7;
+
+export const UNITED_STATES_REGION: MapRegion = {
+  latitude: 39.5,
+  longitude: -98.35,
+  latitudeDelta: 30,
+  longitudeDelta: 60,
+};
+
+export function createRegionAround(center: Coordinates, radiusMeters: number): MapRegion {
+  const diameterMeters = 2 * Math.max(radiusMeters, MIN_RADIUS_METERS) * MARGIN_FACTOR;
+  const latitudeDelta = diameterMeters / METERS_PER_LATITUDE_DEGREE;
+  const longitudeDelta = latitudeDelta / Math.cos(center.latitude * RADIANS_PER_DEGREE);
+  return { ...center, latitudeDelta, longitudeDelta: Math.min(longitudeDelta, 180) };
+}
