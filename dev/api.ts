@@ -1,9 +1,9 @@
 import type { AddressInfo } from 'node:net';
 
 import { allowPreviewOrigin } from './allowPreviewOrigin';
-import { buildFakeServer } from './fakeBackend/buildFakeServer';
+import { createFakeServer } from './fakeBackend/createFakeServer';
 import { FakeSource } from './fakeBackend/FakeSource';
-import { buildServer } from '../server/src/buildServer';
+import { createServer } from '../server/src/createServer';
 import { exitWithStartupError } from '../server/src/lifecycle';
 import { loadEnvironment, parseSettings } from '../server/src/settings';
 import { createConfiguredSource } from '../server/src/sources/createConfiguredSource';
@@ -18,8 +18,8 @@ async function startDevApi(): Promise<void> {
   const source = createConfiguredSource(settings) ?? new FakeSource();
   const server =
     source instanceof FakeSource
-      ? buildFakeServer(source)
-      : buildServer({ source, rateLimitPerMinute, trustedProxies, logging: { level: 'warn' } });
+      ? createFakeServer(source)
+      : createServer({ source, rateLimitPerMinute, trustedProxies, logging: { level: 'warn' } });
 
   await allowPreviewOrigin(server);
   await server.listen({ host: settings.host, port: settings.port });

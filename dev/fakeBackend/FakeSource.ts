@@ -10,7 +10,7 @@ import { listCellsNear } from './grid';
 import { findListing, generateCellListings } from './sampleListings';
 import { SourceRateLimitError, SourceUnavailableError } from '../../server/src/sources/errors';
 import {
-  buildRestaurant,
+  createRestaurant,
   type Listing,
   matchesAny,
   selectWithinRadius,
@@ -69,7 +69,7 @@ export class FakeSource implements RestaurantSource {
 
     const matches: SearchResult[] = [];
     for (const { listing, distanceMeters } of selectWithinRadius(listings, criteria)) {
-      const restaurant = this.applyOverrides(buildRestaurant(listing, now));
+      const restaurant = this.applyOverrides(createRestaurant(listing, now));
       if (matchesCriteria(restaurant, criteria)) {
         matches.push({ ...restaurant, distanceMeters });
       }
@@ -85,7 +85,7 @@ export class FakeSource implements RestaurantSource {
 
     const listing = findListing(providerId);
     return listing && this.isListed(listing)
-      ? this.applyOverrides(buildRestaurant(listing, now))
+      ? this.applyOverrides(createRestaurant(listing, now))
       : null;
   }
 

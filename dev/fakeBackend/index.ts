@@ -1,6 +1,6 @@
 import type { OptionalFilter, Restaurant } from '@noshwheel/contract';
 
-import { buildFakeServer } from './buildFakeServer';
+import { createFakeServer } from './createFakeServer';
 import { FakeSource, type Scenario } from './FakeSource';
 import { allowPreviewOrigin } from '../allowPreviewOrigin';
 
@@ -34,7 +34,7 @@ export interface FakeBackend {
  */
 export async function startFakeBackend({ getNow }: FakeBackendOptions = {}): Promise<FakeBackend> {
   const source = new FakeSource();
-  const server = buildFakeServer(source, getNow);
+  const server = createFakeServer(source, getNow);
   await allowPreviewOrigin(server);
 
   const requestUrls: string[] = [];

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { formatOpenApiDocument, OPENAPI_PATH } from './openApiDocument';
-import { buildServer } from '../src/buildServer';
+import { createServer } from '../src/createServer';
 import { createStubSource } from '../test/stubSource';
 
 describe('docs/openapi.json', () => {
@@ -11,7 +11,7 @@ describe('docs/openapi.json', () => {
 
   it("lists exactly the server's routes", async () => {
     const routePaths = new Set();
-    const server = buildServer({ source: createStubSource() });
+    const server = createServer({ source: createStubSource() });
     server.addHook('onRoute', route => routePaths.add(route.url.replace(/:(\w+)/g, '{$1}')));
     await server.ready();
 

@@ -1,4 +1,4 @@
-import { buildServer } from './buildServer';
+import { createServer } from './createServer';
 import { enableGracefulShutdown, exitWithStartupError } from './lifecycle';
 import { loadEnvironment, parseSettings, SettingsError } from './settings';
 import { createConfiguredSource } from './sources/createConfiguredSource';
@@ -11,7 +11,7 @@ async function startServer(): Promise<void> {
   }
 
   const { host, port, rateLimitPerMinute, trustedProxies } = settings;
-  const server = buildServer({
+  const server = createServer({
     source,
     rateLimitPerMinute,
     trustedProxies,

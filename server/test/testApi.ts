@@ -4,7 +4,7 @@ import { PAGE_SIZE, type SearchResponse } from '@noshwheel/contract';
 import type { FastifyInstance, InjectOptions, LightMyRequestResponse } from 'fastify';
 
 import { BOSTON } from './catalogFixtures';
-import { buildServer, type ServerOptions } from '../src/buildServer';
+import { createServer, type ServerOptions } from '../src/createServer';
 
 export const FRIDAY_NOON_IN_BOSTON = new Date('2027-01-08T12:00:00-05:00');
 
@@ -24,7 +24,7 @@ export interface TestApi {
 /** Builds the real server with a fixed clock, a captured log and no effective rate limit. */
 export function createTestApi(serverOptions: ServerOptions): TestApi {
   const logLines: string[] = [];
-  const server = buildServer({
+  const server = createServer({
     getNow: () => FRIDAY_NOON_IN_BOSTON,
     rateLimitPerMinute: Number.MAX_SAFE_INTEGER,
     logging: { level: 'info', stream: { write: line => logLines.push(line) } },

@@ -1,43 +1,63 @@
 import type {
-  CategoryAlias,
   Coordinates,
-  PriceLevel,
-  Restaurant,
+  Match,
+  MatchesRequest,
+  OptionalFilter,
+  PlacesResponse,
+  SearchFilters,
   SearchResult,
   SourceInfo,
 } from '@noshwheel/contract';
 
-export interface SearchCriteria {
-  center: Coordinates;
-  radiusMeters: number;
-  /** A restaurant matches if it has any of these. Empty matches all. */
-  categories: CategoryAlias[];
-  /** A restaurant matches if it has any of these. Empty matches all. */
-  priceLevels: PriceLevel[];
-  includeUnknownHours: boolean;
-  offset: number;
-  limit: number;
-}
-
 export interface RequestContext {
-  /** The instant at which opening hours are evaluated; becomes each record's `fetchedAt`. */
+  /** The present: each record's `fetchedAt`, and the time to which its `isClosed` refers. */
   now: Date;
   /** Identifies the client for quota accounting. Must not be logged. */
   clientKey: string;
 }
 
+export interface SearchCriteria extends SearchFilters {
+  center: Coordinates;
+  /** The time at which a restaurant must be open. */
+  openAt: Date;
+}
+
+export interface PageCriteria extends SearchCriteria {
+  offset: number;
+  limit: number;
+}
+
 export interface SearchPage {
-  /** Open at `now`, inside the radius, unique and nearest first. Full except on the last page. */
+  /** Unique and nearest first. Full except on the last page. */
   results: SearchResult[];
   hasMore: boolean;
 }
 
-/** Each method rejects with `SourceUnavailableError` when the underlying service fails. */
+export interface SuggestionCriteria {
+  /** As the user typed it. Must not be logged. */
+  name: string;
+  center: Coordinates;
+}
+
+export type Attribution = Omit<SourceInfo, 'supportedFilters'>;
+
+/**
+ * A method rejects with `SourceUnavailableError` or `SourceRateLimitError` when the underlying
+ * service fails. One that takes several items rejects only if it fails for all of them.
+ */
 export interface RestaurantSource {
-  readonly info: SourceInfo;
-  searchRestaurants(criteria: SearchCriteria, context: RequestContext): Promise<SearchPage>;
-  /** Resolves to null when the source does not list `providerId`. */
-  getRestaurant(providerId: string, context: RequestContext): Promise<Restaurant | null>;
+  readonly supportedFilters: OptionalFilter[];
+  getAttribution(): Promise<Attribution>;
+  searchRestaurants(criteria: PageCriteria, context: RequestContext): Promise<SearchPage>;
+  /** Applies the rule of `candidates.ts`. */
+  findCandidates(criteria: SearchCriteria, context: RequestContext): Promise<SearchResult[]>;
+  /** Whether any restaurant is within `MAX_RADIUS_METERS`. Called only after an empty result. */
+  isAreaCovered(center: Coordinates, context: RequestContext): Promise<boolean>;
+  findSuggestions(criteria: SuggestionCriteria, context: RequestContext): Promise<SearchResult[]>;
+  /** Resolves to one match for each item, in order. */
+  matchRestaurants(request: MatchesRequest, context: RequestContext): Promise<Match[]>;
+  /** `providerIds` is unique and holds arbitrary text. Results keep its order and its ids. */
+  getRestaurants(providerIds: string[], context: RequestContext): Promise<PlacesResponse>;
   checkHealth(): Promise<void>;
   close(): Promise<void>;
 }

@@ -15,7 +15,7 @@ export interface NearbyListing {
   distanceMeters: number;
 }
 
-export function buildRestaurant({ schedule, timeZone, ...fields }: Listing, now: Date): Restaurant {
+export function createRestaurant({ schedule, timeZone, ...fields }: Listing, now: Date): Restaurant {
   const openStatus = schedule
     ? calculateOpenStatus(schedule, timeZone, now)
     : { isClosed: false, openIntervals: null };

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { parseBusiness } from './business';
 import { FRIDAY_NOON_IN_BOSTON } from '../../../test/testApi';
 import { createYelpBusiness } from '../../../test/yelpFixtures';
-import { buildRestaurant } from '../listing';
+import { createRestaurant } from '../listing';
 
 describe('parseBusiness', () => {
   it('converts each field', () => {
@@ -103,7 +103,7 @@ describe('parseBusiness', () => {
         const listing = parseBusiness(
           createYelpBusiness({ ...structuredFields, ...arbitraryFields }),
         );
-        const restaurant = listing && buildRestaurant(listing, FRIDAY_NOON_IN_BOSTON);
+        const restaurant = listing && createRestaurant(listing, FRIDAY_NOON_IN_BOSTON);
 
         expect(restaurantSchema.nullable().safeParse(restaurant).error).toBeUndefined();
       },

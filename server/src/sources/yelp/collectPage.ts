@@ -1,7 +1,7 @@
 import { MAX_RESULT_COUNT, type SearchResult } from '@noshwheel/contract';
 
 import type { Batch } from './endpoints';
-import { buildRestaurant, compareByDistance, matchesAny, selectWithinRadius } from '../listing';
+import { createRestaurant, compareByDistance, matchesAny, selectWithinRadius } from '../listing';
 import type { SearchCriteria, SearchPage } from '../RestaurantSource';
 
 /**
@@ -38,7 +38,7 @@ export async function collectPage(
     const nearbyListings = selectWithinRadius(listings, criteria);
 
     for (const { listing, distanceMeters } of nearbyListings) {
-      const restaurant = buildRestaurant(listing, now);
+      const restaurant = createRestaurant(listing, now);
       // The price is not checked again: Yelp can filter on a price that it omits from the record.
       if (!restaurant.isClosed && matchesAny(restaurant.categoryAliases, criteria.categories)) {
         resultsById.set(restaurant.providerId, { ...restaurant, distanceMeters });

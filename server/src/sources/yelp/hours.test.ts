@@ -1,13 +1,13 @@
 import { parseBusiness } from './business';
 import { createYelpBusiness, createYelpHours } from '../../../test/yelpFixtures';
-import { buildRestaurant } from '../listing';
+import { createRestaurant } from '../listing';
 
 const FRIDAY = 4;
 const MONDAY_NOON = '2027-01-04T12:00:00-05:00';
 
 /** Returns each interval as `DDTHH:MM DDTHH:MM`, in January 2027 and local time. */
 function getIntervals(overrides, now = MONDAY_NOON) {
-  const { openIntervals } = buildRestaurant(
+  const { openIntervals } = createRestaurant(
     parseBusiness(createYelpBusiness(overrides)),
     new Date(now),
   );

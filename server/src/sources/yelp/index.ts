@@ -9,7 +9,7 @@ import {
 } from './endpoints';
 import { type SendRequest, sendYelpRequest } from './http';
 import { PromiseCache } from './PromiseCache';
-import { buildRestaurant, type Listing } from '../listing';
+import { createRestaurant, type Listing } from '../listing';
 import type { RequestContext, RestaurantSource } from '../RestaurantSource';
 
 // Leaves time to respond within 8 s, before the app's own timeout of 10 s.
@@ -74,7 +74,7 @@ export function createYelpSource({
       const listing = await businessCache.getOrLoad(providerId, () =>
         fetchBusiness(providerId, createSender(context, AbortSignal.timeout(timeoutMs))),
       );
-      return listing && buildRestaurant(listing, context.now);
+      return listing && createRestaurant(listing, context.now);
     },
 
     // Each call is billed, so a health check makes none.

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { type FakeSource, SCENARIOS } from './FakeSource';
 import { ApiError } from '../../server/src/ApiError';
-import { buildServer } from '../../server/src/buildServer';
+import { buildServer } from '../../server/src/createServer';
 
 const RESTAURANT_ROUTE_PATTERN = /^\/(search|place)\b/;
 const MALFORMED_BODY = { results: [{ name: 42 }] };
