@@ -17,7 +17,7 @@ import {
   STREET_NAMES,
   STREET_SUFFIXES,
 } from './vocabulary';
-import type { GetDayRanges } from '../../server/src/openingHours/calculateOpenStatus';
+import type { Schedule } from '../../server/src/openingHours/schedule';
 import type { Listing } from '../../server/src/sources/listing';
 
 const PROVIDER_ID_PATTERN = /^sample-(\d+)-(\d+)-\d+$/;
@@ -28,7 +28,7 @@ const WEIGHTED_PRICE_LEVELS = [1, 1, 1, 1, 2, 2, 2, 2, 3, 3, 4, null] as const;
 interface ListingTemplate {
   category: CategoryAlias;
   priceLevel: PriceLevel | null;
-  schedule: GetDayRanges | null;
+  schedule: Schedule | null;
 }
 
 /** Gives each category, and pizza at each price level, a schedule group that covers every hour. */

@@ -1,4 +1,4 @@
-import type { GetDayRanges } from '../../server/src/openingHours/calculateOpenStatus';
+import { createWeeklySchedule, type Schedule } from '../../server/src/openingHours/schedule';
 
 const MONDAY = 0;
 const SUNDAY = 6;
@@ -6,19 +6,19 @@ const SUNDAY = 6;
 /** An `endHour` above 24 is on the next day. */
 type HourRange = [startHour: number, endHour: number];
 
-function createSchedule(hourRanges: HourRange[], closedWeekday?: number): GetDayRanges {
+function createSchedule(hourRanges: HourRange[], closedWeekday?: number): Schedule {
   const ranges = hourRanges.map(([startHour, endHour]) => ({
     startMinute: startHour * 60,
     endMinute: endHour * 60,
   }));
-  return day => (day.weekday === closedWeekday ? [] : ranges);
+  return createWeeklySchedule(weekday => (weekday === closedWeekday ? [] : ranges));
 }
 
 const LUNCH: HourRange = [11.5, 14.5];
 const DINNER: HourRange = [17, 22];
 
 /** At any time, at least one schedule of each group is open. */
-export const SCHEDULE_GROUPS: GetDayRanges[][] = [
+export const SCHEDULE_GROUPS: Schedule[][] = [
   [createSchedule([[0, 24]]), createSchedule([LUNCH, DINNER]), createSchedule([DINNER], MONDAY)],
   [createSchedule([[5, 15]]), createSchedule([[11, 22]]), createSchedule([[18, 29]])],
   [createSchedule([[6, 21]]), createSchedule([[11, 26]], SUNDAY), createSchedule([[20, 30]])],

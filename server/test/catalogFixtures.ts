@@ -3,7 +3,7 @@ import type { Coordinates } from '@noshwheel/contract';
 import { MINUTES_PER_WEEK } from '../src/openingHours/localTime';
 import { sliceRanges } from '../src/openingHours/ranges';
 import type { CatalogRestaurant } from '../src/sources/catalog/restaurantRow';
-import type { Schedule } from '../src/sources/catalog/schedule';
+import type { Schedule } from '../src/openingHours/schedule';
 import type { SearchCriteria } from '../src/sources/RestaurantSource';
 
 export const BOSTON: Coordinates = { latitude: 42.3576, longitude: -71.0684 };
@@ -24,7 +24,11 @@ export function createDailySchedule(startHour: number, endHour: number): Schedul
     startMinute: (weekday * 24 + startHour) * 60,
     endMinute: (weekday * 24 + endHour) * 60,
   }));
-  return { openRanges: sliceRanges(ranges, 0, MINUTES_PER_WEEK), datedPeriod: null };
+  return {
+    openRanges: sliceRanges(ranges, 0, MINUTES_PER_WEEK),
+    unknownRanges: [],
+    datedPeriod: null,
+  };
 }
 
 /** Creates an always-open restaurant in Boston with a unique id. */

@@ -1,7 +1,6 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
-import { LRUCache } from 'lru-cache';
 
-import { buildSchedule } from './hours/buildSchedule';
+import { createScheduleReader } from './hours/createScheduleReader';
 import type { LocatedElement } from './osm/findElements';
 import { readAddress } from './tags/address';
 import { isOpenToPublic } from './tags/amenity';
@@ -11,29 +10,16 @@ import { readTag, readTagValues } from './tags/readTag';
 import { readWebsite } from './tags/website';
 import { findTimeZone } from '../openingHours/findTimeZone';
 import type { CatalogRestaurant } from '../sources/catalog/restaurantRow';
-import type { Schedule } from '../sources/catalog/schedule';
 
 /** Returns null for an element that has no name or position, or is not open to the public. */
 export type ConvertElement = (element: LocatedElement) => CatalogRestaurant | null;
-
-const MAX_CACHED_SCHEDULE_COUNT = 10_000;
 
 export function formatProviderId({ type, id }: LocatedElement): string {
   return `osm-${type}-${id}`;
 }
 
 export function createElementConverter(now: Date): ConvertElement {
-  // Many restaurants share a value, and one with holidays takes tens of milliseconds.
-  const scheduleCache = new LRUCache<string, { schedule: Schedule | null }>({
-    max: MAX_CACHED_SCHEDULE_COUNT,
-  });
-
-  function getSchedule(value: string, countryCode: string): Schedule | null {
-    const key = `${countryCode} ${value}`;
-    const entry = scheduleCache.get(key) ?? { schedule: buildSchedule(value, countryCode, now) };
-    scheduleCache.set(key, entry);
-    return entry.schedule;
-  }
+  const readSchedule = createScheduleReader(now);
 
   return element => {
     const { type, id, tags, center } = element;
@@ -43,7 +29,6 @@ export function createElementConverter(now: Date): ConvertElement {
     }
 
     const countryCode = iso1A2Code([center.longitude, center.latitude]) ?? '';
-    const openingHours = readTag(tags, 'opening_hours');
     return {
       providerId: formatProviderId(element),
       name,
@@ -54,7 +39,7 @@ export function createElementConverter(now: Date): ConvertElement {
       phone: readPhone(tags, countryCode),
       providerUrl: readWebsite(tags) ?? `https://www.openstreetmap.org/${type}/${id}`,
       timeZone: findTimeZone(center),
-      schedule: openingHours ? getSchedule(openingHours, countryCode) : null,
+      schedule: readSchedule(tags, countryCode),
     };
   };
 }

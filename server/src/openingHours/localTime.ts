@@ -42,3 +42,13 @@ export function getLocalMinute(timeZone: string, instant: Date): number {
   }
   return localMinute;
 }
+
+/** Returns the day of `localMinute`, in days since 1970-01-01. */
+export function getEpochDay(localMinute: number): number {
+  return Math.floor(localMinute / MINUTES_PER_DAY);
+}
+
+/** Returns the local minute of the last Monday 00:00. Local minute 0 is on a Thursday. */
+export function getWeekStart(localMinute: number): number {
+  return localMinute - ((localMinute + 3 * MINUTES_PER_DAY) % MINUTES_PER_WEEK);
+}

@@ -1,13 +1,14 @@
 import { calculateDistanceMeters, type Restaurant, type SearchResult } from '@noshwheel/contract';
 
 import type { SearchCriteria } from './RestaurantSource';
-import { calculateOpenStatus, type GetDayRanges } from '../openingHours/calculateOpenStatus';
+import { evaluateSchedule, type HoursFields } from '../openingHours/evaluateSchedule';
+import type { Schedule } from '../openingHours/schedule';
 
 /** A restaurant in a form that does not depend on the time, for a source that filters in memory. */
-export interface Listing extends Omit<Restaurant, 'isClosed' | 'openIntervals' | 'fetchedAt'> {
+export interface Listing extends Omit<Restaurant, keyof HoursFields | 'fetchedAt'> {
   timeZone: string;
   /** Null when the hours are unknown. */
-  schedule: GetDayRanges | null;
+  schedule: Schedule | null;
 }
 
 export interface NearbyListing {
@@ -15,11 +16,11 @@ export interface NearbyListing {
   distanceMeters: number;
 }
 
-export function createRestaurant({ schedule, timeZone, ...fields }: Listing, now: Date): Restaurant {
-  const openStatus = schedule
-    ? calculateOpenStatus(schedule, timeZone, now)
-    : { isClosed: false, openIntervals: null };
-  return { ...fields, ...openStatus, fetchedAt: now.toISOString() };
+export function createRestaurant(
+  { schedule, timeZone, ...fields }: Listing,
+  now: Date,
+): Restaurant {
+  return { ...fields, ...evaluateSchedule(schedule, timeZone, now), fetchedAt: now.toISOString() };
 }
 
 export function compareByDistance(

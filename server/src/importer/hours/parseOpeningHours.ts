@@ -1,6 +1,6 @@
 import OpeningHours from 'opening_hours';
 
-import { formatHoursAndMinutes } from '../../openingHours/formatTimestamp';
+import { formatHoursAndMinutes } from '../../openingHours/timestamps';
 import { MINUTES_PER_DAY } from '../../openingHours/localTime';
 import type { MinuteRange } from '../../openingHours/ranges';
 

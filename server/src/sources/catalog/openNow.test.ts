@@ -1,5 +1,5 @@
 import { createCatalogSource } from '.';
-import { evaluateSchedule } from './schedule';
+import { evaluateSchedule } from '../../openingHours/evaluateSchedule';
 import {
   createCatalogCriteria,
   createCatalogRestaurant,
@@ -42,7 +42,10 @@ describe('weekly hours', () => {
     database.seed([
       lunch,
       createCatalogRestaurant({ name: 'Late', schedule: createDailySchedule(18, 26) }),
-      createCatalogRestaurant({ name: 'Never', schedule: { openRanges: [], datedPeriod: null } }),
+      createCatalogRestaurant({
+        name: 'Never',
+        schedule: { openRanges: [], unknownRanges: [], datedPeriod: null },
+      }),
       createCatalogRestaurant({ name: 'Unknown', schedule: null }),
     ]),
   );
@@ -79,6 +82,7 @@ describe('dated hours', () => {
     name: 'Seasonal',
     schedule: {
       openRanges: [createLocalRange('2027-01-08T11:00', '2027-01-08T15:00')],
+      unknownRanges: [],
       datedPeriod: createLocalRange('2027-01-01T00:00', '2027-02-01T00:00'),
     },
   });
@@ -106,7 +110,7 @@ describe('dated hours', () => {
 describe('dated hours that span the window', () => {
   it('serves the intervals of the whole stored schedule', async () => {
     const year = createLocalRange('2027-01-01T00:00', '2028-01-01T00:00');
-    const schedule = { openRanges: [year], datedPeriod: year };
+    const schedule = { openRanges: [year], unknownRanges: [], datedPeriod: year };
     const restaurant = createCatalogRestaurant({ schedule });
     const context = createContext('2027-03-06T23:59:00-05:00');
     await database.seed([restaurant]);
@@ -129,7 +133,11 @@ describe('time zones', () => {
   });
 
   it('uses the local weekday', async () => {
-    const schedule = { openRanges: [{ startMinute: 0, endMinute: 1_440 }], datedPeriod: null };
+    const schedule = {
+      openRanges: [{ startMinute: 0, endMinute: 1_440 }],
+      unknownRanges: [],
+      datedPeriod: null,
+    };
     await database.seed([
       createCatalogRestaurant({ name: 'Monday', timeZone: 'Pacific/Guam', schedule }),
       createCatalogRestaurant({ name: 'Still Sunday', timeZone: 'Pacific/Honolulu', schedule }),

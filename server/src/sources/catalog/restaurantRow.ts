@@ -5,9 +5,9 @@ import {
   type Restaurant,
 } from '@noshwheel/contract';
 
-import { evaluateRowHours, type HoursColumns } from './rowHours';
-import type { Schedule } from './schedule';
-import type { MinuteRange } from '../../openingHours/ranges';
+import { formatSchedule, parseSchedule, type HoursColumns } from './rowHours';
+import { evaluateSchedule } from '../../openingHours/evaluateSchedule';
+import type { Schedule } from '../../openingHours/schedule';
 import type { SearchPage } from '../RestaurantSource';
 
 /** A restaurant as the catalog stores it. */
@@ -35,6 +35,7 @@ export interface RestaurantRow extends HoursColumns {
   address: string | null;
   phone: string | null;
   provider_url: string;
+  time_zone: string;
 }
 
 interface InsertRow extends RestaurantRow {
@@ -47,10 +48,6 @@ export interface SearchRow extends RestaurantRow {
 
 export function formatCube(coordinates: Coordinates): string {
   return convertToEarthCenteredPoint(coordinates).join(',');
-}
-
-function formatRange({ startMinute, endMinute }: MinuteRange): string {
-  return `[${startMinute},${endMinute})`;
 }
 
 export function convertToRow({ schedule, ...restaurant }: CatalogRestaurant): InsertRow {
@@ -66,8 +63,7 @@ export function convertToRow({ schedule, ...restaurant }: CatalogRestaurant): In
     phone: restaurant.phone,
     provider_url: restaurant.providerUrl,
     time_zone: restaurant.timeZone,
-    open_minutes: schedule ? `{${schedule.openRanges.map(formatRange).join(',')}}` : null,
-    dated_period: schedule?.datedPeriod ? formatRange(schedule.datedPeriod) : null,
+    ...formatSchedule(schedule),
   };
 }
 
@@ -76,7 +72,6 @@ export function convertToRestaurant(
   now: Date,
   fetchedAt = now.toISOString(),
 ): Restaurant {
-  const { isClosed, openIntervals } = evaluateRowHours(row, now);
   return {
     providerId: row.provider_id,
     name: row.name,
@@ -91,8 +86,7 @@ export function convertToRestaurant(
     phone: row.phone,
     providerUrl: row.provider_url,
     imageUrl: null,
-    isClosed,
-    openIntervals,
+    ...evaluateSchedule(parseSchedule(row), row.time_zone, now),
     fetchedAt,
   };
 }

@@ -29,7 +29,7 @@ describe('parseBusiness', () => {
       providerUrl: business.url,
       imageUrl: 'https://example.com/photo/l.jpg',
       timeZone: 'America/Los_Angeles',
-      schedule: expect.any(Function),
+      schedule: expect.objectContaining({ datedPeriod: null }),
     });
   });
 

@@ -9,11 +9,11 @@ import { z } from 'zod';
 
 import { convertFromYelpAliases } from './categories';
 import { createSchedule, specialHoursSchema, weeklyHoursSchema } from './hours';
-import type { GetDayRanges } from '../../openingHours/calculateOpenStatus';
 import { findTimeZone } from '../../openingHours/findTimeZone';
+import { createWeeklySchedule } from '../../openingHours/schedule';
 import type { Listing } from '../listing';
 
-const PERMANENTLY_CLOSED_SCHEDULE: GetDayRanges = () => [];
+const PERMANENTLY_CLOSED_SCHEDULE = createWeeklySchedule(() => []);
 
 const textSchema = z.string().trim().min(1);
 

@@ -1,9 +1,9 @@
 import { createLenientArraySchema } from '@noshwheel/contract';
 import { z } from 'zod';
 
-import type { GetDayRanges } from '../../openingHours/calculateOpenStatus';
-import { MINUTES_PER_DAY } from '../../openingHours/localTime';
+import { MINUTES_PER_DAY, MS_PER_DAY } from '../../openingHours/localTime';
 import type { MinuteRange } from '../../openingHours/ranges';
+import { createWeeklySchedule, type Schedule } from '../../openingHours/schedule';
 
 /** Parses local `HHMM` to minutes since midnight. */
 const timeSchema = z
@@ -38,17 +38,18 @@ function convertToRange({ start, end }: z.infer<typeof shiftSchema>): MinuteRang
 export function createSchedule(
   [regularHours]: z.infer<typeof weeklyHoursSchema>,
   specialHours: z.infer<typeof specialHoursSchema>,
-): GetDayRanges | null {
+): Schedule | null {
   if (!regularHours) {
     return null;
   }
 
-  return ({ isoDate, weekday }) => {
-    const specialEntries = specialHours.filter(entry => entry.date === isoDate);
-    const shifts =
-      specialEntries.length > 0
-        ? specialEntries.filter(entry => 'start' in entry)
-        : regularHours.open.filter(shift => shift.day === weekday);
-    return shifts.map(convertToRange);
+  return {
+    ...createWeeklySchedule(weekday =>
+      regularHours.open.filter(shift => shift.day === weekday).map(convertToRange),
+    ),
+    specialDays: specialHours.map(entry => ({
+      epochDay: Date.parse(entry.date) / MS_PER_DAY,
+      openRanges: 'start' in entry ? [convertToRange(entry)] : [],
+    })),
   };
 }

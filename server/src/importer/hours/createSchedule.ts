@@ -1,10 +1,15 @@
 import { OPEN_INTERVALS_WINDOW_MS } from '@noshwheel/contract';
 
 import { parseOpeningHours, type ParsedOpeningHours } from './parseOpeningHours';
-import { getLocalDay } from '../../openingHours/localDay';
-import { MINUTES_PER_DAY, MINUTES_PER_WEEK, MS_PER_DAY } from '../../openingHours/localTime';
+import {
+  getEpochDay,
+  getWeekStart,
+  MINUTES_PER_DAY,
+  MINUTES_PER_WEEK,
+  MS_PER_DAY,
+} from '../../openingHours/localTime';
 import { mergeRanges, sliceRanges, type MinuteRange } from '../../openingHours/ranges';
-import type { Schedule } from '../../sources/catalog/schedule';
+import type { Schedule } from '../../openingHours/schedule';
 
 /** Days from the import for which hours that differ between weeks are known. */
 const DATED_DAY_COUNT = 390;
@@ -23,32 +28,34 @@ function expandDays(hours: ParsedOpeningHours, firstDay: number, lastDay: number
   return mergeRanges(ranges);
 }
 
-function buildWeeklySchedule(hours: ParsedOpeningHours, today: number): Schedule {
-  const monday = today - getLocalDay(today).weekday;
+function createWeeklySchedule(hours: ParsedOpeningHours, today: number): Schedule {
+  const monday = getEpochDay(getWeekStart(today * MINUTES_PER_DAY));
   const ranges = expandDays(hours, monday, monday + 6);
   return {
     openRanges: sliceRanges(ranges, monday * MINUTES_PER_DAY, MINUTES_PER_WEEK),
+    unknownRanges: [],
     datedPeriod: null,
   };
 }
 
-function buildDatedSchedule(hours: ParsedOpeningHours, today: number): Schedule {
+function createDatedSchedule(hours: ParsedOpeningHours, today: number): Schedule {
   // West of Greenwich the local date can be a day behind.
   const startDay = today - 1;
   const endDay = today + DATED_DAY_COUNT;
   return {
     // openIntervals reaches one day back and a whole window ahead.
     openRanges: expandDays(hours, startDay - 1, endDay + WINDOW_DAY_COUNT),
+    unknownRanges: [],
     datedPeriod: { startMinute: startDay * MINUTES_PER_DAY, endMinute: endDay * MINUTES_PER_DAY },
   };
 }
 
 /** Returns null when the `opening_hours` value is malformed or its hours are not definite. */
-export function buildSchedule(value: string, countryCode: string, now: Date): Schedule | null {
+export function createSchedule(value: string, countryCode: string, now: Date): Schedule | null {
   const today = Math.floor(now.getTime() / MS_PER_DAY);
   try {
     const hours = parseOpeningHours(value, countryCode);
-    return hours.isWeekly ? buildWeeklySchedule(hours, today) : buildDatedSchedule(hours, today);
+    return hours.isWeekly ? createWeeklySchedule(hours, today) : createDatedSchedule(hours, today);
   } catch {
     return null;
   }
