@@ -2,11 +2,12 @@ import { LRUCache } from 'lru-cache';
 
 import { createSchedule } from './createSchedule';
 import type { Schedule } from '../../openingHours/schedule';
-import type { Tags } from '../osm/elements';
-import { readTag } from '../tags/readTag';
 
 /** Returns null when the hours are unknown. `countryCode` selects the public holidays. */
-export type ReadSchedule = (tags: Tags, countryCode: string) => Schedule | null;
+export type ReadSchedule = (
+  tags: Partial<Record<string, string>>,
+  countryCode: string,
+) => Schedule | null;
 
 const MAX_CACHED_SCHEDULE_COUNT = 10_000;
 
@@ -16,7 +17,7 @@ export function createScheduleReader(now: Date): ReadSchedule {
   });
 
   return (tags, countryCode) => {
-    const value = readTag(tags, 'opening_hours');
+    const value = tags.opening_hours ?? '';
     const key = `${countryCode} ${value}`;
     const entry = cache.get(key) ?? { schedule: createSchedule(value, countryCode, now) };
     cache.set(key, entry);
