@@ -2,8 +2,8 @@ import type { Coordinates } from '@noshwheel/contract';
 
 import { MINUTES_PER_WEEK } from '../src/openingHours/localTime';
 import { sliceRanges } from '../src/openingHours/ranges';
-import type { CatalogRestaurant } from '../src/sources/catalog/restaurantRow';
 import type { Schedule } from '../src/openingHours/schedule';
+import type { Listing } from '../src/sources/listing';
 import type { SearchCriteria } from '../src/sources/RestaurantSource';
 
 export const BOSTON: Coordinates = { latitude: 42.3576, longitude: -71.0684 };
@@ -32,19 +32,23 @@ export function createDailySchedule(startHour: number, endHour: number): Schedul
 }
 
 /** Creates an always-open restaurant in Boston with a unique id. */
-export function createCatalogRestaurant(
-  overrides: Partial<CatalogRestaurant> = {},
-): CatalogRestaurant {
+export function createListing(overrides: Partial<Listing> = {}): Listing {
   lastNodeId += 1;
   return {
     providerId: `osm-node-${lastNodeId}`,
     name: `Restaurant ${lastNodeId}`,
     categoryTitles: ['Restaurant'],
     categoryAliases: [],
+    kinds: ['meal'],
+    brand: null,
+    features: [],
     ...BOSTON,
     address: null,
     phone: null,
     providerUrl: `https://www.openstreetmap.org/node/${lastNodeId}`,
+    websiteUrl: null,
+    menuUrl: null,
+    isUnconfirmed: false,
     timeZone: 'America/New_York',
     schedule: createDailySchedule(0, 24),
     ...overrides,

@@ -1,8 +1,4 @@
-import {
-  createCatalogRestaurant,
-  createDailySchedule,
-  getPointNorthOfBoston,
-} from './catalogFixtures';
+import { createListing, createDailySchedule, getPointNorthOfBoston } from './catalogFixtures';
 import { createTestApi, type TestApi } from './testApi';
 import { createTestDatabase } from './testDatabase';
 import { createYelpBusiness, createYelpHours } from './yelpFixtures';
@@ -41,7 +37,7 @@ export async function startCatalogSourceApi(): Promise<TestApi> {
   const database = await createTestDatabase();
   await database.seed(
     RESTAURANTS.map(({ distanceMeters, category, startHour }) =>
-      createCatalogRestaurant({
+      createListing({
         ...getPointNorthOfBoston(distanceMeters),
         categoryAliases: [category],
         schedule: createDailySchedule(startHour, 22),

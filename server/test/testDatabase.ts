@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { Client } from 'pg';
 
-import type { CatalogRestaurant } from '../src/sources/catalog/restaurantRow';
 import { writeCatalog } from '../src/sources/catalog/writeCatalog';
+import type { Listing } from '../src/sources/listing';
 
 export interface TestDatabase {
   databaseUrl: string;
   /** Migrates the database and makes `restaurants` its whole catalog. */
-  seed(restaurants: Iterable<CatalogRestaurant>): Promise<void>;
+  seed(restaurants: Iterable<Listing>): Promise<void>;
   query(sql: string): Promise<Record<string, unknown>[]>;
   drop(): Promise<void>;
 }

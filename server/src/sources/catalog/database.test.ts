@@ -1,5 +1,5 @@
 import { createCatalogSource } from '.';
-import { createCatalogCriteria, createCatalogRestaurant } from '../../../test/catalogFixtures';
+import { createCatalogCriteria, createListing } from '../../../test/catalogFixtures';
 import { startDatabaseProxy } from '../../../test/databaseProxy';
 import { lockTable } from '../../../test/tableLock';
 import { createTestDatabase } from '../../../test/testDatabase';
@@ -51,14 +51,14 @@ describe('without a catalog', () => {
   it('serves the first import without a restart', async () => {
     await search().catch(() => {});
 
-    await database.seed([createCatalogRestaurant()]);
+    await database.seed([createListing()]);
 
     expect((await search()).results).toHaveLength(1);
   });
 });
 
 describe('with a catalog', () => {
-  beforeEach(() => database.seed([createCatalogRestaurant()]));
+  beforeEach(() => database.seed([createListing()]));
 
   it('is healthy', async () => {
     await expect(source.checkHealth()).resolves.toBeUndefined();

@@ -1,11 +1,11 @@
 import { createCatalogSource } from '.';
-import { evaluateSchedule } from '../../openingHours/evaluateSchedule';
 import {
   createCatalogCriteria,
-  createCatalogRestaurant,
+  createListing,
   createDailySchedule,
 } from '../../../test/catalogFixtures';
 import { createTestDatabase } from '../../../test/testDatabase';
+import { evaluateSchedule } from '../../openingHours/evaluateSchedule';
 
 let database;
 let source;
@@ -36,17 +36,17 @@ const createLocalRange = (start, end) => ({
 });
 
 describe('weekly hours', () => {
-  const lunch = createCatalogRestaurant({ name: 'Lunch', schedule: createDailySchedule(11, 15) });
+  const lunch = createListing({ name: 'Lunch', schedule: createDailySchedule(11, 15) });
 
   beforeAll(() =>
     database.seed([
       lunch,
-      createCatalogRestaurant({ name: 'Late', schedule: createDailySchedule(18, 26) }),
-      createCatalogRestaurant({
+      createListing({ name: 'Late', schedule: createDailySchedule(18, 26) }),
+      createListing({
         name: 'Never',
         schedule: { openRanges: [], unknownRanges: [], datedPeriod: null },
       }),
-      createCatalogRestaurant({ name: 'Unknown', schedule: null }),
+      createListing({ name: 'Unknown', schedule: null }),
     ]),
   );
 
@@ -78,7 +78,7 @@ describe('weekly hours', () => {
 });
 
 describe('dated hours', () => {
-  const seasonal = createCatalogRestaurant({
+  const seasonal = createListing({
     name: 'Seasonal',
     schedule: {
       openRanges: [createLocalRange('2027-01-08T11:00', '2027-01-08T15:00')],
@@ -111,7 +111,7 @@ describe('dated hours that span the window', () => {
   it('serves the intervals of the whole stored schedule', async () => {
     const year = createLocalRange('2027-01-01T00:00', '2028-01-01T00:00');
     const schedule = { openRanges: [year], unknownRanges: [], datedPeriod: year };
-    const restaurant = createCatalogRestaurant({ schedule });
+    const restaurant = createListing({ schedule });
     const context = createContext('2027-03-06T23:59:00-05:00');
     await database.seed([restaurant]);
 
@@ -125,8 +125,8 @@ describe('time zones', () => {
   it('evaluates each restaurant of one search in its own time zone', async () => {
     const schedule = createDailySchedule(11, 15);
     await database.seed([
-      createCatalogRestaurant({ name: 'Eastern', timeZone: 'America/New_York', schedule }),
-      createCatalogRestaurant({ name: 'Central', timeZone: 'America/Chicago', schedule }),
+      createListing({ name: 'Eastern', timeZone: 'America/New_York', schedule }),
+      createListing({ name: 'Central', timeZone: 'America/Chicago', schedule }),
     ]);
 
     expect(await searchNames('2027-01-08T15:30:00-05:00')).toEqual(['Central']);
@@ -139,8 +139,8 @@ describe('time zones', () => {
       datedPeriod: null,
     };
     await database.seed([
-      createCatalogRestaurant({ name: 'Monday', timeZone: 'Pacific/Guam', schedule }),
-      createCatalogRestaurant({ name: 'Still Sunday', timeZone: 'Pacific/Honolulu', schedule }),
+      createListing({ name: 'Monday', timeZone: 'Pacific/Guam', schedule }),
+      createListing({ name: 'Still Sunday', timeZone: 'Pacific/Honolulu', schedule }),
     ]);
 
     expect(await searchNames('2027-01-10T20:00:00Z')).toEqual(['Monday']);
@@ -154,7 +154,7 @@ describe('time zones', () => {
   ])('agrees with isClosed around the clock change in %s at %s', async (timeZone, changeAt) => {
     const restaurants = [1, 1.5, 2, 2.5, 3]
       .flatMap(hour => [createDailySchedule(18, 24 + hour), createDailySchedule(hour, 12)])
-      .map(schedule => createCatalogRestaurant({ timeZone, schedule }));
+      .map(schedule => createListing({ timeZone, schedule }));
     await database.seed(restaurants);
 
     for (let minute = -90; minute <= 90; minute += 10) {

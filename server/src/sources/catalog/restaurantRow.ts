@@ -2,81 +2,76 @@ import {
   convertToEarthCenteredPoint,
   type CategoryAlias,
   type Coordinates,
-  type Restaurant,
+  type RestaurantFeature,
+  type RestaurantKind,
 } from '@noshwheel/contract';
 
 import { formatSchedule, parseSchedule, type HoursColumns } from './rowHours';
-import { evaluateSchedule } from '../../openingHours/evaluateSchedule';
-import type { Schedule } from '../../openingHours/schedule';
-import type { SearchPage } from '../RestaurantSource';
+import { normalizeName } from '../../names/normalizeName';
+import type { Listing } from '../listing';
 
-/** A restaurant as the catalog stores it. */
-export interface CatalogRestaurant extends Coordinates {
-  providerId: string;
-  name: string;
-  categoryTitles: string[];
-  categoryAliases: CategoryAlias[];
-  address: string | null;
-  phone: string | null;
-  providerUrl: string;
-  timeZone: string;
-  /** Null when the hours are unknown. */
-  schedule: Schedule | null;
-}
-
-/** A row of the `restaurants` table. */
+/** The columns of the `restaurants` table that hold a `Listing`. */
 export interface RestaurantRow extends HoursColumns {
   provider_id: string;
   name: string;
   category_titles: string[];
   category_aliases: CategoryAlias[];
+  kinds: RestaurantKind[];
+  brand: string | null;
+  features: RestaurantFeature[];
   latitude: number;
   longitude: number;
   address: string | null;
   phone: string | null;
   provider_url: string;
+  website_url: string | null;
+  menu_url: string | null;
+  is_unconfirmed: boolean;
   time_zone: string;
 }
 
 interface InsertRow extends RestaurantRow {
   location: string;
-}
-
-export interface SearchRow extends RestaurantRow {
-  distance_meters: number;
+  normalized_name: string;
 }
 
 export function formatCube(coordinates: Coordinates): string {
   return convertToEarthCenteredPoint(coordinates).join(',');
 }
 
-export function convertToRow({ schedule, ...restaurant }: CatalogRestaurant): InsertRow {
+export function convertToRow(listing: Listing): InsertRow {
   return {
-    provider_id: restaurant.providerId,
-    name: restaurant.name,
-    category_titles: restaurant.categoryTitles,
-    category_aliases: restaurant.categoryAliases,
-    latitude: restaurant.latitude,
-    longitude: restaurant.longitude,
-    location: formatCube(restaurant),
-    address: restaurant.address,
-    phone: restaurant.phone,
-    provider_url: restaurant.providerUrl,
-    time_zone: restaurant.timeZone,
-    ...formatSchedule(schedule),
+    provider_id: listing.providerId,
+    name: listing.name,
+    normalized_name: normalizeName(listing.name),
+    category_titles: listing.categoryTitles,
+    category_aliases: listing.categoryAliases,
+    kinds: listing.kinds,
+    brand: listing.brand,
+    features: listing.features,
+    latitude: listing.latitude,
+    longitude: listing.longitude,
+    location: formatCube(listing),
+    address: listing.address,
+    phone: listing.phone,
+    provider_url: listing.providerUrl,
+    website_url: listing.websiteUrl,
+    menu_url: listing.menuUrl,
+    is_unconfirmed: listing.isUnconfirmed,
+    time_zone: listing.timeZone,
+    ...formatSchedule(listing.schedule),
   };
 }
 
-export function convertToRestaurant(
-  row: RestaurantRow,
-  now: Date,
-  fetchedAt = now.toISOString(),
-): Restaurant {
+export function convertToListing(row: RestaurantRow): Listing {
   return {
     providerId: row.provider_id,
     name: row.name,
     categoryTitles: row.category_titles,
     categoryAliases: row.category_aliases,
+    kinds: row.kinds,
+    brand: row.brand,
+    features: row.features,
     rating: null,
     reviewCount: null,
     priceLevel: null,
@@ -85,21 +80,11 @@ export function convertToRestaurant(
     address: row.address,
     phone: row.phone,
     providerUrl: row.provider_url,
+    websiteUrl: row.website_url,
+    menuUrl: row.menu_url,
     imageUrl: null,
-    ...evaluateSchedule(parseSchedule(row), row.time_zone, now),
-    fetchedAt,
-  };
-}
-
-/** A row beyond `limit` shows that another page follows. */
-export function convertToSearchPage(rows: SearchRow[], limit: number, now: Date): SearchPage {
-  const fetchedAt = now.toISOString();
-  return {
-    results: rows.slice(0, limit).map(row =>
-      Object.assign(convertToRestaurant(row, now, fetchedAt), {
-        distanceMeters: Math.round(row.distance_meters),
-      }),
-    ),
-    hasMore: rows.length > limit,
+    isUnconfirmed: row.is_unconfirmed,
+    timeZone: row.time_zone,
+    schedule: parseSchedule(row),
   };
 }

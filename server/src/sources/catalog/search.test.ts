@@ -3,7 +3,7 @@ import { searchResultSchema } from '@noshwheel/contract';
 import { createCatalogSource } from '.';
 import {
   createCatalogCriteria,
-  createCatalogRestaurant,
+  createListing,
   getPointNorthOfBoston,
 } from '../../../test/catalogFixtures';
 import { createTestDatabase } from '../../../test/testDatabase';
@@ -24,7 +24,7 @@ afterAll(async () => {
 });
 
 const createAtDistance = (distanceMeters, overrides = {}) =>
-  createCatalogRestaurant({ ...getPointNorthOfBoston(distanceMeters), ...overrides });
+  createListing({ ...getPointNorthOfBoston(distanceMeters), ...overrides });
 const search = criteria => source.searchRestaurants(createCatalogCriteria(criteria), CONTEXT);
 const searchDistances = async criteria =>
   (await search(criteria)).results.map(result => result.distanceMeters);
@@ -45,7 +45,7 @@ describe('searchRestaurants', () => {
   });
 
   it('returns an empty page far from every restaurant', async () => {
-    await database.seed([createCatalogRestaurant()]);
+    await database.seed([createListing()]);
 
     const page = await search({ center: { latitude: 40, longitude: -100 } });
 
@@ -53,7 +53,7 @@ describe('searchRestaurants', () => {
   });
 
   it('searches across the antimeridian', async () => {
-    await database.seed([createCatalogRestaurant({ latitude: 0, longitude: -179.999 })]);
+    await database.seed([createListing({ latitude: 0, longitude: -179.999 })]);
 
     expect(await searchDistances({ center: { latitude: 0, longitude: 179.999 } })).toEqual([223]);
   });
@@ -115,7 +115,7 @@ describe('getRestaurant', () => {
       phone: '+16175550100',
       providerUrl: 'https://example.com/',
     };
-    await database.seed([createCatalogRestaurant({ ...fields, schedule: null })]);
+    await database.seed([createListing({ ...fields, schedule: null })]);
 
     expect(await source.getRestaurant('osm-way-7', CONTEXT)).toEqual({
       ...fields,
@@ -130,7 +130,7 @@ describe('getRestaurant', () => {
   });
 
   it.each(['osm-way-404', 'r1', 'osm-node-1\u0000'])('returns null for %j', async providerId => {
-    await database.seed([createCatalogRestaurant()]);
+    await database.seed([createListing()]);
 
     expect(await source.getRestaurant(providerId, CONTEXT)).toBeNull();
   });

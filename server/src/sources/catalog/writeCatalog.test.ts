@@ -1,12 +1,10 @@
 import { createCatalogSource } from '.';
 import { writeCatalog } from './writeCatalog';
-import { createCatalogCriteria, createCatalogRestaurant } from '../../../test/catalogFixtures';
+import { createCatalogCriteria, createListing } from '../../../test/catalogFixtures';
 import { createTestDatabase } from '../../../test/testDatabase';
 
 // More than one insert batch.
-const NEW_RESTAURANTS = Array.from({ length: 1_500 }, () =>
-  createCatalogRestaurant({ name: 'New' }),
-);
+const NEW_RESTAURANTS = Array.from({ length: 1_500 }, () => createListing({ name: 'New' }));
 
 let database;
 let source;
@@ -40,7 +38,7 @@ describe('writeCatalog', () => {
   it('lets only one of two concurrent writes create the catalog', async () => {
     let secondWrite;
     function* generateRestaurants() {
-      secondWrite = write([createCatalogRestaurant()], false).catch(error => error.message);
+      secondWrite = write([createListing()], false).catch(error => error.message);
       yield* NEW_RESTAURANTS;
     }
 
@@ -50,10 +48,10 @@ describe('writeCatalog', () => {
   });
 
   describe('over an existing catalog', () => {
-    beforeEach(() => write([createCatalogRestaurant({ name: 'Previous' })]));
+    beforeEach(() => write([createListing({ name: 'Previous' })]));
 
     it('serves only the new restaurants afterwards', async () => {
-      await write([createCatalogRestaurant({ name: 'New' })]);
+      await write([createListing({ name: 'New' })]);
 
       expect(await searchDistinctNames()).toEqual(['New']);
     });
@@ -82,7 +80,7 @@ describe('writeCatalog', () => {
     });
 
     it('rejects a time zone that PostgreSQL does not know', async () => {
-      const restaurants = [createCatalogRestaurant({ timeZone: 'Mars/Olympus' })];
+      const restaurants = [createListing({ timeZone: 'Mars/Olympus' })];
 
       await expect(write(restaurants)).rejects.toThrow('Mars/Olympus');
     });

@@ -1,13 +1,14 @@
 import { Client } from 'pg';
 
 import { migrateDatabase } from './migrateDatabase';
-import { convertToRow, type CatalogRestaurant } from './restaurantRow';
+import { convertToRow } from './restaurantRow';
+import type { Listing } from '../listing';
 import { rebuildSearchTables } from './searchTables';
 
 export interface WriteCatalogOptions {
   databaseUrl: string;
   /** Each `providerId` must occur once. */
-  restaurants: Iterable<CatalogRestaurant> | AsyncIterable<CatalogRestaurant>;
+  restaurants: Iterable<Listing> | AsyncIterable<Listing>;
   /** Whether an existing catalog may be replaced. */
   shouldReplace: boolean;
 }
@@ -15,7 +16,7 @@ export interface WriteCatalogOptions {
 const CONNECTION_TIMEOUT_MS = 10_000;
 const INSERT_BATCH_SIZE = 1_000;
 
-async function insertBatch(client: Client, batch: CatalogRestaurant[]): Promise<void> {
+async function insertBatch(client: Client, batch: Listing[]): Promise<void> {
   await client.query(
     'INSERT INTO restaurants SELECT * FROM json_populate_recordset(NULL::restaurants, $1)',
     [JSON.stringify(batch.map(convertToRow))],
@@ -31,7 +32,7 @@ async function replaceRestaurants(client: Client, options: WriteCatalogOptions):
   // TRUNCATE would block searches until the commit.
   await client.query('DELETE FROM restaurants');
 
-  let batch: CatalogRestaurant[] = [];
+  let batch: Listing[] = [];
   for await (const restaurant of options.restaurants) {
     batch.push(restaurant);
     if (batch.length === INSERT_BATCH_SIZE) {
@@ -63,7 +64,6 @@ export async function writeCatalog(options: WriteCatalogOptions): Promise<void> 
     await client.query('LOCK TABLE restaurants IN EXCLUSIVE MODE');
     await replaceRestaurants(client, options);
     await rebuildSearchTables(client);
-    await client.query('ANALYZE restaurants, search_groups, search_entries');
     await client.query('COMMIT');
   } finally {
     // Closing the connection rolls back an open transaction.
