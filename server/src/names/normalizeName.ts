@@ -17,7 +17,7 @@ const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 
 /**
  * Returns the words of `name` in lower case, without accents and punctuation, joined by single
- * spaces: "Joe’s Café & Bar" becomes "joes cafe and bar". A name of only symbols becomes "".
+ * spaces: "Joe’s Café & Bar" becomes "joes cafe and bar". A name of only symbols keeps them.
  */
 export function normalizeName(name: string): string {
   const words = name
@@ -28,5 +28,5 @@ export function normalizeName(name: string): string {
     .replace(/\P{ASCII}/gu, letter => ASCII_BY_LETTER[letter] ?? letter)
     .replace(/[&+]/g, ' and ')
     .match(WORD_PATTERN);
-  return words?.join(' ') ?? '';
+  return words?.join(' ') ?? name.replace(/\s/g, '');
 }

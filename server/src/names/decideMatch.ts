@@ -1,0 +1,116 @@
+import {
+  MAX_MATCH_RESULT_COUNT,
+  type Coordinates,
+  type Match,
+  type MatchItem,
+  type SearchResult,
+} from '@noshwheel/contract';
+
+import { removeGenericWords } from './genericWords';
+import { extendsName, parseName } from './parseName';
+import { rankByName } from './rankSuggestions';
+import { isSameStreetAddress, parseStreetAddress } from './streetAddress';
+
+/** `distanceMeters` is measured from the result of `getMatchCenter`. */
+type NearbyRestaurant = Pick<SearchResult, 'name' | 'address' | 'distanceMeters'>;
+
+export interface MatchDecision<Item> {
+  status: Exclude<Match['status'], 'failed'>;
+  results: Item[];
+}
+
+/** Covers the rounding of coordinates in a shared link. */
+const SAME_POINT_METERS = 2;
+/** Two maps can place one restaurant this far apart. */
+const SAME_SITE_METERS = 100;
+
+const OPTIONAL_WORDS = ['and', 'restaurant', 'the'];
+
+function hasCoordinates(item: MatchItem): item is MatchItem & Coordinates {
+  return item.latitude !== undefined && item.longitude !== undefined;
+}
+
+export function getMatchCenter(item: MatchItem, center: Coordinates): Coordinates {
+  return hasCoordinates(item) ? { latitude: item.latitude, longitude: item.longitude } : center;
+}
+
+function removeOptionalWords(name: string): string {
+  const { words, compactName } = parseName(name);
+  return words.filter(word => !OPTIONAL_WORDS.includes(word)).join('') || compactName;
+}
+
+function isSameName(first: string, second: string): boolean {
+  return removeOptionalWords(first) === removeOptionalWords(second);
+}
+
+/** Whether one restaurant can go by both names, such as "Tatte" and "Tatte Bakery & Cafe". */
+function isNameVariant(firstName: string, secondName: string): boolean {
+  const first = parseName(firstName);
+  const second = parseName(secondName);
+  const specificText = removeGenericWords(first.words).join('');
+  return (
+    isSameName(firstName, secondName) ||
+    extendsName(first, second) ||
+    extendsName(second, first) ||
+    (specificText !== '' && specificText === removeGenericWords(second.words).join(''))
+  );
+}
+
+/** Returns null when either has no street address. */
+function hasSameAddress(item: MatchItem, restaurant: NearbyRestaurant): boolean | null {
+  const itemAddress = parseStreetAddress(item.address);
+  const restaurantAddress = parseStreetAddress(restaurant.address);
+  return itemAddress && restaurantAddress && isSameStreetAddress(itemAddress, restaurantAddress);
+}
+
+/** Returns the restaurants at the item's location, by the most precise evidence that finds any. */
+function selectAtLocation<Item extends NearbyRestaurant>(
+  item: MatchItem,
+  restaurants: Item[],
+): Item[] {
+  const selectWithin = (meters: number): Item[] =>
+    restaurants.filter(({ distanceMeters }) => hasCoordinates(item) && distanceMeters <= meters);
+
+  const selections = [
+    selectWithin(SAME_POINT_METERS)
+      .filter(({ name }) => isSameName(name, item.name))
+      .slice(0, 1),
+    restaurants.filter(restaurant => hasSameAddress(item, restaurant)),
+    selectWithin(SAME_SITE_METERS),
+  ];
+  return selections.find(selection => selection.length > 0) ?? [];
+}
+
+/** Whether `restaurant` has the item's name, and nothing says that the item is somewhere else. */
+function matchesByNameAlone(item: MatchItem, restaurant: NearbyRestaurant): boolean {
+  return (
+    isSameName(item.name, restaurant.name) &&
+    !hasCoordinates(item) &&
+    hasSameAddress(item, restaurant) !== false
+  );
+}
+
+/**
+ * An item is matched to the only restaurant with a variant of its name at its location, or else to
+ * the only one with its name. Any other similar name is ambiguous, even if there is only one.
+ */
+export function decideMatch<Item extends NearbyRestaurant>(
+  item: MatchItem,
+  restaurants: Item[],
+): MatchDecision<Item> {
+  const similar = rankByName(item.name, restaurants);
+  const variants = similar.filter(({ name }) => isNameVariant(name, item.name));
+  const located = selectAtLocation(item, variants);
+
+  if (located.length === 1) {
+    return { status: 'matched', results: located };
+  }
+  if (variants.length === 1 && variants.every(variant => matchesByNameAlone(item, variant))) {
+    return { status: 'matched', results: variants };
+  }
+  const results = [...new Set([...located, ...variants, ...similar])].slice(
+    0,
+    MAX_MATCH_RESULT_COUNT,
+  );
+  return { status: results.length > 0 ? 'ambiguous' : 'unmatched', results };
+}
