@@ -8,6 +8,8 @@ const UNTRANSPILED_APP_PACKAGES = [
   '@sentry',
   'immer',
   'lucide-react-native',
+  'p-queue',
+  'p-timeout',
   'react-redux',
 ];
 
@@ -38,8 +40,10 @@ const nodeProject = {
       },
     ],
   },
-  // These two publish only ES modules.
-  transformIgnorePatterns: ['node_modules/(?!osm-pbf-parser-node|@rapideditor/country-coder)'],
+  // These publish only ES modules.
+  transformIgnorePatterns: [
+    'node_modules/(?!osm-pbf-parser-node|@rapideditor/country-coder|p-queue|p-timeout)',
+  ],
 };
 
 module.exports = {
