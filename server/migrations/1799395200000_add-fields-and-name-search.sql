@@ -2,6 +2,9 @@
 
 -- Every change is an addition, so a server for schema 1 keeps running until it is replaced.
 
+-- The importer compares names with levenshtein.
+CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;
+
 ALTER TABLE restaurants
   -- The result of normalizeName.
   ADD COLUMN normalized_name text COLLATE "C",

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { Client } from 'pg';
 
-import { writeCatalog } from '../src/sources/catalog/writeCatalog';
+import { seedCatalog } from './seedCatalog';
 import type { Listing } from '../src/sources/listing';
 
 export interface TestDatabase {
@@ -42,7 +42,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
 
   return {
     databaseUrl,
-    seed: restaurants => writeCatalog({ databaseUrl, restaurants, shouldReplace: true }),
+    seed: listings => seedCatalog(databaseUrl, listings),
     query: sql => runQuery(databaseUrl, sql),
     async drop() {
       await runQuery(ADMIN_DATABASE_URL, `DROP DATABASE ${databaseName} WITH (FORCE)`);

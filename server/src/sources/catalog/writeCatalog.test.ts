@@ -1,88 +1,63 @@
-import { createCatalogSource } from '.';
-import { writeCatalog } from './writeCatalog';
-import { createCatalogCriteria, createListing } from '../../../test/catalogFixtures';
+import { prepareCatalog, writeCatalog } from './writeCatalog';
+import { createListing } from '../../../test/catalogFixtures';
 import { createTestDatabase } from '../../../test/testDatabase';
 
-// More than one insert batch.
-const NEW_RESTAURANTS = Array.from({ length: 1_500 }, () => createListing({ name: 'New' }));
-
 let database;
-let source;
+let target;
 
 beforeEach(async () => {
   database = await createTestDatabase();
-  source = createCatalogSource(database);
+  target = { databaseUrl: database.databaseUrl, shouldReplace: true };
 });
 
-afterEach(async () => {
-  await source.close();
-  await database.drop();
+afterEach(() => database.drop());
+
+const renameRestaurants = client => client.query("UPDATE restaurants SET name = 'New'");
+const selectNames = () => database.query('SELECT name FROM restaurants');
+
+describe('prepareCatalog', () => {
+  it('migrates an empty database when it is called twice at once', async () => {
+    await Promise.all([prepareCatalog(target), prepareCatalog(target)]);
+
+    expect(await selectNames()).toEqual([]);
+  });
 });
-
-const write = (restaurants, shouldReplace = true) =>
-  writeCatalog({ databaseUrl: database.databaseUrl, restaurants, shouldReplace });
-
-async function searchDistinctNames() {
-  const context = { now: new Date(), clientKey: 'client' };
-  const { results } = await source.searchRestaurants(createCatalogCriteria(), context);
-  return [...new Set(results.map(result => result.name))];
-}
 
 describe('writeCatalog', () => {
-  it('writes a first catalog without shouldReplace', async () => {
-    await write(NEW_RESTAURANTS, false);
+  beforeEach(() => database.seed([createListing({ name: 'Previous' })]));
 
-    expect(await database.query('SELECT count(*) FROM restaurants')).toEqual([{ count: '1500' }]);
+  it('lets readers see the previous catalog until it commits', async () => {
+    const namesDuringWrite = await writeCatalog(target, client =>
+      renameRestaurants(client).then(selectNames),
+    );
+
+    expect(namesDuringWrite).toEqual([{ name: 'Previous' }]);
   });
 
-  it('lets only one of two concurrent writes create the catalog', async () => {
-    let secondWrite;
-    function* generateRestaurants() {
-      secondWrite = write([createListing()], false).catch(error => error.message);
-      yield* NEW_RESTAURANTS;
-    }
+  it('changes nothing when the write fails', async () => {
+    const writing = writeCatalog(target, async client => {
+      await renameRestaurants(client);
+      throw new Error('write failed');
+    });
 
-    await write(generateRestaurants(), false);
-
-    expect(await secondWrite).toContain('already has a catalog');
+    await expect(writing).rejects.toThrow('write failed');
+    expect(await selectNames()).toEqual([{ name: 'Previous' }]);
   });
 
-  describe('over an existing catalog', () => {
-    beforeEach(() => write([createListing({ name: 'Previous' })]));
-
-    it('serves only the new restaurants afterwards', async () => {
-      await write([createListing({ name: 'New' })]);
-
-      expect(await searchDistinctNames()).toEqual(['New']);
+  it("reports the database's cause when the connection ends between two queries", async () => {
+    const writing = writeCatalog(target, async client => {
+      await client.query('SET idle_in_transaction_session_timeout = 1');
+      await new Promise(resolve => client.once('end', resolve));
     });
 
-    it('serves the previous catalog until it commits', async () => {
-      let namesDuringWrite;
-      async function* generateRestaurants() {
-        yield* NEW_RESTAURANTS;
-        namesDuringWrite = await searchDistinctNames();
-      }
+    await expect(writing).rejects.toThrow('idle-in-transaction timeout');
+  });
 
-      await write(generateRestaurants());
+  it('rejects a time zone that PostgreSQL does not know', async () => {
+    const writing = writeCatalog(target, client =>
+      client.query("UPDATE restaurants SET time_zone = 'Mars/Olympus'"),
+    );
 
-      expect(namesDuringWrite).toEqual(['Previous']);
-    });
-
-    it('changes nothing when reading the restaurants fails', async () => {
-      function* generateRestaurants() {
-        yield* NEW_RESTAURANTS;
-        throw new Error('read failed');
-      }
-
-      await expect(write(generateRestaurants())).rejects.toThrow('read failed');
-
-      expect(await searchDistinctNames()).toEqual(['Previous']);
-    });
-
-    it('rejects a time zone that PostgreSQL does not know', async () => {
-      const restaurants = [createListing({ timeZone: 'Mars/Olympus' })];
-
-      await expect(write(restaurants)).rejects.toThrow('Mars/Olympus');
-    });
+    await expect(writing).rejects.toThrow('Mars/Olympus');
   });
 });
