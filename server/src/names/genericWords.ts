@@ -1,5 +1,5 @@
 /** Articles, connectives and kinds of establishment: words that people add to a name or omit. */
-const GENERIC_WORDS = new Set(
+export const GENERIC_WORDS = new Set(
   `and at de el la le of the
   bakery bar bistro brasserie cafe caffe cantina co coffee company cuisine deli diner eatery grill
   grille house inc kitchen llc lounge pizza pizzeria pub restaurant restaurante ristorante shop
