@@ -67,10 +67,10 @@ CREATE TABLE name_entries (
   -- The latitude, rounded down.
   latitude_band integer NOT NULL,
   location cube NOT NULL,
-  -- normalized_name without spaces: "joespizza".
-  compact_name text COLLATE "C" NOT NULL,
-  -- compact_name from this word on: "joespizza" in one row and "pizza" in another.
+  -- The name from this word on, without spaces: "joespizza" in one row and "pizza" in another.
   name_suffix text COLLATE "C" NOT NULL,
+  is_whole_name boolean NOT NULL,
+  normalized_name text COLLATE "C" NOT NULL,
   provider_id text COLLATE "C" NOT NULL
 );
 
@@ -105,8 +105,10 @@ CREATE PROCEDURE rebuild_search_tables() LANGUAGE sql AS $$
 
   INSERT INTO name_entries
   SELECT
-    floor(latitude) AS latitude_band, location, array_to_string(words, ''),
-    array_to_string(words[word_index:], '') AS name_suffix, provider_id
+    floor(latitude) AS latitude_band, location,
+    -- An index entry has at most 2,700 bytes.
+    left(array_to_string(words[word_index:], ''), 500) AS name_suffix,
+    word_index = 1, normalized_name, provider_id
   FROM
     restaurants,
     string_to_array(normalized_name, ' ') AS words,

@@ -1,12 +1,18 @@
-import type { Coordinates } from '@noshwheel/contract';
+import { DEFAULT_FILTERS, type Coordinates } from '@noshwheel/contract';
 
 import { MINUTES_PER_WEEK } from '../src/openingHours/localTime';
 import { sliceRanges } from '../src/openingHours/ranges';
 import type { Schedule } from '../src/openingHours/schedule';
 import type { Listing } from '../src/sources/listing';
-import type { SearchCriteria } from '../src/sources/RestaurantSource';
+import type { PageCriteria, RequestContext } from '../src/sources/RestaurantSource';
 
 export const BOSTON: Coordinates = { latitude: 42.3576, longitude: -71.0684 };
+
+/** A Friday at noon in Boston. */
+export const CATALOG_CONTEXT: RequestContext = {
+  now: new Date('2027-01-08T12:00:00-05:00'),
+  clientKey: 'client',
+};
 
 const METERS_PER_DEGREE_OF_LATITUDE_IN_BOSTON = 111_080;
 
@@ -42,12 +48,16 @@ export function createListing(overrides: Partial<Listing> = {}): Listing {
     kinds: ['meal'],
     brand: null,
     features: [],
+    rating: null,
+    reviewCount: null,
+    priceLevel: null,
     ...BOSTON,
     address: null,
     phone: null,
     providerUrl: `https://www.openstreetmap.org/node/${lastNodeId}`,
     websiteUrl: null,
     menuUrl: null,
+    imageUrl: null,
     isUnconfirmed: false,
     timeZone: 'America/New_York',
     schedule: createDailySchedule(0, 24),
@@ -55,14 +65,19 @@ export function createListing(overrides: Partial<Listing> = {}): Listing {
   };
 }
 
-/** Creates the criteria of an unfiltered first page within 8 km of Boston. */
-export function createCatalogCriteria(overrides: Partial<SearchCriteria> = {}): SearchCriteria {
+export function createListingAtDistance(
+  distanceMeters: number,
+  overrides: Partial<Listing> = {},
+): Listing {
+  return createListing({ ...getPointNorthOfBoston(distanceMeters), ...overrides });
+}
+
+/** Creates the criteria of an unfiltered first page near Boston. */
+export function createCatalogCriteria(overrides: Partial<PageCriteria> = {}): PageCriteria {
   return {
+    ...DEFAULT_FILTERS,
     center: BOSTON,
-    radiusMeters: 8_000,
-    categories: [],
-    priceLevels: [],
-    includeUnknownHours: false,
+    openAt: CATALOG_CONTEXT.now,
     offset: 0,
     limit: 20,
     ...overrides,

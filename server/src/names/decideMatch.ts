@@ -22,7 +22,7 @@ export interface MatchDecision<Item> {
 /** Covers the rounding of coordinates in a shared link. */
 const SAME_POINT_METERS = 2;
 /** Two maps can place one restaurant this far apart. */
-const SAME_SITE_METERS = 100;
+export const SAME_SITE_METERS = 100;
 
 const OPTIONAL_WORDS = ['and', 'restaurant', 'the'];
 

@@ -16,7 +16,7 @@ function hasWordPrefixes({ words }: ParsedName, prefixes: string[]): boolean {
 
 /**
  * Returns a function that tells how well a name matches `query`: 0 is best, and -1 is no match.
- * The catalog's `nameQueries.ts` preselects its rows by the same rules.
+ * The catalog's `selectSimilarNames` applies the same rules in SQL.
  */
 function createNameRanker(query: ParsedName): (name: ParsedName) => number {
   const { words, compactName, keywords } = query;

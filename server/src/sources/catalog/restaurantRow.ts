@@ -8,7 +8,7 @@ import {
 
 import { formatSchedule, parseSchedule, type HoursColumns } from './rowHours';
 import { normalizeName } from '../../names/normalizeName';
-import type { Listing } from '../listing';
+import type { Listing, NearbyListing } from '../listing';
 
 /** The columns of the `restaurants` table that hold a `Listing`. */
 export interface RestaurantRow extends HoursColumns {
@@ -33,6 +33,10 @@ export interface RestaurantRow extends HoursColumns {
 interface InsertRow extends RestaurantRow {
   location: string;
   normalized_name: string;
+}
+
+export interface NearbyRow extends RestaurantRow {
+  distance_meters: number;
 }
 
 export function formatCube(coordinates: Coordinates): string {
@@ -87,4 +91,8 @@ export function convertToListing(row: RestaurantRow): Listing {
     timeZone: row.time_zone,
     schedule: parseSchedule(row),
   };
+}
+
+export function convertToNearbyListing(row: NearbyRow): NearbyListing {
+  return { ...convertToListing(row), distanceMeters: Math.round(row.distance_meters) };
 }
