@@ -42,7 +42,7 @@ const nodeProject = {
   },
   // These publish only ES modules.
   transformIgnorePatterns: [
-    'node_modules/(?!sql-template-tag|osm-pbf-parser-node|@rapideditor/country-coder|p-queue|p-timeout)',
+    'node_modules/(?!sql-template-tag|hyparquet|hysnappy|@rapideditor/country-coder|p-queue|p-timeout)',
   ],
 };
 

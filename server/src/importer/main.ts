@@ -1,17 +1,28 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { SingleBar } from 'cli-progress';
-
-import { importCatalog, type ImportCounts } from './importCatalog';
+import { importCatalog } from './importCatalog';
+import { readRecords } from './readRecords';
+import { formatSummary } from './summary';
 import { loadEnvironment, parseSettings } from '../settings';
 
-const USAGE = 'usage: npm run catalog:import -- [--replace] FILE.osm.pbf...';
+const USAGE = 'usage: npm run catalog:import -- [--replace] FILE.osm.pbf... [FILE.parquet...]';
 
-function printCounts(counts: ImportCounts): void {
-  console.log(`Imported:           ${counts.importedCount}`);
-  console.log(`  without hours:    ${counts.withoutHoursCount}`);
-  console.log(`  unreadable hours: ${counts.unreadableHoursCount}`);
-  console.log(`Skipped:            ${counts.skippedCount}`);
+/** Creates a directory that is removed when the process exits, also after Ctrl-C. */
+function createTemporaryDirectory(): string {
+  const directory = mkdtempSync(path.join(tmpdir(), 'noshwheel-import-'));
+  process.on('exit', () => rmSync(directory, { recursive: true }));
+  process.on('SIGINT', () => process.exit(1));
+  process.on('SIGTERM', () => process.exit(1));
+  return directory;
+}
+
+function printStep(description: string): void {
+  if (process.stderr.isTTY) {
+    process.stderr.write(`${description}\n`);
+  }
 }
 
 async function runImport(): Promise<void> {
@@ -35,19 +46,15 @@ async function runImport(): Promise<void> {
   // npm runs a script in the project's root, and a relative path is meant from the shell's directory.
   process.chdir(process.env.INIT_CWD ?? '.');
 
-  const progressBar = new SingleBar({
-    format: '{bar} {percentage}% {step}',
-    clearOnComplete: true,
-  });
-  progressBar.start(1, 0, { step: 'preparing the database' });
-  const counts = await importCatalog({
+  const options = {
     databaseUrl,
-    filePaths,
     shouldReplace: values.replace,
     now: new Date(),
-    onProgress: (step, fraction) => progressBar.update(fraction, { step }),
-  }).finally(() => progressBar.stop());
-  printCounts(counts);
+    temporaryDirectory: createTemporaryDirectory(),
+    onStep: printStep,
+  };
+  const counts = await importCatalog(readRecords(filePaths, options), options);
+  console.log(formatSummary(counts));
 }
 
 // opening_hours evaluates in the process's time zone, whose clock changes would shift its times.

@@ -1,5 +1,4 @@
-import { readTag, readTagValues } from './readTag';
-import type { Tags } from '../osm/elements';
+import { readTag, readTagValues, type Tags } from './readTag';
 
 function joinParts(parts: string[], separator: string): string {
   return parts.filter(part => part !== '').join(separator);

@@ -1,25 +1,12 @@
 import { ASIAN_CATEGORY_ALIASES, CATEGORY_ALIASES, type CategoryAlias } from '@noshwheel/contract';
 
-import { readFoodAmenities } from './amenity';
 import { CATEGORY_RULES, type CategoryRule } from './categoryRules';
-import { readTag } from './readTag';
-import type { Tags } from '../osm/elements';
+import { readCuisines } from './cuisines';
+import { readPlaceTypes } from './placeTypes';
+import { readTag, type Tags } from './readTag';
+import { normalizeName } from '../../names/normalizeName';
 
-/** Converts `Crêpe_Bar` and `crepe-bar` to `crepe bar`. */
-function normalizeWords(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/\p{Mark}/gu, '')
-    .replace(/\P{Letter}+/gu, ' ')
-    .toLowerCase()
-    .trim();
-}
-
-function readCuisines(tags: Tags): string[] {
-  return readTag(tags, 'cuisine')
-    .split(/[;,]/)
-    .filter(cuisine => /\p{Letter}/u.test(cuisine));
-}
+const DIETS = ['vegan', 'vegetarian', 'kosher', 'halal', 'gluten_free'];
 
 function formatTitle(tagValue: string): string {
   return tagValue
@@ -29,23 +16,33 @@ function formatTitle(tagValue: string): string {
     .replace(/(?<=^|[ -])\p{Letter}/gu, letter => letter.toUpperCase());
 }
 
-/** Returns the cuisines in title case, or the kind of amenity when there is none. */
-export function readCategoryTitles(tags: Tags): string[] {
-  const cuisines = readCuisines(tags);
-  const tagValues = cuisines.length > 0 ? cuisines : readFoodAmenities(tags);
-  return [...new Set(tagValues.map(formatTitle))];
+function readPlaceTypeValues(tags: Tags): string[] {
+  return readPlaceTypes(tags).map(({ value }) => value);
 }
 
+/** Returns the cuisines, or else the place type, and then each diet that is tagged `only`. */
+export function readCategoryTitles(tags: Tags): string[] {
+  const cuisines = readCuisines(tags);
+  const tagValues = cuisines.length > 0 ? cuisines : readPlaceTypeValues(tags);
+  const exclusiveDiets = DIETS.filter(diet => tags[`diet:${diet}`] === 'only');
+  return [...new Set([...tagValues, ...exclusiveDiets].map(formatTitle))];
+}
+
+function findAliases(matchesRule: (rule: CategoryRule) => boolean | undefined): CategoryAlias[] {
+  return CATEGORY_ALIASES.filter(alias => matchesRule(CATEGORY_RULES[alias]));
+}
+
+/** The order is that of the cuisines, since the app takes a restaurant's icon from the first. */
 export function readCategoryAliases(tags: Tags): CategoryAlias[] {
-  const cuisines = [...readCuisines(tags), ...readFoodAmenities(tags)].map(normalizeWords);
-  const name = normalizeWords(readTag(tags, 'name'));
+  const cuisines = [...readCuisines(tags), ...readPlaceTypeValues(tags)].map(normalizeName);
+  const name = normalizeName(readTag(tags, 'name'));
+  const servesDiet = (key: string): boolean => tags[key] === 'yes' || tags[key] === 'only';
 
-  const matchesRule = (rule: CategoryRule): boolean | undefined =>
-    cuisines.some(cuisine => rule.cuisine.test(cuisine)) ||
-    rule.name?.test(name) ||
-    rule.dietKeys?.some(key => tags[key] === 'yes' || tags[key] === 'only');
-
-  const aliases = new Set(CATEGORY_ALIASES.filter(alias => matchesRule(CATEGORY_RULES[alias])));
+  const aliases = new Set([
+    ...cuisines.flatMap(cuisine => findAliases(rule => rule.cuisine.test(cuisine))),
+    ...findAliases(rule => rule.name?.test(name)),
+    ...findAliases(rule => rule.dietKeys?.some(servesDiet)),
+  ]);
   if (ASIAN_CATEGORY_ALIASES.some(alias => aliases.has(alias))) {
     aliases.add('asian');
   }

@@ -1,7 +1,6 @@
 import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
 
-import { readTagValues } from './readTag';
-import type { Tags } from '../osm/elements';
+import { readTagValues, type Tags } from './readTag';
 
 /** Returns the first complete number in E.164. `countryCode` applies to those without a prefix. */
 export function readPhone(tags: Tags, countryCode: string): string | null {

@@ -1,0 +1,22 @@
+-- Every table and setting of the merge ends with its transaction, so a pooler can reuse the session.
+
+-- Compiling these statements takes longer than it saves.
+SET LOCAL jit = off;
+
+CREATE TEMPORARY TABLE records ON COMMIT DROP AS TABLE restaurants WITH NO DATA;
+
+-- The other fields of a ListingRecord.
+ALTER TABLE records
+  ADD COLUMN dataset text,
+  ADD COLUMN omission_reason text,
+  ADD COLUMN is_confirming boolean,
+  ADD COLUMN last_checked_at timestamptz,
+  ADD COLUMN has_cuisine boolean,
+  ADD COLUMN has_hours_tag boolean,
+  ADD COLUMN mentions_terminal boolean,
+  ADD COLUMN branch_names text[] COLLATE "C",
+  ADD COLUMN is_known_independent boolean;
+
+CREATE TEMPORARY TABLE terminals (outline polygon, holes polygon[]) ON COMMIT DROP;
+
+CREATE TEMPORARY TABLE generic_words (word text) ON COMMIT DROP;

@@ -1,0 +1,33 @@
+import type { RestaurantKind } from '@noshwheel/contract';
+
+// Each pattern is tested against a cuisine or a name, as lower-case words without accents.
+
+/** Food and drink that is no meal. `coffee` stands for every drink without alcohol. */
+export const SPECIALTY_RULES: { pattern: RegExp; kinds: RestaurantKind[] }[] = [
+  { pattern: /coffee|\b(espresso|roast(ers|ery|ing)|starbucks)\b|^cafe$/, kinds: ['coffee'] },
+  { pattern: /\b(tea(house)?|boba|matcha)\b/, kinds: ['coffee'] },
+  { pattern: /\b(juice(s|ry)?|smoothies?|cold press|jamba)\b/, kinds: ['coffee'] },
+  { pattern: /do(ugh)?nut|\b(dunkin|krispy kreme)\b/, kinds: ['coffee', 'dessert'] },
+  {
+    pattern:
+      /\b(ice ?cream|creamery|gelato|yogurt|custard|soft serve|(shaved?|italian) ice|acai)\b/,
+    kinds: ['dessert'],
+  },
+  {
+    pattern: /\b(bakery|bakeshop|boulangerie|panaderia|pastry|pastries|patisserie|viennoiserie)\b/,
+    kinds: ['dessert'],
+  },
+  {
+    pattern:
+      /\b(desserts?|(cup)?cakes?|cookies?|chocolates?|churros?|pretzels?|taiyaki)\b|^(pie|snack)$/,
+    kinds: ['dessert'],
+  },
+];
+
+/** Words that show a meal even beside a specialty, as in "Donuts & Burgers". */
+export const MEAL_PATTERN =
+  /burger|\b(sandwich(es)?|panini|wraps?|deli(catessen)?|salads?|soups?|pizz(a|eria)|pasta|chicken|steaks?|bbq|barbecue|tacos?|burritos?|taqueria|empanadas?|kebab|sushi|poke|ramen|noodles?|pho|crepes?|brunch|lunch|diner|grille?|kitchen|restaurante?|bistro|eatery)\b/;
+
+/** Values of `cuisine` that name no food. */
+export const NON_FOOD_CUISINE_PATTERN =
+  /^(beer|wine|beer and wine|cocktails?|((tiki|wine|sports|cocktail) )?bar|hookah|local|regional|organic)$/;
