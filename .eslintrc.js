@@ -20,6 +20,15 @@ const NATIVE_LIBRARIES = [
   'react-native-webview',
 ];
 
+/** A layer of src/ imports only from itself and from the layers after it. */
+const APP_LAYERS = ['screens', 'components', 'hooks', 'store', 'api', 'services', 'utils'];
+
+const LAYER_ZONES = APP_LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: APP_LAYERS.slice(0, index + 1).map(higherLayer => `./src/${higherLayer}`),
+  message: `Imports run one way: ${APP_LAYERS.join(' → ')}.`,
+}));
+
 module.exports = {
   root: true,
   extends: ['@react-native'],
@@ -45,6 +54,7 @@ module.exports = {
       'error',
       {
         zones: [
+          ...LAYER_ZONES,
           {
             target: ['./App.tsx', './index.js', './src'],
             from: ['./dev', './server', './bench'],
@@ -90,7 +100,11 @@ module.exports = {
           'error',
           {
             paths: [
-              { name: 'react-native', importNames: ['Linking', 'Share'], message: 'Use Services.' },
+              {
+                name: 'react-native',
+                importNames: ['AccessibilityInfo', 'Linking', 'Share'],
+                message: 'Use Services.',
+              },
             ],
             patterns: [{ group: NATIVE_LIBRARIES, message: 'Use Services.' }],
           },

@@ -2,7 +2,7 @@ import { calculateDistanceMeters } from '@noshwheel/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { buildCustomEntries, createSeededBytes } from './support/fixtures';
+import { createTestCustomEntries, createSeededBytes } from './support/fixtures';
 import { setPlatform } from './support/systemEvents';
 import { device, renderApp, restartApp, services } from './support/testApp';
 import {
@@ -120,7 +120,7 @@ describe.each(PLATFORMS)('on $os', platform => {
 
   it('7. selects each of 4 entries in 40 spins, always the one under the pointer', async () => {
     services.getRandomBytes = createSeededBytes(platform.os);
-    const entries = buildCustomEntries(4);
+    const entries = createTestCustomEntries(4);
     await renderAppWithEntries(entries);
     const selectedNames = new Set();
 
@@ -144,7 +144,7 @@ describe.each(PLATFORMS)('on $os', platform => {
   });
 
   it('9. disables Directions for a custom entry with no address', async () => {
-    await renderAppWithEntries(buildCustomEntries(2));
+    await renderAppWithEntries(createTestCustomEntries(2));
 
     await spinWheel();
 
@@ -154,7 +154,7 @@ describe.each(PLATFORMS)('on $os', platform => {
 
   it('10. shows the offline message in airplane mode, and still spins', async () => {
     device.setOffline(true);
-    await renderAppWithEntries(buildCustomEntries(2));
+    await renderAppWithEntries(createTestCustomEntries(2));
 
     await pressButton('Find restaurants');
     expect(screen.getByText("You're offline — you can still spin your saved list")).toBeVisible();
@@ -175,7 +175,7 @@ describe.each(PLATFORMS)('on $os', platform => {
   });
 
   it('11b. rejects a 31st entry', async () => {
-    await renderAppWithEntries(buildCustomEntries(30));
+    await renderAppWithEntries(createTestCustomEntries(30));
     await pressButton('Find restaurants');
 
     await checkSearchResults(1);

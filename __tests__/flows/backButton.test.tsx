@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle } from 'react';
 
-import { buildCustomEntries } from '../support/fixtures';
+import { createTestCustomEntries } from '../support/fixtures';
 import { emitHardwareBack, setPlatform } from '../support/systemEvents';
 import { renderApp, runEvent, services } from '../support/testApp';
 import {
@@ -36,7 +36,7 @@ it.each(['Find restaurants', 'Add my own', 'My list', 'Settings'])(
 );
 
 it('has one screen to close after several spins', async () => {
-  await renderAppWithEntries(buildCustomEntries(3));
+  await renderAppWithEntries(createTestCustomEntries(3));
   await spinWheel();
   await spinWheel('Spin again');
   await spinWheel('Skip today and spin again');
@@ -57,7 +57,7 @@ it('closes a sheet and stays on its screen', async () => {
 });
 
 it('cancels a dialog', async () => {
-  await renderAppWithEntries(buildCustomEntries(1));
+  await renderAppWithEntries(createTestCustomEntries(1));
   await pressButton('My list');
   await pressButton('Clear all');
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCustomEntry, buildSearchResult } from '../support/fixtures';
+import { createTestCustomEntry, createTestSearchResult } from '../support/fixtures';
 import { backend, device, runEvent, setScenario } from '../support/testApp';
 import {
   getButton,
@@ -63,7 +63,7 @@ it.each([
 });
 
 it("expands the open status to the week's hours", async () => {
-  const { openIntervals } = buildSearchResult();
+  const { openIntervals } = createTestSearchResult();
   await openSavedRestaurant(providerId =>
     backend.overrideRestaurant(providerId, { openIntervals }),
   );
@@ -116,7 +116,10 @@ it('loads the review page again after an error', async () => {
 });
 
 it("sends a custom entry's name and address to the maps app, but not its notes", async () => {
-  const entry = buildCustomEntry('Mac & Co', { address: '5 Elm St #2', notes: 'Door code 1234' });
+  const entry = createTestCustomEntry('Mac & Co', {
+    address: '5 Elm St #2',
+    notes: 'Door code 1234',
+  });
   await renderAppWithEntries([entry]);
   await pressButton('My list');
   await pressElement(screen.getByTestId('entry-row'));

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCustomEntries, buildCustomEntry } from '../support/fixtures';
+import { createTestCustomEntries, createTestCustomEntry } from '../support/fixtures';
 import {
   fillField,
   getButton,
@@ -18,7 +18,7 @@ async function openForm(entries = []) {
 }
 
 async function openEditForm() {
-  await renderAppWithEntries([buildCustomEntry('Home'), buildCustomEntry('Diner')]);
+  await renderAppWithEntries([createTestCustomEntry('Home'), createTestCustomEntry('Diner')]);
   await pressButton('My list');
   await pressButton('Options for Home');
   await pressButton('Edit');
@@ -78,7 +78,7 @@ it.each([
 });
 
 it('warns about a duplicate name', async () => {
-  await openForm([buildCustomEntry('Taco Norte')]);
+  await openForm([createTestCustomEntry('Taco Norte')]);
 
   await fillField('Name', 'taco  norte');
 
@@ -86,7 +86,7 @@ it('warns about a duplicate name', async () => {
 });
 
 it('saves a duplicate name', async () => {
-  await openForm([buildCustomEntry('Taco Norte')]);
+  await openForm([createTestCustomEntry('Taco Norte')]);
 
   await fillField('Name', 'taco norte');
   await pressButton('Save');
@@ -95,7 +95,7 @@ it('saves a duplicate name', async () => {
 });
 
 it('stays open with its text when the list is full', async () => {
-  await openForm(buildCustomEntries(30));
+  await openForm(createTestCustomEntries(30));
 
   await fillField('Name', 'Home');
   await pressButton('Save');

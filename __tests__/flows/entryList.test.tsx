@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../src/utils/hours/duration';
-import { buildCustomEntries, buildCustomEntry, buildFoundEntry } from '../support/fixtures';
+import {
+  createTestCustomEntries,
+  createTestCustomEntry,
+  createTestFoundEntry,
+} from '../support/fixtures';
 import { backend, restartApp, runEvent, setScenario } from '../support/testApp';
 import {
   getButton,
@@ -14,7 +18,7 @@ import {
 } from '../support/userActions';
 
 it('marks each entry with its source', async () => {
-  await openList([buildFoundEntry(), buildCustomEntry('Home')]);
+  await openList([createTestFoundEntry(), createTestCustomEntry('Home')]);
 
   const [foundRow, customRow] = screen.getAllByTestId('entry-row');
   expect(foundRow).toHaveTextContent(/Found$/);
@@ -22,7 +26,7 @@ it('marks each entry with its source', async () => {
 });
 
 it('deletes an entry through its accessibility action', async () => {
-  await openList(buildCustomEntries(2));
+  await openList(createTestCustomEntries(2));
 
   const event = { nativeEvent: { actionName: 'delete' } };
   await runEvent(() => fireEvent(getButton(/^Place 1/), 'accessibilityAction', event));
@@ -31,7 +35,7 @@ it('deletes an entry through its accessibility action', async () => {
 });
 
 it('restores a deleted entry to its position on Undo', async () => {
-  await openList(buildCustomEntries(3));
+  await openList(createTestCustomEntries(3));
   await pressButton('Options for Place 2');
   await pressButton('Delete');
   expect(getEntryNames()).toEqual(['Place 1', 'Place 3']);
@@ -43,7 +47,7 @@ it('restores a deleted entry to its position on Undo', async () => {
 
 describe('Clear all', () => {
   beforeEach(async () => {
-    await openList(buildCustomEntries(2));
+    await openList(createTestCustomEntries(2));
     await pressButton('Clear all');
   });
 

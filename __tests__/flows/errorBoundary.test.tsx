@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCustomEntries } from '../support/fixtures';
+import { createTestCustomEntries } from '../support/fixtures';
 import { device, services } from '../support/testApp';
 import {
   getWheelNames,
@@ -16,7 +16,7 @@ beforeEach(async () => {
   services.components.PinMap = () => {
     throw renderError;
   };
-  await renderAppWithEntries(buildCustomEntries(2));
+  await renderAppWithEntries(createTestCustomEntries(2));
   await pressButton('Find restaurants');
   await selectOption('Map');
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCustomEntry, buildList, serializeLists } from '../support/fixtures';
+import { createTestCustomEntry, createTestList, serializeLists } from '../support/fixtures';
 import { device, renderApp, restartApp } from '../support/testApp';
 import {
   fillField,
@@ -23,8 +23,8 @@ async function saveListName(name) {
   await pressButton('Save');
 }
 
-const LUNCH = buildList('Lunch', [buildCustomEntry('Deli')]);
-const DINNER = buildList('Dinner', [buildCustomEntry('Bistro')]);
+const LUNCH = createTestList('Lunch', [createTestCustomEntry('Deli')]);
+const DINNER = createTestList('Dinner', [createTestCustomEntry('Bistro')]);
 
 it('creates an empty list and makes it active', async () => {
   await openListsSheet([LUNCH]);
@@ -82,7 +82,9 @@ it('does not offer to delete the only list', async () => {
 });
 
 it('explains the limit in place of "New list" at 20 lists', async () => {
-  await openListsSheet(Array.from({ length: 20 }, (_, index) => buildList(`List ${index}`, [])));
+  await openListsSheet(
+    Array.from({ length: 20 }, (_, index) => createTestList(`List ${index}`, [])),
+  );
 
   expect(queryButton('New list')).toBeNull();
   expect(screen.getByText(/up to 20 lists/)).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCustomEntries, buildSearchResult } from '../support/fixtures';
+import { createTestCustomEntries, createTestSearchResult } from '../support/fixtures';
 import {
   backend,
   delayNextResponse,
@@ -89,7 +89,7 @@ describe('with saved filters', () => {
 
   it('shows a single match without a spin', async () => {
     const [match] = getListedResults();
-    const { openIntervals } = buildSearchResult();
+    const { openIntervals } = createTestSearchResult();
     backend.overrideRestaurant(match.providerId, { openIntervals });
     while (getListedResults().length > 1) {
       const [, ...otherResults] = getListedResults();
@@ -127,7 +127,7 @@ it('offers to save the result in place of skipping it', async () => {
 });
 
 it('shows the saved list again after the result', async () => {
-  await renderAppWithEntries(buildCustomEntries(2));
+  await renderAppWithEntries(createTestCustomEntries(2));
   await spinWheel(QUICK_SPIN);
 
   await pressButton('Close');
@@ -159,7 +159,7 @@ it('offers a zip code search without the location permission', async () => {
 
 it('offers the saved list when offline', async () => {
   device.setOffline(true);
-  await renderAppWithEntries(buildCustomEntries(2));
+  await renderAppWithEntries(createTestCustomEntries(2));
 
   await pressButton(QUICK_SPIN);
   await spinWheel('Spin my list');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { startFakeBackend } from '../../dev/fakeBackend';
 import { DAY_MS, MINUTE_MS } from '../../src/utils/hours/duration';
-import { emitAppState, getAnnouncements } from '../support/systemEvents';
+import { emitAppState } from '../support/systemEvents';
 import {
   advanceTime,
   device,
@@ -36,7 +36,7 @@ describe.each([
   });
 
   it('is announced', () => {
-    expect(getAnnouncements()).toContain(expectedMessage);
+    expect(device.announcements).toContain(expectedMessage);
   });
 
   it('can be retried', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { emitAppState, getAnnouncements } from '../support/systemEvents';
+import { emitAppState } from '../support/systemEvents';
 import { advanceTime, backend, device, runEvent, services, setScenario } from '../support/testApp';
 import {
   getLastSearchParameters,
@@ -86,7 +86,7 @@ it("shows the source's attribution", async () => {
 it('announces the result count to a screen reader', async () => {
   await openSearch();
 
-  expect(getAnnouncements()).toContain('20 places found');
+  expect(device.announcements).toContain('20 places found');
 });
 
 it("describes a card's rating and price in words", async () => {

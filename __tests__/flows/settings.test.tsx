@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCustomEntries } from '../support/fixtures';
+import { createTestCustomEntries } from '../support/fixtures';
 import { device, renderApp, restartApp } from '../support/testApp';
 import {
   getButton,
@@ -14,7 +14,7 @@ import {
 } from '../support/userActions';
 
 async function spinWithSwitchOff(name) {
-  await renderAppWithEntries(buildCustomEntries(2));
+  await renderAppWithEntries(createTestCustomEntries(2));
   await pressButton('Settings');
   await toggleSwitch(name);
   await pressButton('Back');

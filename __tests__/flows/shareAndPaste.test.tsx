@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCustomEntries, buildCustomEntry } from '../support/fixtures';
+import { createTestCustomEntries, createTestCustomEntry } from '../support/fixtures';
 import { device } from '../support/testApp';
 import { fillField, getButton, getEntryNames, openList, pressButton } from '../support/userActions';
 
@@ -19,7 +19,7 @@ it('adds pasted names in their order', async () => {
 });
 
 it('says what does not fit before it adds anything', async () => {
-  await openList(buildCustomEntries(29));
+  await openList(createTestCustomEntries(29));
 
   await pasteText('First\nSecond\nThird');
 
@@ -38,7 +38,7 @@ it('rejects more than 5,000 characters', async () => {
 
 it('pastes a shared list back with the same names', async () => {
   const names = ['1. Stock', '- Dash', 'Open late:', '🌮 Tacos'];
-  await openList(names.map(name => buildCustomEntry(name)));
+  await openList(names.map(name => createTestCustomEntry(name)));
   await pressButton('Share');
   await pressButton('Clear all');
   await pressButton('Clear all');

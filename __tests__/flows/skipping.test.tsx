@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/hours/duration';
-import { buildCustomEntries, buildFoundEntry, buildInterval } from '../support/fixtures';
+import {
+  createTestCustomEntries,
+  createTestFoundEntry,
+  createTestInterval,
+} from '../support/fixtures';
 import { advanceTime, backend, device, restartApp } from '../support/testApp';
 import {
   getButton,
@@ -16,16 +20,19 @@ import {
 } from '../support/userActions';
 
 describe('closed restaurants', () => {
-  const closedAtNine = buildFoundEntry({
+  const closedAtNine = createTestFoundEntry({
     name: 'Early',
-    openIntervals: [buildInterval('08T11:00', '08T21:00'), buildInterval('09T11:00', '09T21:00')],
+    openIntervals: [
+      createTestInterval('08T11:00', '08T21:00'),
+      createTestInterval('09T11:00', '09T21:00'),
+    ],
     fetchedAt: '2027-01-08T12:00:00-08:00',
   });
-  const closedPermanently = buildFoundEntry({ name: 'Gone', openIntervals: [] });
+  const closedPermanently = createTestFoundEntry({ name: 'Gone', openIntervals: [] });
 
   beforeEach(async () => {
     device.setOffline(true);
-    await renderAppWithEntries([closedAtNine, closedPermanently, ...buildCustomEntries(2)]);
+    await renderAppWithEntries([closedAtNine, closedPermanently, ...createTestCustomEntries(2)]);
   });
 
   it('are counted before a spin', () => {
@@ -72,7 +79,7 @@ it('ends the skip of a closed restaurant when a refresh shows that it is open', 
   await refreshHours([]);
   await pressButton('Skip it');
 
-  await refreshHours([buildInterval('08T11:00', '08T23:00')]);
+  await refreshHours([createTestInterval('08T11:00', '08T23:00')]);
 
   expect(getWheelNames()).toHaveLength(3);
 });
@@ -87,7 +94,7 @@ it('offers on the wheel to refresh expired hours', async () => {
 });
 
 it('keeps a closing time current while the screen is open', async () => {
-  await renderAppWithEntries([buildFoundEntry()]);
+  await renderAppWithEntries([createTestFoundEntry()]);
   await pressButton('My list');
 
   await advanceTime(60 * MINUTE_MS);
@@ -97,7 +104,7 @@ it('keeps a closing time current while the screen is open', async () => {
 
 describe('Skip today', () => {
   async function skipResult(entryCount) {
-    await renderAppWithEntries(buildCustomEntries(entryCount));
+    await renderAppWithEntries(createTestCustomEntries(entryCount));
     await spinWheel();
     const skippedName = getHeadingText();
     await spinWheel('Skip today and spin again');

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCustomEntries, buildFoundEntry } from '../support/fixtures';
-import { getAnnouncements } from '../support/systemEvents';
+import { createTestCustomEntries, createTestFoundEntry } from '../support/fixtures';
 import { advanceTime, device, runEvent, services, setScenario } from '../support/testApp';
 import {
   finishSpin,
@@ -20,7 +19,7 @@ import {
 } from '../support/userActions';
 
 it('spins for at least 3 seconds', async () => {
-  await renderAppWithEntries(buildCustomEntries(3));
+  await renderAppWithEntries(createTestCustomEntries(3));
 
   await pressButton('Spin');
   await advanceTime(3_000);
@@ -29,7 +28,7 @@ it('spins for at least 3 seconds', async () => {
 });
 
 it('records one spin for two taps 100 ms apart', async () => {
-  await renderAppWithEntries(buildCustomEntries(3));
+  await renderAppWithEntries(createTestCustomEntries(3));
   const spinButton = getButton('Spin');
 
   await runEvent(() => {
@@ -39,13 +38,13 @@ it('records one spin for two taps 100 ms apart', async () => {
   });
   await finishSpin();
 
-  expect(getStoredState('wheel').spinRecords).toHaveLength(1);
+  expect(getStoredState('spins').spinRecords).toHaveLength(1);
   expect(device.soundPlayCount).toBe(1);
 });
 
 it('turns fully again when the same index is drawn twice', async () => {
   services.getRandomBytes = byteCount => new Uint8Array(byteCount);
-  await renderAppWithEntries(buildCustomEntries(3));
+  await renderAppWithEntries(createTestCustomEntries(3));
   await spinWheel();
   device.hapticEvents.length = 0;
 
@@ -56,7 +55,7 @@ it('turns fully again when the same index is drawn twice', async () => {
 });
 
 it('keeps its entries when the list changes during a spin', async () => {
-  await renderAppWithEntries(buildCustomEntries(3));
+  await renderAppWithEntries(createTestCustomEntries(3));
   await spinWheel();
   await pressButton('Remove from wheel and spin again');
   const namesAtStart = getWheelNames();
@@ -69,7 +68,7 @@ it('keeps its entries when the list changes during a spin', async () => {
 });
 
 it('ends once when no frame is drawn for a minute, as in the background', async () => {
-  await renderAppWithEntries(buildCustomEntries(3));
+  await renderAppWithEntries(createTestCustomEntries(3));
   await pressButton('Spin');
 
   const requestFrame = jest
@@ -80,26 +79,26 @@ it('ends once when no frame is drawn for a minute, as in the background', async 
   requestFrame.mockRestore();
   await advanceTime(35_000);
 
-  expect(getStoredState('wheel').spinRecords).toHaveLength(1);
+  expect(getStoredState('spins').spinRecords).toHaveLength(1);
 });
 
 it('ignores a flick that ends after the result has opened', async () => {
-  await renderAppWithEntries(buildCustomEntries(3));
+  await renderAppWithEntries(createTestCustomEntries(3));
   const wheel = screen.getByRole('img');
   await spinWheel();
 
   fireEvent(wheel, 'spinGesture');
   await finishSpin();
 
-  expect(getStoredState('wheel').spinRecords).toHaveLength(1);
+  expect(getStoredState('spins').spinRecords).toHaveLength(1);
 });
 
 it('announces the result to a screen reader', async () => {
-  await renderAppWithEntries(buildCustomEntries(3));
+  await renderAppWithEntries(createTestCustomEntries(3));
 
   await spinWheel();
 
-  expect(getAnnouncements()).toContain(`The wheel says: ${getHeadingText()}`);
+  expect(device.announcements).toContain(`The wheel says: ${getHeadingText()}`);
 });
 
 it('starts from the footer of Search', async () => {
@@ -114,7 +113,10 @@ it('starts from the footer of Search', async () => {
 describe('Result', () => {
   async function spinFoundEntriesOffline() {
     device.setOffline(true);
-    await renderAppWithEntries([buildFoundEntry({ name: 'A' }), buildFoundEntry({ name: 'B' })]);
+    await renderAppWithEntries([
+      createTestFoundEntry({ name: 'A' }),
+      createTestFoundEntry({ name: 'B' }),
+    ]);
     await spinWheel();
   }
 
@@ -173,7 +175,7 @@ describe('Result', () => {
   });
 
   it('spins the other entries after "Remove from wheel and spin again"', async () => {
-    await renderAppWithEntries(buildCustomEntries(3));
+    await renderAppWithEntries(createTestCustomEntries(3));
     await spinWheel();
     const removedName = getHeadingText();
 
@@ -185,7 +187,7 @@ describe('Result', () => {
   });
 
   it('shows the last entry with no spin buttons when one of two is removed', async () => {
-    await renderAppWithEntries(buildCustomEntries(2));
+    await renderAppWithEntries(createTestCustomEntries(2));
     await spinWheel();
     const removedName = getHeadingText();
 

@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { WHEEL_FORMAT } from '../../src/store/persistence/storedFormats';
 import {
-  buildCustomEntries,
-  buildCustomEntry,
-  buildList,
+  createTestCustomEntries,
+  createTestCustomEntry,
+  createTestList,
   serializeLists,
 } from '../support/fixtures';
 import { emitAppState } from '../support/systemEvents';
@@ -17,7 +17,7 @@ import {
   pressButton,
 } from '../support/userActions';
 
-const LIST = buildList('My list', buildCustomEntries(2));
+const LIST = createTestList('My list', createTestCustomEntries(2));
 const STORED_TEXT = serializeLists([LIST]);
 const STORED_NAMES = ['Place 1', 'Place 2'];
 const FAULT_TITLE = "Your saved lists couldn't be opened";
@@ -137,8 +137,8 @@ it('reports a failed migration and leaves the list unchanged', async () => {
 });
 
 it('opens the valid entries beside an invalid one, and keeps the original', async () => {
-  const invalidEntry = { ...buildCustomEntry('Invalid'), rating: 'five' };
-  const text = serializeLists([buildList('My list', [...LIST.entries, invalidEntry])]);
+  const invalidEntry = { ...createTestCustomEntry('Invalid'), rating: 'five' };
+  const text = serializeLists([createTestList('My list', [...LIST.entries, invalidEntry])]);
   device.storedItems.set('persist:wheel', text);
   await renderApp();
 

@@ -25,7 +25,7 @@ describe('stored version 1', () => {
   it('keeps every field of every list through the next write', async () => {
     await spinWheel();
 
-    expect(getStoredState('wheel').spinRecords).toHaveLength(2);
+    expect(getStoredState('spins').spinRecords).toHaveLength(2);
     expect(getStoredState('wheel').lists).toMatchObject(storedVersion1.wheel.lists);
   });
 

@@ -1,22 +1,26 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import { createCustomEntry, createFoundEntry } from '../../src/utils/lists/wheelEntry';
+import { createFoundSnapshot } from '../../src/utils/restaurant/restaurantSnapshot';
 
 /** A Friday at 9:40 PM at the fake device's position. */
 export const START_TIME = Date.parse('2027-01-08T21:40:00-08:00');
 
 /** Takes January 2027 days and local times, such as "08T18:00". */
-export function buildInterval(opensAt, closesAt) {
+export function createTestInterval(opensAt, closesAt) {
   return { opensAt: `2027-01-${opensAt}:00-08:00`, closesAt: `2027-01-${closesAt}:00-08:00` };
 }
 
 /** Open until 11 PM at `START_TIME`. */
-export function buildSearchResult(overrides = {}) {
+export function createTestSearchResult(overrides = {}) {
   return {
     providerId: overrides.name ?? 'r1',
     name: 'Slice House',
     categoryTitles: ['Pizza'],
     categoryAliases: ['pizza'],
+    kinds: ['meal'],
+    brand: null,
+    features: [],
     rating: 4.5,
     reviewCount: 210,
     priceLevel: 1,
@@ -25,41 +29,54 @@ export function buildSearchResult(overrides = {}) {
     address: '1 Main St',
     phone: '+13105550100',
     providerUrl: 'https://example.com/r1',
+    websiteUrl: null,
+    menuUrl: null,
     imageUrl: null,
+    isUnconfirmed: false,
     distanceMeters: 820,
     isClosed: false,
-    openIntervals: [buildInterval('08T11:00', '08T23:00'), buildInterval('09T11:00', '09T23:00')],
+    openIntervals: [
+      createTestInterval('08T11:00', '08T23:00'),
+      createTestInterval('09T11:00', '09T23:00'),
+    ],
+    endedIntervals: [],
+    unknownPeriods: [],
     fetchedAt: new Date(START_TIME).toISOString(),
     ...overrides,
   };
 }
 
-export function buildFoundEntry(overrides = {}) {
-  return createFoundEntry(buildSearchResult(overrides), randomBytes);
+export function createTestFoundEntry(overrides = {}) {
+  return createFoundEntry(
+    createFoundSnapshot(createTestSearchResult(overrides), null),
+    randomBytes,
+  );
 }
 
-export function buildCustomEntry(name, fields = {}) {
+export function createTestCustomEntry(name, fields = {}) {
   return createCustomEntry({ name, category: '', address: '', notes: '', ...fields }, randomBytes);
 }
 
 /** The entries are named "Place 1", "Place 2" and so on. */
-export function buildCustomEntries(count) {
-  return Array.from({ length: count }, (_, index) => buildCustomEntry(`Place ${index + 1}`));
+export function createTestCustomEntries(count) {
+  return Array.from({ length: count }, (_, index) => createTestCustomEntry(`Place ${index + 1}`));
 }
 
-export function buildList(name, entries) {
+export function createTestList(name, entries) {
   return {
     id: name,
     name,
     entries: entries.map((entry, sortIndex) => ({ ...entry, sortIndex })),
     nextSortIndex: entries.length,
+    takesTurns: false,
+    lastPick: null,
   };
 }
 
-/** Returns the stored text of the wheel slice. The first list is active. */
-export function serializeLists(lists, version = 1) {
+/** Returns the stored text of the lists slice. The first list is active. */
+export function serializeLists(lists, version = 2) {
   const _persist = { version, rehydrated: true };
-  return JSON.stringify({ lists, activeListId: lists[0].id, spinRecords: [], _persist });
+  return JSON.stringify({ lists, activeListId: lists[0].id, _persist });
 }
 
 /** Returns a deterministic replacement for `getRandomBytes`. */

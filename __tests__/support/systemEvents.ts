@@ -1,4 +1,4 @@
-import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 
 const DEFAULT_PLATFORM = { os: 'ios', version: '26.0' };
 
@@ -17,7 +17,6 @@ function captureListeners(emitter) {
 export function captureSystemEvents() {
   backListeners = captureListeners(BackHandler);
   appStateListeners = captureListeners(AppState);
-  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
   setPlatform(DEFAULT_PLATFORM);
 }
 
@@ -33,10 +32,4 @@ export function emitHardwareBack() {
 
 export function emitAppState(appState) {
   [...appStateListeners].forEach(listener => listener(appState));
-}
-
-export function getAnnouncements() {
-  return AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
-    ([message]) => message,
-  );
 }

@@ -42,9 +42,9 @@ beforeEach(() => {
   services = createFakeServices(device, backend.url);
 });
 
-const sendGetRequest = axios.get;
-jest.spyOn(axios, 'get').mockImplementation((...parameters) => {
-  const request = sendGetRequest(...parameters);
+const sendRequest = axios.request;
+jest.spyOn(axios, 'request').mockImplementation((...parameters) => {
+  const request = sendRequest(...parameters);
   if (scenario !== 'timeout') {
     pendingRequests.push(request);
   }

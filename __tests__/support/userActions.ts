@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildList, serializeLists } from './fixtures';
+import { createTestList, serializeLists } from './fixtures';
 import { advanceTime, backend, device, renderApp, runEvent, waitForIdle } from './testApp';
 
 /** The longest that a spin may take. */
@@ -49,7 +49,7 @@ export async function pullToRefresh(testId) {
 }
 
 export async function renderAppWithEntries(entries) {
-  device.storedItems.set('persist:wheel', serializeLists([buildList('My list', entries)]));
+  device.storedItems.set('persist:wheel', serializeLists([createTestList('My list', entries)]));
   await renderApp();
 }
 

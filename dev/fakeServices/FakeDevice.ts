@@ -18,8 +18,10 @@ export class FakeDevice {
   readonly hapticEvents: ('tick' | 'success')[] = [];
   readonly capturedErrors: unknown[] = [];
   readonly storedItems = new Map<string, string>();
+  readonly announcements: string[] = [];
+  /** Change it with `setOffline`. */
+  isOffline = false;
 
-  private isOffline = false;
   private readonly networkListeners = new Set<(isOffline: boolean) => void>();
 
   setOffline(isOffline: boolean): void {

@@ -30,7 +30,10 @@ export function createFakeServices(device: FakeDevice, apiBaseUrl: string): Serv
         device.openedSettings.push('location');
       },
     },
-    network: { subscribe: listener => device.subscribeToNetwork(listener) },
+    network: {
+      isOffline: () => device.isOffline,
+      subscribe: listener => device.subscribeToNetwork(listener),
+    },
     haptics: {
       triggerTick: () => device.hapticEvents.push('tick'),
       triggerSuccess: () => device.hapticEvents.push('success'),
@@ -53,6 +56,7 @@ export function createFakeServices(device: FakeDevice, apiBaseUrl: string): Serv
       },
     },
     crashReporter: { captureError: error => device.capturedErrors.push(error) },
+    announceMessage: message => device.announcements.push(message),
     getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
     components: {
       PinMap: device.hasMap ? FakePinMap : null,

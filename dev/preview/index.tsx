@@ -1,4 +1,4 @@
-import { AccessibilityInfo, AppRegistry } from 'react-native';
+import { AppRegistry } from 'react-native';
 
 import { emulateFontScale } from './emulateFontScale';
 import { parsePreviewOptions } from './previewOptions';
@@ -11,8 +11,6 @@ if (options.fontScale) {
   emulateFontScale(options.fontScale);
 }
 suppressClicksAfterDrags();
-// react-native-web has no screen reader announcements, and lacks this method.
-AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
 
 AppRegistry.registerComponent('Preview', () => App);
 AppRegistry.runApplication('Preview', {

@@ -1,18 +1,13 @@
 import { errorResponseSchema } from '@noshwheel/contract';
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
-import axios from 'axios';
+import axios, { type AxiosRequestConfig } from 'axios';
 
 import type { ApiFailure } from './apiFailure';
 import type { Services } from '../services/Services';
-import { type DeviceState, selectIsOffline } from '../store/slices/deviceSlice';
-import type { QueryParameters } from '../utils/search/searchRequest';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-interface GetRequest {
-  url: string;
-  params?: QueryParameters;
-}
+type ApiRequest = Pick<AxiosRequestConfig, 'url' | 'method' | 'params' | 'data'>;
 
 function classifyError(error: unknown): ApiFailure {
   const response = axios.isAxiosError(error) ? error.response : undefined;
@@ -33,20 +28,20 @@ function classifyError(error: unknown): ApiFailure {
   }
 }
 
-export const axiosBaseQuery: BaseQueryFn<GetRequest, unknown, ApiFailure> = async (
-  { url, params },
-  { extra, getState },
+export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiFailure> = async (
+  request,
+  { extra },
 ) => {
-  if (selectIsOffline(getState() as { device: DeviceState })) {
+  const { apiBaseUrl, network } = extra as Services;
+  if (network.isOffline()) {
     return { error: 'offline' };
   }
-  const { apiBaseUrl } = extra as Services;
   // On Android, axios reports its own `timeout` as a network error, the same as being offline.
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   const { signal } = controller;
   try {
-    const response = await axios.get<unknown>(url, { baseURL: apiBaseUrl, params, signal });
+    const response = await axios.request<unknown>({ ...request, baseURL: apiBaseUrl, signal });
     return { data: response.data };
   } catch (error) {
     return { error: signal.aborted ? 'timeout' : classifyError(error) };

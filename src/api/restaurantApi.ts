@@ -1,15 +1,33 @@
-import { type Restaurant, type SearchResponse, type SourceInfo } from '@noshwheel/contract';
+import {
+  type CandidatesResponse,
+  type LocalitiesQuery,
+  type LocalitiesResponse,
+  type MatchesRequest,
+  type MatchesResponse,
+  PAGE_SIZE,
+  type PlacesResponse,
+  type Restaurant,
+  type SearchResponse,
+  type SourceInfo,
+  type SuggestionsQuery,
+  type SuggestionsResponse,
+} from '@noshwheel/contract';
 import { createApi } from '@reduxjs/toolkit/query/react';
 
 import type { ApiFailure } from './apiFailure';
 import { axiosBaseQuery } from './axiosBaseQuery';
 import {
+  lenientCandidatesResponseSchema,
+  lenientLocalitiesResponseSchema,
+  lenientMatchesResponseSchema,
+  lenientPlacesResponseSchema,
   lenientRestaurantSchema,
   lenientSearchResponseSchema,
   lenientSourceInfoSchema,
+  lenientSuggestionsResponseSchema,
 } from './responseSchemas';
-import { createSearchParameters, type SearchRequest } from '../utils/search/searchRequest';
-import { getNextOffset, type ResultSet } from '../utils/search/searchResults';
+import { createFilterParameters, type SearchRequest } from '../utils/search/searchRequest';
+import { getNextPageCursor, type PageCursor, type ResultSet } from '../utils/search/searchResults';
 
 const REUSE_RESPONSE_SECONDS = 60;
 
@@ -17,32 +35,56 @@ export const restaurantApi = createApi({
   baseQuery: axiosBaseQuery,
   catchSchemaFailure: (): ApiFailure => 'malformedResponse',
   refetchOnMountOrArgChange: REUSE_RESPONSE_SECONDS,
-  endpoints: build => ({
-    searchRestaurants: build.infiniteQuery<ResultSet, SearchRequest, number, SearchResponse>({
-      query: ({ queryArg: request, pageParam: offset }) => ({
+  endpoints: builder => ({
+    searchRestaurants: builder.infiniteQuery<ResultSet, SearchRequest, PageCursor>({
+      query: ({ queryArg: { area, filters }, pageParam: cursor }) => ({
         url: '/search',
-        params: createSearchParameters(request, offset),
+        params: { ...area, ...createFilterParameters(filters), ...cursor, limit: PAGE_SIZE },
       }),
       rawResponseSchema: lenientSearchResponseSchema,
-      transformResponse: response => ({ ...response, receivedAt: Date.now() }),
+      transformResponse: (response: SearchResponse) => ({ ...response, receivedAt: Date.now() }),
       infiniteQueryOptions: {
-        initialPageParam: 0,
-        getNextPageParam: getNextOffset,
+        initialPageParam: { offset: 0 },
+        getNextPageParam: getNextPageCursor,
         refetchCachedPages: false,
       },
     }),
-    getRestaurant: build.query<Restaurant, string>({
-      query: providerId => ({ url: `/place/${encodeURIComponent(providerId)}` }),
-      responseSchema: lenientRestaurantSchema,
+    getCandidates: builder.query<CandidatesResponse, SearchRequest & { openAt?: string }>({
+      query: ({ area, filters, openAt }) => ({
+        url: '/candidates',
+        params: { ...area, ...createFilterParameters(filters), openAt },
+      }),
+      rawResponseSchema: lenientCandidatesResponseSchema,
     }),
-    getSourceInfo: build.query<SourceInfo, void>({
+    getSuggestions: builder.query<SuggestionsResponse, SuggestionsQuery>({
+      query: params => ({ url: '/suggestions', params }),
+      rawResponseSchema: lenientSuggestionsResponseSchema,
+    }),
+    matchNames: builder.mutation<MatchesResponse, MatchesRequest>({
+      query: data => ({ url: '/matches', method: 'POST', data }),
+      rawResponseSchema: lenientMatchesResponseSchema,
+    }),
+    getRestaurant: builder.query<Restaurant, string>({
+      query: providerId => ({ url: `/place/${encodeURIComponent(providerId)}` }),
+      rawResponseSchema: lenientRestaurantSchema,
+    }),
+    getRestaurants: builder.query<PlacesResponse, string[]>({
+      query: providerIds => ({ url: '/places', params: { providerIds: providerIds.join(',') } }),
+      rawResponseSchema: lenientPlacesResponseSchema,
+    }),
+    getLocalities: builder.query<LocalitiesResponse, LocalitiesQuery>({
+      query: params => ({ url: '/localities', params }),
+      rawResponseSchema: lenientLocalitiesResponseSchema,
+    }),
+    getSourceInfo: builder.query<SourceInfo, void>({
       query: () => ({ url: '/source' }),
-      responseSchema: lenientSourceInfoSchema,
+      rawResponseSchema: lenientSourceInfoSchema,
     }),
   }),
 });
 
-export const { searchRestaurants, getRestaurant, getSourceInfo } = restaurantApi.endpoints;
+export const { searchRestaurants, getRestaurant, getRestaurants, getSourceInfo } =
+  restaurantApi.endpoints;
 
 export const { useSearchRestaurantsInfiniteQuery, useGetRestaurantQuery, useGetSourceInfoQuery } =
   restaurantApi;

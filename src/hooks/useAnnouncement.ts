@@ -1,10 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 
-import { announceMessage } from '../utils/announceMessage';
+import { useServices } from '../services/ServicesContext';
 
 /** Announces `message` on mount and whenever it changes, unless another screen covers this one. */
 export function useAnnouncement(message: string | null | undefined): void {
+  const { announceMessage } = useServices();
   // Undefined outside the navigator.
   const navigation = useContext(NavigationContext);
 
@@ -12,5 +13,5 @@ export function useAnnouncement(message: string | null | undefined): void {
     if (message && navigation?.isFocused() !== false) {
       announceMessage(message);
     }
-  }, [message, navigation]);
+  }, [announceMessage, message, navigation]);
 }

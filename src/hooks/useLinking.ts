@@ -1,5 +1,5 @@
-import { showToast } from '../components/UI/Toast';
 import { useServices } from '../services/ServicesContext';
+import { showToast } from '../services/toast';
 
 interface LinkingActions {
   openUrl: (url: string, failureMessage: string) => void;

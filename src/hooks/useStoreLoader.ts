@@ -1,46 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import type { KeyValueStorage } from '../services/Services';
 import { useServices } from '../services/ServicesContext';
-import {
-  SETTINGS_FORMAT,
-  type StoredFormat,
-  WHEEL_FORMAT,
-} from '../store/persistence/storedFormats';
-import {
-  type ReadFailure,
-  readStoredState,
-  type StoredState,
-} from '../store/persistence/storedState';
-import { createPersistedStore, type PersistedStore, type UserData } from '../store/store';
-
-const SLOW_READ_MS = 5_000;
+import { type ReadFailure, readUserData, type UserData } from '../store/persistence';
+import { createPersistedStore, type PersistedStore } from '../store/store';
 
 type LoadState =
   | { status: 'loading' }
-  | { status: 'failed'; readFailure: ReadFailure<object> }
+  | { status: 'failed'; readFailure: ReadFailure }
   | { status: 'ready'; persistedStore: PersistedStore };
-
-async function readUserData(
-  storage: KeyValueStorage,
-  onSlowRead: (failure: ReadFailure<object>) => void,
-): Promise<UserData | ReadFailure<object>> {
-  async function readSlice<State extends object>(
-    format: StoredFormat<State>,
-  ): Promise<StoredState<State> | ReadFailure<State>> {
-    const timer = setTimeout(() => onSlowRead({ reason: 'slowRead', format }), SLOW_READ_MS);
-    const result = await readStoredState(storage, format);
-    clearTimeout(timer);
-    return result;
-  }
-
-  const wheel = await readSlice(WHEEL_FORMAT);
-  if ('reason' in wheel) {
-    return wheel;
-  }
-  const settings = await readSlice(SETTINGS_FORMAT);
-  return 'reason' in settings ? settings : { wheel, settings };
-}
 
 /** The store, and with it any write, exists only after the stored data has been validated. */
 export function useStoreLoader(): { loadState: LoadState; retryLoad: () => void } {
@@ -51,7 +18,7 @@ export function useStoreLoader(): { loadState: LoadState; retryLoad: () => void 
   useEffect(() => {
     let isSuperseded = false;
 
-    function handleResult(result: UserData | ReadFailure<object>): void {
+    function handleResult(result: UserData | ReadFailure): void {
       if (isSuperseded) {
         return;
       }

@@ -1,28 +1,21 @@
-import type { SearchResult } from '@noshwheel/contract';
 import { useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { WheelEntry } from '../utils/lists/wheelEntry';
-
-/** `saved` is the active list; `temporary` is the wheel of a quick spin. */
-export type WheelKind = 'saved' | 'temporary';
-
-/** How the entry on the Result screen was selected. */
-export type SelectionKind = 'spin' | 'lastEntry' | 'onlyMatch';
+import type { RestaurantKey } from '../utils/lists/entryList';
 
 export type RouteParams = {
-  /** `requestedSpin` starts a spin on arrival. */
-  Wheel: { requestedSpin?: WheelKind } | undefined;
-  SpinResult: { entry: WheelEntry; wheelKind: WheelKind; selectionKind: SelectionKind };
-  RestaurantSearch: { showFilters: boolean } | undefined;
-  RestaurantDetails: { restaurant: SearchResult | WheelEntry };
+  Wheel: undefined;
+  /** An entry of the active list or of the temporary wheel. */
+  SpinResult: { entryId: string };
+  RestaurantSearch: undefined;
+  RestaurantDetails: RestaurantKey;
   ReviewPage: { title: string; url: string };
   EntryList: undefined;
-  /** Edits `entry`, or adds a custom entry without it. */
-  EntryForm: { entry: WheelEntry } | undefined;
+  /** Edits the entry, or adds a custom one without `entryId`. */
+  EntryForm: { entryId: string } | undefined;
   PasteEntries: undefined;
   Settings: undefined;
 };

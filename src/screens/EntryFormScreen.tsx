@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { EntryFields } from '../components/Lists/EntryFields';
+import { DiscardDialog } from '../components/Popups/DiscardDialog';
 import { CategorySheet } from '../components/Sheets/CategorySheet';
 import { Button } from '../components/UI/Button';
 import { FormLayout } from '../components/UI/FormLayout';
@@ -11,6 +12,7 @@ import { Screen } from '../components/UI/Screen';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { useEntryActions } from '../hooks/lists/useEntryActions';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
+import { useLastDefined } from '../hooks/useLastDefined';
 import type { RouteProps } from '../navigation/routes';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -24,10 +26,11 @@ import {
 } from '../utils/lists/wheelEntry';
 
 export function EntryFormScreen({ navigation, route }: RouteProps<'EntryForm'>): ReactElement {
-  const editedEntry = route.params?.entry;
+  const entries = useAppSelector(selectEntries);
+  const editedEntry = useLastDefined(entries.find(({ id }) => id === route.params?.entryId));
   const { getRandomBytes } = useServices();
   const dispatch = useAppDispatch();
-  const otherEntries = useAppSelector(selectEntries).filter(({ id }) => id !== editedEntry?.id);
+  const otherEntries = entries.filter(({ id }) => id !== editedEntry?.id);
   const { addEntry, removeWithUndo } = useEntryActions();
   const [isPickingCategory, setIsPickingCategory] = useState(false);
   const form = useForm<CustomEntryInput>({
@@ -40,10 +43,10 @@ export function EntryFormScreen({ navigation, route }: RouteProps<'EntryForm'>):
       notes: editedEntry?.notes ?? '',
     },
   });
-  const { discardDialog, skipConfirmation } = useDiscardConfirmation(form.formState.isDirty);
+  const { discardPrompt, allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
 
   function showList(): void {
-    skipConfirmation();
+    allowLeaving();
     navigation.popTo('EntryList');
   }
 
@@ -62,7 +65,7 @@ export function EntryFormScreen({ navigation, route }: RouteProps<'EntryForm'>):
 
   function deleteEntry(entry: WheelEntry): void {
     removeWithUndo([entry]);
-    skipConfirmation();
+    allowLeaving();
     // Also closes the entry's Details and Result screens.
     navigation.reset({ index: 1, routes: [{ name: 'Wheel' }, { name: 'EntryList' }] });
   }
@@ -79,7 +82,7 @@ export function EntryFormScreen({ navigation, route }: RouteProps<'EntryForm'>):
   );
 
   return (
-    <Screen overlay={discardDialog ?? categorySheet}>
+    <Screen overlay={discardPrompt ? <DiscardDialog {...discardPrompt} /> : categorySheet}>
       <ScreenHeader
         title={editedEntry ? 'Edit place' : 'Add my own'}
         action={

@@ -16,10 +16,10 @@ import { useEntryActions } from '../hooks/lists/useEntryActions';
 import { useEntryRefresh } from '../hooks/lists/useEntryRefresh';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { useEligibility } from '../hooks/wheel/useEligibility';
 import { useAppSelector } from '../store/hooks';
 import { selectActiveList } from '../store/slices/listsSlice';
 import { SPACING } from '../theme';
-import { getIncludedEntries } from '../utils/lists/skip';
 import type { WheelEntry } from '../utils/lists/wheelEntry';
 import { formatPlaceCount } from '../utils/text/countText';
 import { getSegmentColors } from '../utils/wheel/segmentColors';
@@ -31,14 +31,14 @@ export function EntryListScreen(): ReactElement {
   const [optionsEntryId, setOptionsEntryId] = useState<string | null>(null);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const optionsEntry = list.entries.find(entry => entry.id === optionsEntryId);
-  const includedEntries = getIncludedEntries(list.entries, now);
+  const { entryStates, eligibleEntries } = useEligibility(now);
   const isEmpty = list.entries.length === 0;
 
   const { refreshControl } = useRefreshControl(useEntryRefresh());
 
   function getSegmentColor(entry: WheelEntry): string | undefined {
-    const index = includedEntries.indexOf(entry);
-    return index < 0 ? undefined : getSegmentColors(index, includedEntries.length).fill;
+    const index = eligibleEntries.indexOf(entry);
+    return index < 0 ? undefined : getSegmentColors(index, eligibleEntries.length).fill;
   }
 
   function clearEntries(): void {
@@ -47,7 +47,11 @@ export function EntryListScreen(): ReactElement {
   }
 
   const overlay = optionsEntry ? (
-    <EntryOptionsSheet entry={optionsEntry} now={now} onClose={() => setOptionsEntryId(null)} />
+    <EntryOptionsSheet
+      entry={optionsEntry}
+      isSkipped={!eligibleEntries.includes(optionsEntry)}
+      onClose={() => setOptionsEntryId(null)}
+    />
   ) : (
     isConfirmingClear && (
       <Dialog
@@ -73,10 +77,11 @@ export function EntryListScreen(): ReactElement {
         contentContainerStyle={styles.content}
       >
         <EntryListToolbar list={list} now={now} />
-        {list.entries.map(entry => (
+        {entryStates.map(({ entry, skip }) => (
           <EntryRow
             key={entry.id}
             entry={entry}
+            skip={skip}
             segmentColor={getSegmentColor(entry)}
             now={now}
             onShowOptions={() => setOptionsEntryId(entry.id)}

@@ -1,15 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
 import { PastedNameList } from '../components/Lists/PastedNameList';
+import { DiscardDialog } from '../components/Popups/DiscardDialog';
 import { Button } from '../components/UI/Button';
 import { FormLayout } from '../components/UI/FormLayout';
 import { Screen } from '../components/UI/Screen';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { TextField } from '../components/UI/TextField';
-import { showToast } from '../components/UI/Toast';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import type { RouteProps } from '../navigation/routes';
 import { useServices } from '../services/ServicesContext';
+import { showToast } from '../services/toast';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { addEntries, selectEntries } from '../store/slices/listsSlice';
 import {
@@ -26,7 +27,7 @@ export function PasteEntriesScreen({ navigation }: RouteProps<'PasteEntries'>): 
   const dispatch = useAppDispatch();
   const existingNames = useAppSelector(selectEntries).map(entry => entry.name);
   const [text, setText] = useState('');
-  const { discardDialog, skipConfirmation } = useDiscardConfirmation(text.trim() !== '');
+  const { discardPrompt, allowLeaving } = useDiscardConfirmation(text.trim() !== '');
 
   const isTooLong = text.length > MAX_PASTE_LENGTH;
   const pastedNames = isTooLong ? [] : classifyPastedNames(parsePastedNames(text), existingNames);
@@ -45,12 +46,12 @@ export function PasteEntriesScreen({ navigation }: RouteProps<'PasteEntries'>): 
     dispatch(addEntries(entries));
     const rejectedSuffix = rejectedNames.length > 0 ? `, ${rejectedNames.length} didn't fit` : '';
     showToast(`${acceptedCountLabel} added${rejectedSuffix}`);
-    skipConfirmation();
+    allowLeaving();
     navigation.popTo('EntryList');
   }
 
   return (
-    <Screen overlay={discardDialog}>
+    <Screen overlay={discardPrompt && <DiscardDialog {...discardPrompt} />}>
       <ScreenHeader title="Add several" />
       <FormLayout
         submitButton={

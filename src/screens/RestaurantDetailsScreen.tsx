@@ -28,11 +28,11 @@ export function RestaurantDetailsScreen({
   route,
 }: RouteProps<'RestaurantDetails'>): ReactElement {
   const { restaurant, savedEntry, refreshFailure, retryRefresh } = useLatestRestaurant(
-    route.params.restaurant,
+    route.params,
   );
   const { addRestaurant, removeWithUndo } = useEntryActions();
   const { shareText } = useLinking();
-  const isFound = restaurant.providerId !== null;
+  const isFound = restaurant.source === 'found';
 
   return (
     <Screen>
@@ -70,7 +70,7 @@ export function RestaurantDetailsScreen({
             <Button
               label="Edit"
               icon={Pencil}
-              onPress={() => navigation.navigate('EntryForm', { entry: savedEntry })}
+              onPress={() => navigation.navigate('EntryForm', { entryId: savedEntry.id })}
             />
           )}
         </ButtonRow>

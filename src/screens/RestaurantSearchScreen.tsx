@@ -1,5 +1,5 @@
-import type { SearchMode } from '@noshwheel/contract';
-import { type ComponentType, type ReactElement, useMemo, useState } from 'react';
+import type { SearchFilters, SearchMode } from '@noshwheel/contract';
+import { type ComponentType, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FilterBar } from '../components/Search/FilterBar';
@@ -13,11 +13,10 @@ import { Screen } from '../components/UI/Screen';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { SegmentedControl, type SegmentOption } from '../components/UI/SegmentedControl';
 import { useSourceInfo } from '../hooks/search/useSourceInfo';
-import type { RouteProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectSettings, updateSettings } from '../store/slices/settingsSlice';
+import { selectActiveFilters } from '../store/selectors/activeFilters';
+import { applyFilters, selectSearchMode, setSearchMode } from '../store/slices/searchSlice';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../theme';
-import { restrictFilters, type SearchFilters } from '../utils/search/searchFilters';
 
 const MODE_OPTIONS: SegmentOption<SearchMode>[] = [
   { value: 'near', label: 'Near me' },
@@ -31,27 +30,24 @@ const MODE_COMPONENTS: Record<SearchMode, ComponentType<SearchModeProps>> = {
   zip: ZipCodeSearch,
 };
 
-export function RestaurantSearchScreen({ route }: RouteProps<'RestaurantSearch'>): ReactElement {
+export function RestaurantSearchScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const { searchMode, filters: savedFilters } = useAppSelector(selectSettings);
+  const searchMode = useAppSelector(selectSearchMode);
   const sourceInfo = useSourceInfo();
-  const filters = useMemo(
-    () => restrictFilters(savedFilters, sourceInfo),
-    [savedFilters, sourceInfo],
-  );
-  const [isEditingFilters, setIsEditingFilters] = useState(route.params?.showFilters ?? false);
+  const filters = useAppSelector(selectActiveFilters);
+  const [isEditingFilters, setIsEditingFilters] = useState(false);
   const ModeSearch = MODE_COMPONENTS[searchMode];
 
   function selectMode(mode: SearchMode): void {
-    dispatch(updateSettings({ searchMode: mode }));
+    dispatch(setSearchMode(mode));
   }
 
   function editFilters(): void {
     setIsEditingFilters(true);
   }
 
-  function applyFilters(editedFilters: SearchFilters): void {
-    dispatch(updateSettings({ filters: editedFilters }));
+  function closeFilterSheet(editedFilters: SearchFilters): void {
+    dispatch(applyFilters(editedFilters));
     setIsEditingFilters(false);
   }
 
@@ -59,7 +55,11 @@ export function RestaurantSearchScreen({ route }: RouteProps<'RestaurantSearch'>
     <Screen
       overlay={
         isEditingFilters && (
-          <FilterSheet initialFilters={filters} sourceInfo={sourceInfo} onClose={applyFilters} />
+          <FilterSheet
+            initialFilters={filters}
+            sourceInfo={sourceInfo}
+            onClose={closeFilterSheet}
+          />
         )
       }
     >

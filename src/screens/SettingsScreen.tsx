@@ -12,11 +12,16 @@ import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { Section } from '../components/UI/Section';
 import { SegmentedControl, type SegmentOption } from '../components/UI/SegmentedControl';
 import { SwitchRow } from '../components/UI/SwitchRow';
-import { showToast } from '../components/UI/Toast';
 import { useBottomPadding } from '../hooks/useBottomPadding';
+import { showToast } from '../services/toast';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { clearSearches } from '../store/slices/searchCacheSlice';
-import { selectSettings, updateSettings } from '../store/slices/settingsSlice';
+import {
+  selectSettings,
+  setDistanceUnit,
+  setHapticsEnabled,
+  setSoundEnabled,
+} from '../store/slices/settingsSlice';
 import { SPACING } from '../theme';
 import type { DistanceUnit } from '../utils/restaurant/distance';
 
@@ -45,7 +50,7 @@ export function SettingsScreen(): ReactElement {
             label="Distance unit"
             options={UNIT_OPTIONS}
             selectedValue={settings.unit}
-            onSelect={unit => dispatch(updateSettings({ unit }))}
+            onSelect={unit => dispatch(setDistanceUnit(unit))}
           />
         </Section>
         <Section title="Spin">
@@ -53,13 +58,13 @@ export function SettingsScreen(): ReactElement {
             icon={Volume2}
             label="Sound"
             isOn={settings.sound}
-            onChange={sound => dispatch(updateSettings({ sound }))}
+            onChange={isOn => dispatch(setSoundEnabled(isOn))}
           />
           <SwitchRow
             icon={Vibrate}
             label="Haptics"
             isOn={settings.haptics}
-            onChange={haptics => dispatch(updateSettings({ haptics }))}
+            onChange={isOn => dispatch(setHapticsEnabled(isOn))}
           />
         </Section>
         <Section title="Data">

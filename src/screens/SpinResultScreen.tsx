@@ -1,6 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
@@ -14,22 +14,38 @@ import { useLatestRestaurant } from '../hooks/restaurant/useLatestRestaurant';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useColors } from '../hooks/useColors';
 import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useLastDefined } from '../hooks/useLastDefined';
 import { useLinking } from '../hooks/useLinking';
-import type { RouteProps } from '../navigation/routes';
+import { type RouteProps, useAppNavigation } from '../navigation/routes';
 import { useAppSelector } from '../store/hooks';
-import { selectQuickSpinFilters } from '../store/slices/quickSpinSlice';
+import { selectEligibility } from '../store/selectors/eligibility';
+import { selectEntry } from '../store/selectors/restaurantSnapshot';
+import { selectQuickSpinEntries, selectQuickSpinFilters } from '../store/slices/quickSpinSlice';
 import { selectUnit } from '../store/slices/settingsSlice';
 import { SPACING } from '../theme';
+import { hasEnoughToSpin } from '../utils/lists/entryList';
 import { formatResultShareText } from '../utils/lists/shareText';
+import type { WheelEntry } from '../utils/lists/wheelEntry';
 import { formatActiveFilters } from '../utils/search/searchFilters';
+import type { WheelKind } from '../utils/wheel/eligibility';
 
-export function SpinResultScreen({ navigation, route }: RouteProps<'SpinResult'>): ReactElement {
-  const { entry, wheelKind, selectionKind } = route.params;
+export function SpinResultScreen({ route }: RouteProps<'SpinResult'>): ReactElement | undefined {
+  const entry = useLastDefined(useAppSelector(state => selectEntry(state, route.params)));
+  return entry && <SpinResult key={entry.id} entry={entry} />;
+}
+
+function SpinResult({ entry }: { entry: WheelEntry }): ReactElement {
+  const navigation = useAppNavigation();
+  const isTemporary = useAppSelector(selectQuickSpinEntries).some(({ id }) => id === entry.id);
+  const [wheelKind] = useState<WheelKind>(isTemporary ? 'temporary' : 'saved');
   const colors = useColors();
   const paddingBottom = useBottomPadding();
   const now = useCurrentTime();
   const { shareText } = useLinking();
-  const { restaurant, savedEntry, refreshFailure } = useLatestRestaurant(entry);
+  const { restaurant, savedEntry, refreshFailure } = useLatestRestaurant({ entryId: entry.id });
+  const { eligibleEntries } = useAppSelector(state =>
+    selectEligibility(state, { wheelKind, now, replacesLastPick: true }),
+  );
   const quickSpinFilters = useAppSelector(selectQuickSpinFilters);
   const unit = useAppSelector(selectUnit);
 
@@ -50,15 +66,13 @@ export function SpinResultScreen({ navigation, route }: RouteProps<'SpinResult'>
         />
       </HeaderBar>
       <ScrollView
-        // Another entry starts at the top.
-        key={entry.id}
         bounces={false}
         style={{ backgroundColor: colors.background }}
         contentContainerStyle={styles.content}
       >
         <SpinResultHeader
           name={restaurant.name}
-          selectionKind={selectionKind}
+          selectionKind={hasEnoughToSpin(eligibleEntries) ? 'spin' : 'lastEntry'}
           filtersLabel={
             wheelKind === 'temporary' ? formatActiveFilters(quickSpinFilters, unit) : ''
           }
@@ -71,7 +85,12 @@ export function SpinResultScreen({ navigation, route }: RouteProps<'SpinResult'>
             now={now}
           />
           {entry.source === 'found' && <SourceAttribution />}
-          <SpinResultActions result={route.params} restaurant={restaurant} now={now} />
+          <SpinResultActions
+            entry={entry}
+            restaurant={restaurant}
+            wheelKind={wheelKind}
+            wheelEntries={eligibleEntries}
+          />
         </View>
       </ScrollView>
     </Screen>

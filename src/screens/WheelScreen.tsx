@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ListManager } from '../components/Lists/ListManager';
@@ -9,42 +9,31 @@ import { WheelActions } from '../components/Wheel/WheelActions';
 import { WheelHeader } from '../components/Wheel/WheelHeader';
 import { WheelNotices } from '../components/Wheel/WheelNotices';
 import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useEligibility } from '../hooks/wheel/useEligibility';
 import { useQuickSpin } from '../hooks/wheel/useQuickSpin';
-import { useWheelEntries } from '../hooks/wheel/useWheelEntries';
+import { useSpinNavigation } from '../hooks/wheel/useSpinNavigation';
 import { useWheelSpin } from '../hooks/wheel/useWheelSpin';
-import type { RouteProps, WheelKind } from '../navigation/routes';
 import { useAppSelector } from '../store/hooks';
 import { selectActiveList } from '../store/slices/listsSlice';
 import { type EntryList, hasEnoughToSpin } from '../utils/lists/entryList';
 import { formatPlaceCount } from '../utils/text/countText';
 
-function formatListLabel({ name, entries }: EntryList, includedCount: number): string {
-  const includedPrefix = includedCount < entries.length ? `${includedCount} of ` : '';
-  return `${name} · ${includedPrefix}${formatPlaceCount(entries.length)}`;
+function formatListLabel({ name, entries }: EntryList, eligibleCount: number): string {
+  const eligiblePrefix = eligibleCount < entries.length ? `${eligibleCount} of ` : '';
+  return `${name} · ${eligiblePrefix}${formatPlaceCount(entries.length)}`;
 }
 
-export function WheelScreen({ navigation, route }: RouteProps<'Wheel'>): ReactElement {
-  const { spin, motion, startSpin } = useWheelSpin();
+export function WheelScreen(): ReactElement {
+  const { spin, motion } = useWheelSpin();
+  const { spinWheel } = useSpinNavigation();
   const isSpinning = spin !== null;
   const now = useCurrentTime({ isPaused: isSpinning && !spin.hasEnded });
   const activeList = useAppSelector(selectActiveList);
-  const wheelEntries = useWheelEntries(now);
+  const { eligibleEntries } = useEligibility(now);
   const quickSpin = useQuickSpin();
   const [isManagingLists, setIsManagingLists] = useState(false);
   const scrollView = useRef<ScrollView>(null);
-  const canSpin = hasEnoughToSpin(wheelEntries.saved);
-  const requestedSpin = route.params?.requestedSpin;
-
-  const startRequestedSpin = useEffectEvent((wheelKind: WheelKind) => {
-    navigation.setParams({ requestedSpin: undefined });
-    startSpin(wheelKind, wheelEntries[wheelKind]);
-  });
-
-  useEffect(() => {
-    if (requestedSpin) {
-      startRequestedSpin(requestedSpin);
-    }
-  }, [requestedSpin]);
+  const canSpin = hasEnoughToSpin(eligibleEntries);
 
   // With large text, Spin is reached by scrolling the wheel out of view.
   useEffect(() => {
@@ -54,7 +43,7 @@ export function WheelScreen({ navigation, route }: RouteProps<'Wheel'>): ReactEl
   function spinActiveList(): void {
     if (canSpin) {
       quickSpin.cancelSearch();
-      startSpin('saved', wheelEntries.saved);
+      spinWheel('saved');
     }
   }
 
@@ -84,13 +73,13 @@ export function WheelScreen({ navigation, route }: RouteProps<'Wheel'>): ReactEl
           listLabel={
             spin?.wheelKind === 'temporary'
               ? `Open near you · ${formatPlaceCount(spin.entries.length)}`
-              : formatListLabel(activeList, wheelEntries.saved.length)
+              : formatListLabel(activeList, eligibleEntries.length)
           }
           isDisabled={isSpinning}
           onListPress={showLists}
         />
         <Wheel
-          names={(spin?.entries ?? wheelEntries.saved).map(entry => entry.name)}
+          names={(spin?.entries ?? eligibleEntries).map(entry => entry.name)}
           selectedIndex={spin?.selectedIndex}
           motion={motion}
           onSpinGesture={spinActiveList}

@@ -1,10 +1,7 @@
 import type { Coordinates } from '@noshwheel/contract';
 import type { ComponentType, ReactElement, Ref } from 'react';
 
-export interface MapRegion extends Coordinates {
-  latitudeDelta: number;
-  longitudeDelta: number;
-}
+import type { MapRegion } from '../utils/search/mapRegion';
 
 export interface MapPin extends Coordinates {
   id: string;

@@ -30,6 +30,7 @@ export interface LocationService {
 }
 
 export interface NetworkService {
+  isOffline(): boolean;
   /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
   subscribe(listener: (isOffline: boolean) => void): () => void;
 }
@@ -65,6 +66,8 @@ export interface Services {
   sound: SoundService;
   linking: LinkingService;
   crashReporter: CrashReporter;
+  /** Has the screen reader speak `message`. */
+  announceMessage: (message: string) => void;
   /** Cryptographically secure. */
   getRandomBytes: (byteCount: number) => Uint8Array;
   components: PlatformComponents;

@@ -1,115 +1,66 @@
 import {
   combineReducers,
   configureStore,
-  createListenerMiddleware,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { persistStore } from 'redux-persist';
 
-import { persistSlice } from './persistence/persistSlice';
-import { mergeSearchCaches, readSearchCache } from './persistence/searchCacheStorage';
-import { createStateWriter, type StateWriter } from './persistence/stateWriter';
-import { SEARCH_CACHE_FORMAT, SETTINGS_FORMAT, WHEEL_FORMAT } from './persistence/storedFormats';
-import { getDefaultStorageKey, type StoredState } from './persistence/storedState';
-import { deviceSlice, setWriteStatus } from './slices/deviceSlice';
-import { wheelSlice, type WheelState } from './slices/listsSlice';
+import { createPersistence, type UserData, type WriteControls } from './persistence';
+import { deviceSlice, reportWriteEnd } from './slices/deviceSlice';
+import { listsSlice } from './slices/listsSlice';
 import { quickSpinSlice } from './slices/quickSpinSlice';
-import { searchCacheSlice, type SearchCacheState } from './slices/searchCacheSlice';
-import { settingsSlice, type SettingsState } from './slices/settingsSlice';
+import type { SearchCacheState } from './slices/searchCacheSlice';
+import { searchSlice } from './slices/searchSlice';
+import { settingsSlice } from './slices/settingsSlice';
+import { spinsSlice } from './slices/spinsSlice';
 import { restaurantApi } from '../api/restaurantApi';
 import type { Services } from '../services/Services';
 
 export interface RootState {
-  wheel: WheelState;
-  settings: SettingsState;
-  searchCache: SearchCacheState;
+  lists: ReturnType<typeof listsSlice.reducer>;
+  spins: ReturnType<typeof spinsSlice.reducer>;
+  search: ReturnType<typeof searchSlice.reducer>;
+  settings: ReturnType<typeof settingsSlice.reducer>;
   quickSpin: ReturnType<typeof quickSpinSlice.reducer>;
+  searchCache: SearchCacheState;
   device: ReturnType<typeof deviceSlice.reducer>;
   api: ReturnType<typeof restaurantApi.reducer>;
 }
 
-export type AppStore = Store<RootState>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
-export type AppThunk<Result> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppThunk<ReturnValue> = ThunkAction<ReturnValue, RootState, Services, UnknownAction>;
 
-export interface PersistedStore {
+export interface PersistedStore extends WriteControls {
   store: AppStore;
-  retryWrites: () => void;
-}
-
-/** The user's own data, which is read and validated before anything can be written. */
-export interface UserData {
-  wheel: StoredState<WheelState>;
-  settings: StoredState<SettingsState>;
-}
-
-function isUserDataEdit(action: UnknownAction, state: RootState, previous: RootState): boolean {
-  // redux-persist's own actions, flush included, copy every slice.
-  const isPersistAction = action.type.startsWith('persist/');
-  return (
-    !isPersistAction && (state.wheel !== previous.wheel || state.settings !== previous.settings)
-  );
 }
 
 export function createPersistedStore(services: Services, userData: UserData): PersistedStore {
-  const { storage } = services;
-
-  function createUserDataWriter(sliceName: keyof UserData): StateWriter {
-    return createStateWriter(storage, userData[sliceName].storageKey, hasFailed => {
-      store.dispatch(setWriteStatus({ sliceName, hasFailed }));
-    });
-  }
-  const wheelWriter = createUserDataWriter('wheel');
-  const settingsWriter = createUserDataWriter('settings');
-
-  const editListener = createListenerMiddleware<RootState>();
+  const persistence = createPersistence(services.storage, userData, hasFailed => {
+    store.dispatch(reportWriteEnd({ hasFailed }));
+  });
 
   const store = configureStore({
     reducer: combineReducers({
-      wheel: persistSlice(wheelSlice.reducer, {
-        format: WHEEL_FORMAT,
-        storage,
-        writer: wheelWriter,
-      }),
-      settings: persistSlice(settingsSlice.reducer, {
-        format: SETTINGS_FORMAT,
-        storage,
-        writer: settingsWriter,
-      }),
-      searchCache: persistSlice(searchCacheSlice.reducer, {
-        format: SEARCH_CACHE_FORMAT,
-        storage,
-        writer: createStateWriter(storage, getDefaultStorageKey(SEARCH_CACHE_FORMAT)),
-        readState: () => readSearchCache(storage),
-        mergeStates: mergeSearchCaches,
-      }),
-      quickSpin: quickSpinSlice.reducer,
+      lists: persistence.persistUserData(listsSlice),
+      spins: persistence.persistUserData(spinsSlice),
+      search: persistence.persistUserData(searchSlice),
+      settings: persistence.persistUserData(settingsSlice),
+      quickSpin: persistence.persistUserData(quickSpinSlice),
+      searchCache: persistence.searchCacheReducer,
       device: deviceSlice.reducer,
       api: restaurantApi.reducer,
     }),
-    preloadedState: { wheel: userData.wheel.state, settings: userData.settings.state },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
         // Both development checks traverse the whole state, up to 3 MB, on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(restaurantApi.middleware, editListener.middleware),
+      }).concat(restaurantApi.middleware, persistence.middleware),
   });
 
-  const persistor = persistStore(store);
-
-  // redux-persist writes on a timer, which never fires if the app is ended right after an edit.
-  editListener.startListening({ predicate: isUserDataEdit, effect: () => persistor.flush() });
-
-  return {
-    store,
-    retryWrites: () => {
-      wheelWriter.retryWrite();
-      settingsWriter.retryWrite();
-    },
-  };
+  return { store, ...persistence.startPersisting(store) };
 }

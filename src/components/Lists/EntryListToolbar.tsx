@@ -40,7 +40,7 @@ export function EntryListToolbar({ list, now }: EntryListToolbarProps): ReactEle
           />
         )}
       </View>
-      <ExpiredHoursNotice entries={list.entries} now={now} />
+      <ExpiredHoursNotice now={now} />
     </View>
   );
 }

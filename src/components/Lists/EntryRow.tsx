@@ -9,7 +9,8 @@ import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppNavigation } from '../../navigation/routes';
 import { type ColorToken, RADII, SPACING } from '../../theme';
 import { getOpenStatus } from '../../utils/hours/openStatus';
-import { formatExclusion, isExcluded } from '../../utils/lists/skip';
+import { getRestaurantKey } from '../../utils/lists/entryList';
+import { formatSkip, type Skip } from '../../utils/lists/skip';
 import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import { joinParts } from '../../utils/text/text';
 import { OPEN_STATUS_COLORS } from '../Restaurant/openStatusColors';
@@ -25,6 +26,7 @@ const SOURCE_BADGES = {
 
 interface EntryRowProps {
   entry: WheelEntry;
+  skip: Skip | null;
   /** Undefined for an entry that has no segment. */
   segmentColor: string | undefined;
   now: number;
@@ -33,29 +35,36 @@ interface EntryRowProps {
 
 function getEntryStatus(
   entry: WheelEntry,
+  skip: Skip | null,
   now: number,
 ): { label: string; color: ColorToken } | null {
-  if (isExcluded(entry, now)) {
-    return { label: formatExclusion(entry, now), color: 'mutedText' };
-  }
-  if (entry.isUnlisted) {
-    return { label: 'No longer listed', color: 'warning' };
+  if (skip) {
+    return { label: formatSkip(skip), color: 'mutedText' };
   }
   if (entry.source === 'custom') {
     return null;
+  }
+  if (entry.isUnlisted) {
+    return { label: 'No longer listed', color: 'warning' };
   }
   const { kind, label } = getOpenStatus(entry, now);
   return { label, color: OPEN_STATUS_COLORS[kind] };
 }
 
-export function EntryRow({ entry, segmentColor, now, onShowOptions }: EntryRowProps): ReactElement {
+export function EntryRow({
+  entry,
+  skip,
+  segmentColor,
+  now,
+  onShowOptions,
+}: EntryRowProps): ReactElement {
   const colors = useColors();
   const navigation = useAppNavigation();
   const hasLargeText = useHasLargeText();
   const { removeWithUndo } = useEntryActions();
   const badge = SOURCE_BADGES[entry.source];
   const category = entry.categoryTitles[0] ?? null;
-  const status = getEntryStatus(entry, now);
+  const status = getEntryStatus(entry, skip, now);
 
   return (
     <SwipeToDelete onDelete={() => removeWithUndo([entry])}>
@@ -70,7 +79,7 @@ export function EntryRow({ entry, segmentColor, now, onShowOptions }: EntryRowPr
               removeWithUndo([entry]);
             }
           }}
-          onPress={() => navigation.navigate('RestaurantDetails', { restaurant: entry })}
+          onPress={() => navigation.navigate('RestaurantDetails', getRestaurantKey(entry))}
           style={styles.details}
         >
           <View style={[styles.colorBar, { backgroundColor: segmentColor ?? colors.inactive }]} />

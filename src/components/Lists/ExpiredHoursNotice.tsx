@@ -2,21 +2,19 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useTransition } from 'react';
 
 import { useEntryRefresh } from '../../hooks/lists/useEntryRefresh';
-import { getOpenStatus } from '../../utils/hours/openStatus';
-import type { WheelEntry } from '../../utils/lists/wheelEntry';
+import { useEligibility } from '../../hooks/wheel/useEligibility';
 import { formatPlaceCount } from '../../utils/text/countText';
 import { Notice } from '../UI/Notice';
 
 interface ExpiredHoursNoticeProps {
-  entries: WheelEntry[];
   now: number;
 }
 
-export function ExpiredHoursNotice({ entries, now }: ExpiredHoursNoticeProps): ReactElement | null {
+export function ExpiredHoursNotice({ now }: ExpiredHoursNoticeProps): ReactElement | null {
   const refreshEntries = useEntryRefresh();
   const [isRefreshing, startTransition] = useTransition();
-  const expiredCount = entries.filter(
-    entry => !entry.isUnlisted && getOpenStatus(entry, now).kind === 'expired',
+  const expiredCount = useEligibility(now).entryStates.filter(
+    ({ availability }) => availability === 'expired',
   ).length;
 
   if (isRefreshing) {

@@ -19,20 +19,23 @@ interface DetailRowsProps {
 
 export function DetailRows({ restaurant, notes }: DetailRowsProps): ReactElement {
   const navigation = useAppNavigation();
-  const { name, providerId, address, phone, providerUrl, rating } = restaurant;
+  const { name, address } = restaurant;
+  const isFound = restaurant.source === 'found';
 
   return (
     <View>
-      {providerId !== null && <OpeningHoursRow hours={restaurant} />}
+      {isFound && <OpeningHoursRow hours={restaurant} />}
       {address !== null && <ListRow icon={MapPin} label={address} />}
-      {phone !== null && <PhoneRow phone={phone} />}
+      {isFound && restaurant.phone !== null && <PhoneRow phone={restaurant.phone} />}
       {notes !== null && <ListRow icon={StickyNote} label={notes} />}
-      {providerUrl !== null && (
+      {isFound && (
         <ListRow
           icon={ExternalLink}
-          label={rating === null ? 'Open website' : 'Open review page'}
+          label={restaurant.rating === null ? 'Open website' : 'Open review page'}
           accessory={<Icon icon={ChevronRight} />}
-          onPress={() => navigation.navigate('ReviewPage', { title: name, url: providerUrl })}
+          onPress={() =>
+            navigation.navigate('ReviewPage', { title: name, url: restaurant.providerUrl })
+          }
         />
       )}
     </View>

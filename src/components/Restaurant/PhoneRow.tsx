@@ -2,9 +2,9 @@ import Phone from 'lucide-react-native/icons/phone';
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
+import { showToast } from '../../services/toast';
 import { createPhoneUrl, formatPhoneNumber } from '../../utils/restaurant/phoneNumber';
 import { ListRow } from '../UI/ListRow';
-import { showToast } from '../UI/Toast';
 
 interface PhoneRowProps {
   phone: string;

@@ -13,13 +13,14 @@ interface RestaurantImageProps {
 
 /** Shows the category's icon, which the photo covers once it loads. */
 export function RestaurantImage({
-  restaurant: { categoryAliases, imageUrl },
+  restaurant,
   iconSize,
   style,
 }: RestaurantImageProps): ReactElement {
   const { Photo } = useServices().components;
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  const { icon: CategoryGlyph, tint } = getCategoryIcon(categoryAliases);
+  const { icon: CategoryGlyph, tint } = getCategoryIcon(restaurant.categoryAliases);
+  const imageUrl = restaurant.source === 'found' ? restaurant.imageUrl : null;
 
   return (
     <View aria-hidden style={[styles.frame, style]}>

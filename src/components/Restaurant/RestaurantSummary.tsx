@@ -26,7 +26,13 @@ export function RestaurantSummary({
 }: RestaurantSummaryProps): ReactElement | null {
   const colors = useColors();
   const unit = useAppSelector(selectUnit);
-  const { rating, reviewCount, priceLevel, categoryTitles, distanceMeters } = restaurant;
+  const { categoryTitles } = restaurant;
+  const {
+    rating = null,
+    reviewCount = null,
+    priceLevel = null,
+    searchDistance = null,
+  } = restaurant.source === 'found' ? restaurant : {};
   const textVariant = isCompact ? 'caption' : 'body';
   const lineHeight = TEXT_STYLES[textVariant].lineHeight * useWindowDimensions().fontScale;
   const formatReviews = isCompact ? formatCount : formatReviewCount;
@@ -35,7 +41,7 @@ export function RestaurantSummary({
       rating !== null && reviewCount !== null && `(${formatReviews(reviewCount)})`,
       priceLevel !== null && formatPrice(priceLevel),
       !isCompact && categoryTitles.join(', '),
-      distanceMeters !== null && formatDistance(distanceMeters, unit),
+      searchDistance && formatDistance(searchDistance.meters, unit),
     ],
     ' · ',
   );

@@ -1,4 +1,9 @@
-import { getCategoryLabel, type SourceInfo } from '@noshwheel/contract';
+import {
+  DEFAULT_FILTERS,
+  getCategoryLabel,
+  type SearchFilters,
+  type SourceInfo,
+} from '@noshwheel/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,11 +13,7 @@ import { selectUnit } from '../../store/slices/settingsSlice';
 import { SPACING } from '../../theme';
 import { formatRadius } from '../../utils/restaurant/distance';
 import { describePrice, formatPrice } from '../../utils/restaurant/restaurantText';
-import {
-  DEFAULT_FILTERS,
-  isFilterSupported,
-  type SearchFilters,
-} from '../../utils/search/searchFilters';
+import { isFilterSupported } from '../../utils/search/searchFilters';
 import { AppText } from '../UI/AppText';
 import { Chip, Pill } from '../UI/Chip';
 import { Icon } from '../UI/Icon';
@@ -30,7 +31,7 @@ function abbreviateLabels([firstLabel, ...otherLabels]: string[]): string | unde
 
 export function FilterBar({ filters, sourceInfo, onEditFilters }: FilterBarProps): ReactElement {
   const categoryLabels = filters.categories.map(getCategoryLabel);
-  const radiusLabel = formatRadius(filters.radiusMiles, useAppSelector(selectUnit));
+  const radiusLabel = formatRadius(filters.radiusMeters, useAppSelector(selectUnit));
 
   return (
     <ScrollView
@@ -67,7 +68,7 @@ export function FilterBar({ filters, sourceInfo, onEditFilters }: FilterBarProps
         role="button"
         label={radiusLabel}
         accessibilityLabel={`Distance: ${radiusLabel}`}
-        isSelected={filters.radiusMiles !== DEFAULT_FILTERS.radiusMiles}
+        isSelected={filters.radiusMeters !== DEFAULT_FILTERS.radiusMeters}
         onPress={onEditFilters}
       />
     </ScrollView>

@@ -3,11 +3,11 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
+import { showToast } from '../../services/toast';
 import type { LocationFailure } from '../../store/thunks/locateDevice';
 import type { ButtonAction } from '../UI/Button';
 import { Notice } from '../UI/Notice';
 import { StatusMessage } from '../UI/StatusMessage';
-import { showToast } from '../UI/Toast';
 
 const FAILURE_TEXT: Record<LocationFailure, { title: string; description: string }> = {
   denied: {

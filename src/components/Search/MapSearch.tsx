@@ -8,14 +8,14 @@ import { SearchResultMap } from './SearchResultMap';
 import { useRestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
-import { selectLastPosition, selectSettings } from '../../store/slices/settingsSlice';
+import { selectLastSearchCenter } from '../../store/slices/searchSlice';
+import { selectLastPosition } from '../../store/slices/settingsSlice';
 import { SPACING } from '../../theme';
-import { getRadiusMeters } from '../../utils/restaurant/distance';
 import { StatusMessage } from '../UI/StatusMessage';
 
 export function MapSearch({ filters, onEditFilters, onSelectMode }: SearchModeProps): ReactElement {
   const { PinMap } = useServices().components;
-  const { lastSearchCenter } = useAppSelector(selectSettings);
+  const lastSearchCenter = useAppSelector(selectLastSearchCenter);
   const lastPosition = useAppSelector(selectLastPosition);
   const [center, setCenter] = useState(lastSearchCenter ?? lastPosition);
   const list = useRef<SearchResultListHandle>(null);
@@ -43,7 +43,7 @@ export function MapSearch({ filters, onEditFilters, onSelectMode }: SearchModePr
         PinMap={PinMap}
         search={search}
         searchCenter={center}
-        radiusMeters={getRadiusMeters(filters.radiusMiles)}
+        radiusMeters={filters.radiusMeters}
         onSearchArea={setCenter}
         onPinPress={providerId => list.current?.showResult(providerId)}
       />

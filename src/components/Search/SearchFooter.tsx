@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useEligibility } from '../../hooks/wheel/useEligibility';
+import { useSpinNavigation } from '../../hooks/wheel/useSpinNavigation';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveList } from '../../store/slices/listsSlice';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
 import { hasEnoughToSpin } from '../../utils/lists/entryList';
-import { createClosedExclusions, getIncludedEntries } from '../../utils/lists/skip';
 import { joinParts } from '../../utils/text/text';
 import { AppText } from '../UI/AppText';
 import { Button } from '../UI/Button';
@@ -16,15 +17,17 @@ import { ScreenFooter } from '../UI/ScreenFooter';
 export function SearchFooter(): ReactElement {
   const navigation = useAppNavigation();
   const list = useAppSelector(selectActiveList);
-  const now = useCurrentTime();
-  const includedEntries = getIncludedEntries(list.entries, now);
-  const includedCount = includedEntries.length;
-  const excludedCount = list.entries.length - includedCount;
+  const { spinWheel } = useSpinNavigation();
+  const { eligibleEntries, unavailableStates, skippedStates } = useEligibility(useCurrentTime());
+  const skippedCount = skippedStates.length;
 
   function requestSpin(): void {
     // With closed restaurants on it, the wheel first offers to skip them.
-    const hasClosedEntries = createClosedExclusions(includedEntries, now).length > 0;
-    navigation.popTo('Wheel', hasClosedEntries ? undefined : { requestedSpin: 'saved' });
+    if (unavailableStates.length > 0) {
+      navigation.popTo('Wheel');
+    } else {
+      spinWheel('saved');
+    }
   }
 
   return (
@@ -32,7 +35,7 @@ export function SearchFooter(): ReactElement {
       <View style={styles.row}>
         <View accessible style={styles.text}>
           <AppText variant="subheading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {`${includedCount} on the wheel`}
+            {`${eligibleEntries.length} on the wheel`}
           </AppText>
           <AppText
             variant="caption"
@@ -40,12 +43,12 @@ export function SearchFooter(): ReactElement {
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
-            {joinParts([list.name, excludedCount > 0 && `${excludedCount} skipped`], ' · ')}
+            {joinParts([list.name, skippedCount > 0 && `${skippedCount} skipped`], ' · ')}
           </AppText>
         </View>
         <Button
           label="Spin"
-          isDisabled={!hasEnoughToSpin(includedEntries)}
+          isDisabled={!hasEnoughToSpin(eligibleEntries)}
           onPress={requestSpin}
           style={styles.button}
         />

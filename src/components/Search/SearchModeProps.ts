@@ -1,6 +1,4 @@
-import type { SearchMode } from '@noshwheel/contract';
-
-import type { SearchFilters } from '../../utils/search/searchFilters';
+import type { SearchFilters, SearchMode } from '@noshwheel/contract';
 
 /** The props of each mode's component. */
 export interface SearchModeProps {

@@ -9,6 +9,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectUnit } from '../../store/slices/settingsSlice';
 import { RADII, SPACING } from '../../theme';
 import { getOpenStatus } from '../../utils/hours/openStatus';
+import { createFoundSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { describeRestaurant } from '../../utils/restaurant/restaurantText';
 import { OPEN_STATUS_COLORS } from '../Restaurant/openStatusColors';
 import { RestaurantImage } from '../Restaurant/RestaurantImage';
@@ -38,6 +39,7 @@ export const SearchResultRow = memo(function SearchResultRowContent({
   const unit = useAppSelector(selectUnit);
   const { toggleRestaurant } = useEntryActions();
   const hasLargeText = useHasLargeText();
+  const restaurant = createFoundSnapshot(result, null);
   const status = getOpenStatus(result, now);
 
   return (
@@ -48,19 +50,19 @@ export const SearchResultRow = memo(function SearchResultRowContent({
     >
       <TouchTarget
         testID="result-card"
-        aria-label={`${result.name}, ${describeRestaurant(result, unit)}, ${status.label}`}
+        aria-label={`${result.name}, ${describeRestaurant(restaurant, unit)}, ${status.label}`}
         accessibilityHint="Shows details"
-        onPress={() => navigation.navigate('RestaurantDetails', { restaurant: result })}
+        onPress={() => navigation.navigate('RestaurantDetails', { providerId: result.providerId })}
         style={styles.details}
       >
         {!hasLargeText && (
-          <RestaurantImage restaurant={result} iconSize={32} style={styles.thumbnail} />
+          <RestaurantImage restaurant={restaurant} iconSize={32} style={styles.thumbnail} />
         )}
         <View style={styles.text}>
           <AppText variant="subheading" numberOfLines={2}>
             {result.name}
           </AppText>
-          <RestaurantSummary restaurant={result} isCompact />
+          <RestaurantSummary restaurant={restaurant} isCompact />
           {result.categoryTitles.length > 0 && (
             <AppText variant="caption" color="mutedText" numberOfLines={2}>
               {result.categoryTitles.join(', ')}
@@ -76,7 +78,7 @@ export const SearchResultRow = memo(function SearchResultRowContent({
         accessibilityLabel={`On wheel: ${result.name}`}
         isChecked={isOnWheel}
         isInline={hasLargeText}
-        onToggle={() => toggleRestaurant(result)}
+        onToggle={() => toggleRestaurant(restaurant)}
       />
     </Card>
   );

@@ -10,7 +10,7 @@ import type { SearchModeProps } from './SearchModeProps';
 import { SearchResultList } from './SearchResultList';
 import { useRestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectSettings, updateSettings } from '../../store/slices/settingsSlice';
+import { selectLastZipCode, submitZipCode } from '../../store/slices/searchSlice';
 import { zipCodeFormSchema } from '../../utils/lists/formSchemas';
 import { IconButton } from '../UI/IconButton';
 import { StatusMessage } from '../UI/StatusMessage';
@@ -23,14 +23,14 @@ interface ZipCodeFormProps {
 
 export function ZipCodeSearch({ filters, onEditFilters }: SearchModeProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { lastZipCode: zip } = useAppSelector(selectSettings);
+  const zip = useAppSelector(selectLastZipCode);
   const search = useRestaurantSearch(zip === null ? null : { mode: 'zip', zip }, filters);
 
   function searchZipCode(zipCode: string): void {
     if (zipCode === zip) {
       search.refreshResults();
     } else {
-      dispatch(updateSettings({ lastZipCode: zipCode }));
+      dispatch(submitZipCode(zipCode));
     }
   }
 

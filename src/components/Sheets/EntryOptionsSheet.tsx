@@ -8,31 +8,38 @@ import type { ReactElement } from 'react';
 import { Sheet } from './Sheet';
 import { useEntryActions } from '../../hooks/lists/useEntryActions';
 import { useAppNavigation } from '../../navigation/routes';
-import { isExcluded } from '../../utils/lists/skip';
+import { useAppDispatch } from '../../store/hooks';
+import { endSkips } from '../../store/slices/listsSlice';
+import { skipEntryForDay } from '../../store/thunks/skips';
+import { getRestaurantKey } from '../../utils/lists/entryList';
 import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import { ListRow } from '../UI/ListRow';
 
 interface EntryOptionsSheetProps {
   entry: WheelEntry;
-  now: number;
+  isSkipped: boolean;
   onClose: () => void;
 }
 
-export function EntryOptionsSheet({ entry, now, onClose }: EntryOptionsSheetProps): ReactElement {
+export function EntryOptionsSheet({
+  entry,
+  isSkipped,
+  onClose,
+}: EntryOptionsSheetProps): ReactElement {
   const navigation = useAppNavigation();
-  const { removeWithUndo, skipEntryToday, includeEntries } = useEntryActions();
-  const isSkipped = isExcluded(entry, now);
+  const { removeWithUndo } = useEntryActions();
+  const dispatch = useAppDispatch();
 
   function runOption(action: () => void): void {
     onClose();
     action();
   }
 
-  function toggleExclusion(): void {
+  function toggleSkip(): void {
     if (isSkipped) {
-      includeEntries([entry]);
+      dispatch(endSkips([entry.id]));
     } else {
-      skipEntryToday(entry);
+      dispatch(skipEntryForDay(entry.id));
     }
   }
 
@@ -42,20 +49,20 @@ export function EntryOptionsSheet({ entry, now, onClose }: EntryOptionsSheetProp
         icon={Info}
         label="View details"
         onPress={() =>
-          runOption(() => navigation.navigate('RestaurantDetails', { restaurant: entry }))
+          runOption(() => navigation.navigate('RestaurantDetails', getRestaurantKey(entry)))
         }
       />
       {entry.source === 'custom' && (
         <ListRow
           icon={Pencil}
           label="Edit"
-          onPress={() => runOption(() => navigation.navigate('EntryForm', { entry }))}
+          onPress={() => runOption(() => navigation.navigate('EntryForm', { entryId: entry.id }))}
         />
       )}
       <ListRow
         icon={isSkipped ? Eye : EyeOff}
         label={isSkipped ? 'Bring back' : 'Skip today'}
-        onPress={() => runOption(toggleExclusion)}
+        onPress={() => runOption(toggleSkip)}
       />
       <ListRow
         icon={Trash}

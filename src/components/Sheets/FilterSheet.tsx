@@ -1,7 +1,9 @@
 import {
   CATEGORY_ALIASES,
+  DEFAULT_FILTERS,
   getCategoryLabel,
   PRICE_LEVELS,
+  type SearchFilters,
   type SourceInfo,
 } from '@noshwheel/contract';
 import Clock from 'lucide-react-native/icons/clock';
@@ -15,10 +17,8 @@ import { SPACING } from '../../theme';
 import { formatRadius } from '../../utils/restaurant/distance';
 import { describePrice, formatPrice } from '../../utils/restaurant/restaurantText';
 import {
-  DEFAULT_FILTERS,
   isFilterSupported,
-  RADIUS_OPTIONS_MILES,
-  type SearchFilters,
+  RADIUS_OPTIONS_METERS,
   toggleValue,
 } from '../../utils/search/searchFilters';
 import { Button } from '../UI/Button';
@@ -87,12 +87,12 @@ export function FilterSheet({
         <Section title="Distance">
           <SegmentedControl
             label="Distance"
-            options={RADIUS_OPTIONS_MILES.map(value => ({
+            options={RADIUS_OPTIONS_METERS.map(value => ({
               value,
               label: formatRadius(value, unit),
             }))}
-            selectedValue={filters.radiusMiles}
-            onSelect={radiusMiles => updateFilters({ radiusMiles })}
+            selectedValue={filters.radiusMeters}
+            onSelect={radiusMeters => updateFilters({ radiusMeters })}
           />
         </Section>
         {isFilterSupported(sourceInfo, 'includeUnknownHours') && (

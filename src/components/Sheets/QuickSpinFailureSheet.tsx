@@ -49,9 +49,7 @@ export function QuickSpinFailureSheet({
         <StatusMessage
           {...NO_RESULTS_CONTENT}
           description="Places that close within 30 minutes are left out."
-          actions={[
-            { label: 'Change filters', onPress: () => openSearch('near', { showFilters: true }) },
-          ]}
+          actions={[{ label: 'Change filters', onPress: () => openSearch('near') }]}
         />
       )}
     </Sheet>

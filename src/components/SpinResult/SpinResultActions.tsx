@@ -5,60 +5,57 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useEntryActions } from '../../hooks/lists/useEntryActions';
-import { useOpenSearch } from '../../hooks/search/useOpenSearch';
-import { useWheelEntries } from '../../hooks/wheel/useWheelEntries';
-import { type RouteParams, useAppNavigation } from '../../navigation/routes';
+import { useSpinNavigation } from '../../hooks/wheel/useSpinNavigation';
+import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectActiveList } from '../../store/slices/listsSlice';
+import { selectActiveList, withdrawLastPick } from '../../store/slices/listsSlice';
 import { removeQuickSpinEntry } from '../../store/slices/quickSpinSlice';
+import { skipEntryForDay } from '../../store/thunks/skips';
 import { SPACING } from '../../theme';
-import { findEntry, hasEnoughToSpin } from '../../utils/lists/entryList';
+import { findEntry, getRestaurantKey, hasEnoughToSpin } from '../../utils/lists/entryList';
 import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
+import type { WheelKind } from '../../utils/wheel/eligibility';
 import { DirectionsButton, DirectionsHint } from '../Restaurant/DirectionsButton';
 import { Button } from '../UI/Button';
 import { ButtonRow } from '../UI/ButtonRow';
 
 interface SpinResultActionsProps {
-  result: RouteParams['SpinResult'];
-  /** The latest snapshot of `result.entry`. */
+  entry: WheelEntry;
+  /** The latest snapshot of `entry`. */
   restaurant: RestaurantSnapshot;
-  now: number;
+  wheelKind: WheelKind;
+  /** The entries of the next spin. */
+  wheelEntries: WheelEntry[];
 }
 
 export function SpinResultActions({
-  result,
+  entry,
   restaurant,
-  now,
+  wheelKind,
+  wheelEntries,
 }: SpinResultActionsProps): ReactElement {
-  const { entry, wheelKind, selectionKind } = result;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { addRestaurant, removeWithUndo, skipEntryToday } = useEntryActions();
-  const openSearch = useOpenSearch();
+  const { addRestaurant, removeWithUndo } = useEntryActions();
+  const { spinWheel } = useSpinNavigation();
+  const restaurantKey = getRestaurantKey(entry);
   const activeList = useAppSelector(selectActiveList);
-  const wheelEntries = useWheelEntries(now)[wheelKind];
-  const canSpin = selectionKind === 'spin' && hasEnoughToSpin(wheelEntries);
+  const canSpin = hasEnoughToSpin(wheelEntries);
   // Undefined after the entry is removed on the Details screen.
-  const removableEntry = canSpin ? findEntry(wheelEntries, entry) : undefined;
-  const isSaved = findEntry(activeList.entries, entry) !== undefined;
+  const removableEntry = canSpin ? findEntry(wheelEntries, restaurantKey) : undefined;
+  const isSaved = findEntry(activeList.entries, restaurantKey) !== undefined;
 
   function spinAgain(): void {
-    navigation.popTo('Wheel', { requestedSpin: wheelKind });
-  }
-
-  function selectFromOtherEntries(): void {
-    const [nextEntry, ...otherEntries] = wheelEntries.filter(other => other !== removableEntry);
-    if (nextEntry && otherEntries.length === 0) {
-      navigation.setParams({ entry: nextEntry, selectionKind: 'lastEntry' });
-    } else {
-      spinAgain();
+    if (wheelKind === 'saved') {
+      dispatch(withdrawLastPick());
     }
+    spinWheel(wheelKind);
   }
 
   function skipEntry(wheelEntry: WheelEntry): void {
-    skipEntryToday(wheelEntry);
-    selectFromOtherEntries();
+    dispatch(skipEntryForDay(wheelEntry.id));
+    spinAgain();
   }
 
   function removeEntry(wheelEntry: WheelEntry): void {
@@ -68,7 +65,7 @@ export function SpinResultActions({
     } else {
       dispatch(removeQuickSpinEntry(wheelEntry.id));
     }
-    selectFromOtherEntries();
+    spinAgain();
   }
 
   return (
@@ -79,21 +76,14 @@ export function SpinResultActions({
         <Button
           label="View details"
           variant="outline"
-          onPress={() => navigation.navigate('RestaurantDetails', { restaurant: entry })}
+          onPress={() => navigation.navigate('RestaurantDetails', restaurantKey)}
         />
         {canSpin && (
           <Button label="Spin again" icon={RotateCw} variant="outline" onPress={spinAgain} />
         )}
-        {selectionKind === 'onlyMatch' && (
-          <Button
-            label="Change filters"
-            variant="outline"
-            onPress={() => openSearch('near', { showFilters: true })}
-          />
-        )}
       </ButtonRow>
       <View>
-        {wheelKind === 'temporary' && (
+        {wheelKind === 'temporary' && restaurant.source === 'found' && (
           <Button
             label={`${isSaved ? 'Saved' : 'Save'} to ${activeList.name}`}
             icon={isSaved ? Check : Plus}

@@ -24,7 +24,7 @@ interface SpinResultCardProps {
   now: number;
 }
 
-interface FactProps {
+interface IconLineProps {
   icon: IconComponent;
   text: string;
   color?: ColorToken;
@@ -39,8 +39,8 @@ export function SpinResultCard({
   // In a short window, the image would push Directions off the screen.
   const hasImage = !useIsWindowShort();
 
-  function getStatusFact(): FactProps {
-    if (restaurant.providerId === null) {
+  function getStatusLine(): IconLineProps {
+    if (restaurant.source === 'custom') {
       return { icon: Pencil, text: 'One of your own' };
     }
     if (isUnlisted) {
@@ -53,21 +53,21 @@ export function SpinResultCard({
   return (
     <Card>
       {hasImage && <RestaurantImage restaurant={restaurant} iconSize={60} style={styles.image} />}
-      <View style={styles.facts}>
+      <View style={styles.lines}>
         <RestaurantSummary restaurant={restaurant} />
-        <Fact {...getStatusFact()} />
-        {restaurant.address !== null && <Fact icon={MapPin} text={restaurant.address} />}
-        {notes !== null && <Fact icon={StickyNote} text={notes} />}
+        <IconLine {...getStatusLine()} />
+        {restaurant.address !== null && <IconLine icon={MapPin} text={restaurant.address} />}
+        {notes !== null && <IconLine icon={StickyNote} text={notes} />}
       </View>
     </Card>
   );
 }
 
-function Fact({ icon, text, color = 'mutedText' }: FactProps): ReactElement {
+function IconLine({ icon, text, color = 'mutedText' }: IconLineProps): ReactElement {
   return (
-    <View style={styles.fact}>
+    <View style={styles.line}>
       <Icon icon={icon} color={color} size="small" />
-      <AppText color={color} style={styles.factText}>
+      <AppText color={color} style={styles.lineText}>
         {text}
       </AppText>
     </View>
@@ -76,7 +76,7 @@ function Fact({ icon, text, color = 'mutedText' }: FactProps): ReactElement {
 
 const styles = StyleSheet.create({
   image: { height: 140 },
-  facts: { gap: 6, padding: SPACING.lg },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  factText: { flex: 1 },
+  lines: { gap: 6, padding: SPACING.lg },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  lineText: { flex: 1 },
 });

@@ -5,16 +5,16 @@ import { Confetti } from './Confetti';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
-import type { SelectionKind } from '../../navigation/routes';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
 import { AppText } from '../UI/AppText';
 
 const MAX_DISPLAY_NAME_LENGTH = 24;
 
+export type SelectionKind = 'spin' | 'lastEntry';
+
 const SELECTION_LABELS: Record<SelectionKind, string> = {
   spin: 'The wheel says',
   lastEntry: 'Last one left',
-  onlyMatch: 'The only match near you',
 };
 
 interface SpinResultHeaderProps {
@@ -30,14 +30,14 @@ export function SpinResultHeader({
   filtersLabel,
 }: SpinResultHeaderProps): ReactElement {
   const colors = useColors();
-  // The card below overlaps the hero by this distance.
+  // The card below overlaps the header by this distance.
   const overlap = useIsWindowShort() ? 28 : 60;
   const overlapStyle = { paddingBottom: overlap + SPACING.xl, marginBottom: -overlap };
   const selectionLabel = SELECTION_LABELS[selectionKind];
   useAnnouncement(`${selectionLabel}: ${name}`);
 
   return (
-    <View style={[styles.hero, overlapStyle, { backgroundColor: colors.secondary }]}>
+    <View style={[styles.header, overlapStyle, { backgroundColor: colors.secondary }]}>
       {selectionKind === 'spin' && <Confetti />}
       <AppText variant="bodyStrong" color="accent" isCentered>
         {selectionLabel}
@@ -61,7 +61,7 @@ export function SpinResultHeader({
 }
 
 const styles = StyleSheet.create({
-  hero: {
+  header: {
     paddingTop: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },

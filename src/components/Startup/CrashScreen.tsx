@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { MessageScreen } from './MessageScreen';
 import { useAppDispatch } from '../../store/hooks';
-import { updateSettings } from '../../store/slices/settingsSlice';
+import { setSearchMode } from '../../store/slices/searchSlice';
 
 interface CrashScreenProps {
   onReset: () => void;
@@ -14,7 +14,7 @@ export function CrashScreen({ onReset }: CrashScreenProps): ReactElement {
 
   function resetApp(): void {
     // Search opens in its last mode, so an error in that mode would otherwise recur every time.
-    dispatch(updateSettings({ searchMode: 'near' }));
+    dispatch(setSearchMode('near'));
     onReset();
   }
 

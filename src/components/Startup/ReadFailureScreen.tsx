@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 
 import { MessageScreen } from './MessageScreen';
 import { useServices } from '../../services/ServicesContext';
-import { type ReadFailure, replaceUnreadableState } from '../../store/persistence/storedState';
+import { showToast } from '../../services/toast';
+import { type ReadFailure, replaceUnreadableState } from '../../store/persistence';
 import { Dialog } from '../Popups/Dialog';
-import { showToast } from '../UI/Toast';
 
-const FAILURE_DESCRIPTIONS: Record<ReadFailure<object>['reason'], string> = {
+const FAILURE_DESCRIPTIONS: Record<ReadFailure['reason'], string> = {
   slowRead:
     "Your phone's storage is slow to respond. We're still trying, and nothing has been deleted.",
   readFailed:
@@ -17,14 +17,14 @@ const FAILURE_DESCRIPTIONS: Record<ReadFailure<object>['reason'], string> = {
 };
 
 interface ReadFailureScreenProps {
-  readFailure: ReadFailure<object>;
+  readFailure: ReadFailure;
   onRetry: () => void;
 }
 
 export function ReadFailureScreen({ readFailure, onRetry }: ReadFailureScreenProps): ReactElement {
   const { storage } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const subject = readFailure.format.sliceName === 'wheel' ? 'lists' : 'settings';
+  const subject = readFailure.format.storageName === 'wheel' ? 'lists' : 'settings';
   const retryAction = { label: 'Try again', onPress: onRetry };
 
   function replaceState(): void {
@@ -34,7 +34,7 @@ export function ReadFailureScreen({ readFailure, onRetry }: ReadFailureScreenPro
     );
   }
 
-  if (readFailure.salvagedState) {
+  if (readFailure.recoveredState) {
     return (
       <MessageScreen
         icon={Database}

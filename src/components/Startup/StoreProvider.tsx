@@ -32,7 +32,7 @@ export function StoreProvider({ children }: StoreProviderProps): ReactElement {
 
 function LoadedStoreProvider({
   store,
-  retryWrites,
+  flushUserData,
   children,
 }: PersistedStore & StoreProviderProps): ReactElement {
   const { network } = useServices();
@@ -43,15 +43,15 @@ function LoadedStoreProvider({
   );
   // Leaving the app may be the last opportunity to complete a failed write.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', retryWrites);
+    const subscription = AppState.addEventListener('change', flushUserData);
     return () => subscription.remove();
-  }, [retryWrites]);
+  }, [flushUserData]);
   useAppForeground(() => store.dispatch(deleteExpiredSearches(Date.now())));
 
   return (
     <Provider store={store}>
       {children}
-      <WriteFailureNotice onRetry={retryWrites} />
+      <WriteFailureNotice onRetry={flushUserData} />
     </Provider>
   );
 }

@@ -3,10 +3,10 @@ import { type ReactElement, type ReactNode, useContext, useEffect } from 'react'
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
-import { moveToastToTop } from './Toast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { moveToastToTop } from '../../services/toast';
 
 const FADE_DURATION_MS = 150;
 

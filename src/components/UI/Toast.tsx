@@ -1,63 +1,24 @@
 import { type ReactElement, useEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ToastMessage, {
-  type ToastConfig,
-  type ToastConfigParams,
-  type ToastPosition,
-  type ToastShowParams,
-} from 'react-native-toast-message';
+import ToastMessage, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { AppText } from './AppText';
-import type { ButtonAction } from './Button';
 import { TouchTarget } from './TouchTarget';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useColors } from '../../hooks/useColors';
+import { clearVisibleToast, type ToastAction } from '../../services/toast';
 import { RADII, SPACING } from '../../theme';
-import { announceMessage } from '../../utils/announceMessage';
 
-const VISIBLE_MS = 4_000;
-const VISIBLE_WITH_ACTION_MS = 8_000;
 /** Clears the buttons of a `ScreenFooter`. */
 const FOOTER_CLEARANCE = 72;
 
-type ToastProps = ToastConfigParams<{ action?: ButtonAction }>;
-
-interface ToastOptions {
-  action?: ButtonAction;
-  position?: ToastPosition;
-}
-
-let visibleToast: ToastShowParams | null = null;
-
-export function showToast(
-  message: string,
-  { action, position = 'bottom' }: ToastOptions = {},
-): void {
-  announceMessage(message);
-  // On Android, the keyboard would cover the toast.
-  Keyboard.dismiss();
-  visibleToast = {
-    text1: message,
-    props: { action },
-    position,
-    visibilityTime: action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS,
-  };
-  ToastMessage.show(visibleToast);
-}
-
-export function moveToastToTop(): void {
-  if (visibleToast) {
-    ToastMessage.show({ ...visibleToast, position: 'top' });
-  }
-}
-
-function clearVisibleToast(): void {
-  visibleToast = null;
-}
+type ToastProps = ToastConfigParams<{ action?: ToastAction }>;
 
 function Toast({ text1, isVisible, hide, props: { action } }: ToastProps): ReactElement | null {
   const colors = useColors();
+  useAnnouncement(isVisible ? text1 : null);
   // The library keeps a hidden toast mounted, where a screen reader would still reach its action.
   if (!isVisible) {
     return null;

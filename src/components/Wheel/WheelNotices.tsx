@@ -3,12 +3,12 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useEntryActions } from '../../hooks/lists/useEntryActions';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectEntries, setExclusions } from '../../store/slices/listsSlice';
+import { useEligibility } from '../../hooks/wheel/useEligibility';
+import { useAppDispatch } from '../../store/hooks';
+import { endSkips } from '../../store/slices/listsSlice';
+import { skipUnavailableEntries } from '../../store/thunks/skips';
 import { SPACING } from '../../theme';
 import { hasEnoughToSpin } from '../../utils/lists/entryList';
-import { createClosedExclusions, getIncludedEntries } from '../../utils/lists/skip';
 import { formatPlaceCount } from '../../utils/text/countText';
 import { ExpiredHoursNotice } from '../Lists/ExpiredHoursNotice';
 import { AppText } from '../UI/AppText';
@@ -27,12 +27,8 @@ function formatSubject(count: number): string {
 /** What to know about the active list before spinning it. */
 export function WheelNotices({ now, isHidden }: WheelNoticesProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { includeEntries } = useEntryActions();
-  const entries = useAppSelector(selectEntries);
-  const includedEntries = getIncludedEntries(entries, now);
-  const excludedCount = entries.length - includedEntries.length;
-  const closedExclusions = createClosedExclusions(includedEntries, now);
-  const canSpin = hasEnoughToSpin(includedEntries);
+  const { eligibleEntries, unavailableStates, skippedStates } = useEligibility(now);
+  const canSpin = hasEnoughToSpin(eligibleEntries);
 
   return (
     <View aria-hidden={isHidden} style={[styles.notices, isHidden && styles.hidden]}>
@@ -41,26 +37,27 @@ export function WheelNotices({ now, isHidden }: WheelNoticesProps): ReactElement
           Add at least two restaurants to spin
         </AppText>
       )}
-      {!canSpin && excludedCount > 0 && (
+      {!canSpin && skippedStates.length > 0 && (
         <Notice
           icon={EyeOff}
-          message={`${formatSubject(excludedCount)} skipped`}
-          action={{ label: 'Bring back', onPress: () => includeEntries(entries) }}
-        />
-      )}
-      {canSpin && closedExclusions.length > 0 && (
-        <Notice
-          icon={Clock}
-          message={`${formatSubject(closedExclusions.length)} closed now`}
+          message={`${formatSubject(skippedStates.length)} skipped`}
           action={{
-            label: closedExclusions.length === 1 ? 'Skip it' : 'Skip them',
-            onPress: () => dispatch(setExclusions(closedExclusions)),
+            label: 'Bring back',
+            onPress: () => dispatch(endSkips(skippedStates.map(({ entry }) => entry.id))),
           }}
         />
       )}
-      {canSpin && closedExclusions.length === 0 && (
-        <ExpiredHoursNotice entries={entries} now={now} />
+      {canSpin && unavailableStates.length > 0 && (
+        <Notice
+          icon={Clock}
+          message={`${formatSubject(unavailableStates.length)} closed now`}
+          action={{
+            label: unavailableStates.length === 1 ? 'Skip it' : 'Skip them',
+            onPress: () => dispatch(skipUnavailableEntries()),
+          }}
+        />
       )}
+      {canSpin && unavailableStates.length === 0 && <ExpiredHoursNotice now={now} />}
     </View>
   );
 }

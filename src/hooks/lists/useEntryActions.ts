@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import type { ToastPosition } from 'react-native-toast-message';
 
-import { showToast } from '../../components/UI/Toast';
 import { useServices } from '../../services/ServicesContext';
+import { showToast } from '../../services/toast';
 import { useAppStore } from '../../store/hooks';
 import {
   addEntries,
@@ -10,13 +10,16 @@ import {
   restoreEntries,
   selectActiveList,
   selectLists,
-  setExclusions,
 } from '../../store/slices/listsSlice';
 import type { AppStore } from '../../store/store';
-import { findEntry, getInsertionFailure, LIST_FULL_MESSAGE } from '../../utils/lists/entryList';
-import { getNextDayRollover } from '../../utils/lists/skip';
+import {
+  findEntry,
+  getInsertionFailure,
+  getRestaurantKey,
+  LIST_FULL_MESSAGE,
+} from '../../utils/lists/entryList';
 import { createFoundEntry, type WheelEntry } from '../../utils/lists/wheelEntry';
-import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
+import type { FoundSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { formatPlaceCount } from '../../utils/text/countText';
 import { truncateText } from '../../utils/text/text';
 import type { RandomByteSource } from '../../utils/wheel/random';
@@ -27,11 +30,9 @@ const MAX_TOAST_NAME_LENGTH = 22;
 interface EntryActions {
   /** Returns false, after showing the reason, when the active list rejects the entry. */
   addEntry: (entry: WheelEntry) => boolean;
-  addRestaurant: (restaurant: RestaurantSnapshot) => boolean;
-  toggleRestaurant: (restaurant: RestaurantSnapshot) => void;
+  addRestaurant: (restaurant: FoundSnapshot) => boolean;
+  toggleRestaurant: (restaurant: FoundSnapshot) => void;
   removeWithUndo: (entries: WheelEntry[], toastPosition?: ToastPosition) => void;
-  skipEntryToday: (entry: WheelEntry) => void;
-  includeEntries: (entries: WheelEntry[]) => void;
 }
 
 /** Changes to the active list, with their feedback. The functions keep their identity. */
@@ -57,11 +58,11 @@ function createEntryActions(
     return true;
   }
 
-  function addRestaurant(restaurant: RestaurantSnapshot): boolean {
+  function addRestaurant(restaurant: FoundSnapshot): boolean {
     return addEntry(createFoundEntry(restaurant, getRandomBytes));
   }
 
-  function toggleRestaurant(restaurant: RestaurantSnapshot): void {
+  function toggleRestaurant(restaurant: FoundSnapshot): void {
     const entry = findEntry(selectActiveList(getState()).entries, restaurant);
     if (entry) {
       dispatch(removeEntries([entry.id]));
@@ -73,7 +74,7 @@ function createEntryActions(
   function undoRemoval(listId: string, entries: WheelEntry[]): void {
     dispatch(restoreEntries({ listId, entries }));
     const list = selectLists(getState()).find(({ id }) => id === listId);
-    if (list && entries.some(entry => !findEntry(list.entries, entry))) {
+    if (list && entries.some(entry => !findEntry(list.entries, getRestaurantKey(entry)))) {
       showToast(LIST_FULL_MESSAGE);
     }
   }
@@ -92,20 +93,10 @@ function createEntryActions(
     });
   }
 
-  function skipEntryToday({ id }: WheelEntry): void {
-    dispatch(setExclusions([{ entryId: id, excludedUntil: getNextDayRollover(Date.now()) }]));
-  }
-
-  function includeEntries(entries: WheelEntry[]): void {
-    dispatch(setExclusions(entries.map(({ id }) => ({ entryId: id, excludedUntil: null }))));
-  }
-
   return {
     addEntry,
     addRestaurant,
     toggleRestaurant,
     removeWithUndo,
-    skipEntryToday,
-    includeEntries,
   };
 }

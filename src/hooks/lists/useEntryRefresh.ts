@@ -1,5 +1,5 @@
 import type { ApiFailure } from '../../api/apiFailure';
-import { showToast } from '../../components/UI/Toast';
+import { showToast } from '../../services/toast';
 import { useAppDispatch } from '../../store/hooks';
 import { refreshEntries } from '../../store/thunks/refreshEntries';
 

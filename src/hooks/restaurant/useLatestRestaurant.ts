@@ -1,13 +1,15 @@
-import type { SearchResult } from '@noshwheel/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
 
 import { useGetRestaurantQuery } from '../../api/restaurantApi';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useAppStore } from '../../store/hooks';
+import { getSnapshot } from '../../store/selectors/restaurantSnapshot';
 import { selectIsOffline } from '../../store/slices/deviceSlice';
 import { selectEntries } from '../../store/slices/listsSlice';
-import { findEntry } from '../../utils/lists/entryList';
+import { findEntry, type RestaurantKey } from '../../utils/lists/entryList';
 import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import { type RestaurantSnapshot, updateSnapshot } from '../../utils/restaurant/restaurantSnapshot';
+import { useLastDefined } from '../useLastDefined';
 import { useRetryOnReconnect } from '../useRetryOnReconnect';
 
 export type RefreshFailure = 'unlisted' | 'offline' | 'failed';
@@ -20,18 +22,27 @@ interface LatestRestaurant {
   retryRefresh: () => void;
 }
 
-/** Returns `snapshot` at once, and the source's current record when it arrives. */
-export function useLatestRestaurant(snapshot: SearchResult | WheelEntry): LatestRestaurant {
+/**
+ * Returns the stored snapshot at once, and the source's current record when it arrives. The
+ * snapshot outlasts the removal of its entry. `key` must not change while the caller is mounted.
+ */
+export function useLatestRestaurant(key: RestaurantKey): LatestRestaurant {
+  const store = useAppStore();
+  const [initialSnapshot] = useState(() => getSnapshot(store.getState(), key));
+  const providerId = initialSnapshot.source === 'found' ? initialSnapshot.providerId : null;
+  const savedEntry = useAppSelector(state =>
+    findEntry(selectEntries(state), providerId === null ? key : { providerId }),
+  );
+  const snapshot = useLastDefined(savedEntry) ?? initialSnapshot;
   const isOffline = useAppSelector(selectIsOffline);
-  const savedEntry = useAppSelector(state => findEntry(selectEntries(state), snapshot));
-  const query = useGetRestaurantQuery(snapshot.providerId ?? skipToken);
+  const query = useGetRestaurantQuery(providerId ?? skipToken);
   useRetryOnReconnect(query.isError, query.refetch);
 
   function getRefreshFailure(): RefreshFailure | null {
-    if (snapshot.providerId === null) {
+    if (snapshot.source === 'custom') {
       return null;
     }
-    if (savedEntry?.isUnlisted || query.error === 'restaurantNotFound') {
+    if (snapshot.isUnlisted || query.error === 'restaurantNotFound') {
       return 'unlisted';
     }
     if (isOffline) {
@@ -40,11 +51,11 @@ export function useLatestRestaurant(snapshot: SearchResult | WheelEntry): Latest
     return query.isError ? 'failed' : null;
   }
 
-  const storedSnapshot = { ...(savedEntry ?? snapshot), distanceMeters: snapshot.distanceMeters };
   return {
-    restaurant: query.currentData
-      ? updateSnapshot(storedSnapshot, query.currentData)
-      : storedSnapshot,
+    restaurant:
+      snapshot.source === 'found' && query.currentData
+        ? updateSnapshot(snapshot, query.currentData)
+        : snapshot,
     savedEntry,
     refreshFailure: getRefreshFailure(),
     retryRefresh: query.refetch,

@@ -2,13 +2,13 @@ import type { SearchMode } from '@noshwheel/contract';
 
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
-import { updateSettings } from '../../store/slices/settingsSlice';
+import { setSearchMode } from '../../store/slices/searchSlice';
 
-export function useOpenSearch(): (mode: SearchMode, options?: { showFilters: boolean }) => void {
+export function useOpenSearch(): (mode: SearchMode) => void {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  return (searchMode, options) => {
-    dispatch(updateSettings({ searchMode }));
-    navigation.navigate('RestaurantSearch', options);
+  return searchMode => {
+    dispatch(setSearchMode(searchMode));
+    navigation.navigate('RestaurantSearch');
   };
 }

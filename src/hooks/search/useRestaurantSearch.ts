@@ -1,4 +1,4 @@
-import type { SearchResult } from '@noshwheel/contract';
+import type { SearchFilters, SearchResult } from '@noshwheel/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
@@ -8,7 +8,6 @@ import { useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/deviceSlice';
 import { selectCachedSearches } from '../../store/slices/searchCacheSlice';
 import { findCachedSearch } from '../../utils/search/searchCache';
-import type { SearchFilters } from '../../utils/search/searchFilters';
 import type { SearchArea } from '../../utils/search/searchRequest';
 import {
   isStale,

@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useSpinNavigation } from './useSpinNavigation';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
-import { setQuickSpin } from '../../store/slices/quickSpinSlice';
+import { setQuickSpinEntries } from '../../store/slices/quickSpinSlice';
 import { createQuickSpin, type QuickSpinFailure } from '../../store/thunks/createQuickSpin';
 
 interface QuickSpin {
@@ -16,6 +17,7 @@ interface QuickSpin {
 export function useQuickSpin(): QuickSpin {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const { spinWheel } = useSpinNavigation();
   const [state, setState] = useState<'idle' | 'searching' | QuickSpinFailure>('idle');
   const currentSearch = useRef<Promise<unknown> | null>(null);
 
@@ -39,19 +41,9 @@ export function useQuickSpin(): QuickSpin {
       return;
     }
 
-    const { entries, filters } = result;
-    const [entry] = entries;
     setState('idle');
-    dispatch(setQuickSpin({ entries, filters }));
-    if (entry && entries.length === 1) {
-      navigation.navigate('SpinResult', {
-        entry,
-        wheelKind: 'temporary',
-        selectionKind: 'onlyMatch',
-      });
-    } else {
-      navigation.popTo('Wheel', { requestedSpin: 'temporary' });
-    }
+    dispatch(setQuickSpinEntries(result.entries));
+    spinWheel('temporary');
   }
 
   return {

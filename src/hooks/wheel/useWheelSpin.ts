@@ -1,16 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useSpinNavigation } from './useSpinNavigation';
 import { useWheelAnimation, type WheelMotion } from './useWheelAnimation';
-import { useAppNavigation, type WheelKind } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { recordSpin, selectRestingAngle } from '../../store/slices/listsSlice';
+import { useAppSelector, useAppStore } from '../../store/hooks';
+import { selectEligibility } from '../../store/selectors/eligibility';
 import { selectSettings } from '../../store/slices/settingsSlice';
-import { announceMessage } from '../../utils/announceMessage';
+import {
+  clearSpinRequest,
+  recordSpin,
+  selectRequestedWheel,
+  selectRestingAngle,
+} from '../../store/slices/spinsSlice';
 import { hasEnoughToSpin } from '../../utils/lists/entryList';
 import type { WheelEntry } from '../../utils/lists/wheelEntry';
+import type { WheelKind } from '../../utils/wheel/eligibility';
 import { createId } from '../../utils/wheel/random';
 import { createSpinPlan } from '../../utils/wheel/spinPlan';
 import { normalizeAngle } from '../../utils/wheel/wheelGeometry';
@@ -27,14 +33,14 @@ interface WheelSpin {
   /** Null while the wheel is idle. */
   spin: Spin | null;
   motion: WheelMotion;
-  /** Does nothing during a spin, under another screen, or with too few entries. */
-  startSpin: (wheelKind: WheelKind, entries: WheelEntry[]) => void;
 }
 
+/** Runs the spin that `requestSpin` asked for, once this screen is in front. */
 export function useWheelSpin(): WheelSpin {
-  const { getRandomBytes, haptics, sound } = useServices();
-  const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const { announceMessage, getRandomBytes, haptics, sound } = useServices();
+  const { dispatch, getState } = useAppStore();
+  const requestedWheel = useAppSelector(selectRequestedWheel);
+  const { showPick } = useSpinNavigation();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const settings = useAppSelector(selectSettings);
@@ -58,8 +64,7 @@ export function useWheelSpin(): WheelSpin {
     if (settings.haptics) {
       haptics.triggerSuccess();
     }
-    const { wheelKind } = endedSpin;
-    navigation.navigate('SpinResult', { entry, wheelKind, selectionKind: 'spin' });
+    showPick(endedSpin.wheelKind, entry);
     setSpin({ ...endedSpin, hasEnded: true });
     dispatch(
       recordSpin({
@@ -72,8 +77,10 @@ export function useWheelSpin(): WheelSpin {
     );
   }
 
-  function startSpin(wheelKind: WheelKind, entries: WheelEntry[]): void {
-    if (isSpinning.current || !navigation.isFocused() || !hasEnoughToSpin(entries)) {
+  const startSpin = useEffectEvent((wheelKind: WheelKind) => {
+    dispatch(clearSpinRequest());
+    const entries = selectEligibility(getState(), { wheelKind, now: Date.now() }).eligibleEntries;
+    if (isSpinning.current || !hasEnoughToSpin(entries)) {
       return;
     }
     const plan = createSpinPlan(entries, restingAngle, getRandomBytes);
@@ -88,7 +95,13 @@ export function useWheelSpin(): WheelSpin {
     animateSpin(plan.finalAngle, entries.length, () =>
       endSpin(startedSpin, plan.selectedEntry, plan.finalAngle),
     );
-  }
+  });
 
-  return { spin, motion, startSpin };
+  useEffect(() => {
+    if (requestedWheel && isFocused) {
+      startSpin(requestedWheel);
+    }
+  }, [requestedWheel, isFocused]);
+
+  return { spin, motion };
 }

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { Services } from '../Services';
+import { announceMessage } from './announceMessage';
 import { getApiBaseUrl } from './apiBaseUrl';
 import { crashReporter } from './crashReporter';
 import { createHapticsService } from './haptics';
@@ -27,6 +28,7 @@ export function createNativeServices(): Services {
     sound: createSoundService(),
     linking: linkingService,
     crashReporter,
+    announceMessage,
     getRandomBytes,
     components: { PinMap: isMapAvailable() ? PinMap : null, WebPage, Skeleton, Photo },
   };

@@ -11,7 +11,13 @@ export function createNetworkService(): NetworkService {
   // The reachability check polls a Google URL. Without it, `isInternetReachable` is meaningless.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
+  let isLatestStateOffline = false;
+  NetInfo.addEventListener(state => {
+    isLatestStateOffline = isOffline(state);
+  });
+
   return {
+    isOffline: () => isLatestStateOffline,
     subscribe: listener => NetInfo.addEventListener(state => listener(isOffline(state))),
   };
 }

@@ -1,60 +1,65 @@
+import { STORAGE_VERSION } from './storedFormats';
 import type { KeyValueStorage } from '../../services/Services';
 import { countUtf8Bytes } from '../../utils/text/utf8';
 
 /** Android writes a larger value but cannot read it back. */
 export const MAX_STORED_VALUE_BYTES = 2_000_000;
 
+/** Each method resolves to whether everything queued so far is written, and never rejects. */
 export interface StateWriter {
-  /** Queues `state`, which supersedes any state that is not written yet. Never rejects. */
-  writeState(state: object): Promise<void>;
-  /** Repeats the latest write if it failed. Never rejects. */
-  retryWrite(): Promise<void>;
+  /** Queues `state`, which supersedes any state for `storageKey` that is not written yet. */
+  writeState(storageKey: string, state: object): Promise<boolean>;
+  /** Also repeats a write that failed. */
+  flushWrites(): Promise<boolean>;
 }
 
-/** Writes run one at a time, so an older state never lands after a newer one. */
-export function createStateWriter(
-  storage: KeyValueStorage,
-  storageKey: string,
-  onWriteEnd?: (hasFailed: boolean) => void,
-): StateWriter {
-  let unwrittenState: object | null = null;
-  let queue = Promise.resolve();
-
-  async function writeLatestState(): Promise<void> {
-    const state = unwrittenState;
-    if (state === null) {
-      return;
-    }
-    unwrittenState = null;
-    try {
-      await storage.setItem(storageKey, serializeState(state));
-      onWriteEnd?.(false);
-    } catch {
-      unwrittenState ??= state;
-      onWriteEnd?.(true);
-    }
-  }
-
-  function enqueueWrite(): Promise<void> {
-    queue = queue.then(writeLatestState);
-    return queue;
-  }
-
-  return {
-    writeState(state) {
-      // redux-persist mutates the object that it passes.
-      unwrittenState = { ...state };
-      return enqueueWrite();
-    },
-    retryWrite: enqueueWrite,
-  };
-}
-
-function serializeState(state: object): string {
-  const text = JSON.stringify(state);
+export function serializeState(state: object): string {
+  const text = JSON.stringify({
+    ...state,
+    _persist: { version: STORAGE_VERSION, rehydrated: true },
+  });
   const byteCount = countUtf8Bytes(text);
   if (byteCount > MAX_STORED_VALUE_BYTES) {
     throw new RangeError(`state must be <= ${MAX_STORED_VALUE_BYTES} bytes, received ${byteCount}`);
   }
   return text;
+}
+
+/** Writes one key at a time, in the order of queueing, and stops at the first failure. */
+export function createStateWriter(
+  storage: KeyValueStorage,
+  onWriteEnd?: (hasFailed: boolean) => void,
+): StateWriter {
+  const unwrittenStates = new Map<string, object>();
+  let queue = Promise.resolve(true);
+
+  async function writeStates(): Promise<boolean> {
+    try {
+      for (const [storageKey, state] of unwrittenStates) {
+        await storage.setItem(storageKey, serializeState(state));
+        // A newer state can have been queued during the write.
+        if (unwrittenStates.get(storageKey) === state) {
+          unwrittenStates.delete(storageKey);
+        }
+      }
+      onWriteEnd?.(false);
+      return true;
+    } catch {
+      onWriteEnd?.(true);
+      return false;
+    }
+  }
+
+  function flushWrites(): Promise<boolean> {
+    queue = queue.then(writeStates);
+    return queue;
+  }
+
+  return {
+    writeState(storageKey, state) {
+      unwrittenStates.set(storageKey, state);
+      return flushWrites();
+    },
+    flushWrites,
+  };
 }

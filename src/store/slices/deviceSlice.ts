@@ -1,12 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface DeviceState {
+interface DeviceState {
   isOffline: boolean;
-  /** By slice name: whether the latest write to storage failed. */
-  writeFailures: Record<string, boolean>;
+  /** Whether the latest write of the user's data failed. */
+  hasUnsavedChanges: boolean;
 }
 
-const initialState: DeviceState = { isOffline: false, writeFailures: {} };
+const initialState: DeviceState = { isOffline: false, hasUnsavedChanges: false };
 
 export const deviceSlice = createSlice({
   name: 'device',
@@ -15,15 +15,15 @@ export const deviceSlice = createSlice({
     setOffline(state, { payload: isOffline }: PayloadAction<boolean>) {
       state.isOffline = isOffline;
     },
-    setWriteStatus(state, { payload }: PayloadAction<{ sliceName: string; hasFailed: boolean }>) {
-      state.writeFailures[payload.sliceName] = payload.hasFailed;
+    reportWriteEnd(state, { payload }: PayloadAction<{ hasFailed: boolean }>) {
+      state.hasUnsavedChanges = payload.hasFailed;
     },
   },
   selectors: {
     selectIsOffline: state => state.isOffline,
-    selectHasUnsavedChanges: state => Object.values(state.writeFailures).includes(true),
+    selectHasUnsavedChanges: state => state.hasUnsavedChanges,
   },
 });
 
-export const { setOffline, setWriteStatus } = deviceSlice.actions;
+export const { setOffline, reportWriteEnd } = deviceSlice.actions;
 export const { selectIsOffline, selectHasUnsavedChanges } = deviceSlice.selectors;

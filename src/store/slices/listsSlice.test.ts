@@ -5,49 +5,51 @@ import {
   addEntries,
   addList,
   deleteList,
-  recordSpin,
   removeEntries,
   restoreEntries,
-  wheelSlice,
-  wheelStateSchema,
+  listsSlice,
+  listsStateSchema,
 } from './listsSlice';
 import {
-  buildCustomEntries,
-  buildCustomEntry,
-  buildFoundEntry,
+  createTestCustomEntries,
+  createTestCustomEntry,
+  createTestFoundEntry,
 } from '../../../__tests__/support/fixtures';
 import { checkProperty } from '../../../__tests__/support/properties';
 
-const { selectEntries } = wheelSlice.getSelectors();
+const { selectEntries } = listsSlice.getSelectors();
 
-function applyActions(actions, state = wheelSlice.getInitialState()) {
-  return actions.reduce(wheelSlice.reducer, state);
+function applyActions(actions, state = listsSlice.getInitialState()) {
+  return actions.reduce(listsSlice.reducer, state);
 }
 
 it('does not add the same providerId twice', () => {
-  const state = applyActions([addEntries([buildFoundEntry()]), addEntries([buildFoundEntry()])]);
+  const state = applyActions([
+    addEntries([createTestFoundEntry()]),
+    addEntries([createTestFoundEntry()]),
+  ]);
 
   expect(selectEntries(state)).toHaveLength(1);
 });
 
 it('adds the same providerId to two lists', () => {
   const state = applyActions([
-    addEntries([buildFoundEntry()]),
+    addEntries([createTestFoundEntry()]),
     addList({ id: 'second', name: 'Second' }),
-    addEntries([buildFoundEntry()]),
+    addEntries([createTestFoundEntry()]),
   ]);
 
   expect(state.lists.map(list => list.entries.length)).toEqual([1, 1]);
 });
 
 it('restores entries ahead of those added since their removal', () => {
-  const filledState = applyActions([addEntries(buildCustomEntries(2))]);
+  const filledState = applyActions([addEntries(createTestCustomEntries(2))]);
   const entries = selectEntries(filledState);
 
   const state = applyActions(
     [
       removeEntries(entries.map(entry => entry.id)),
-      addEntries([buildCustomEntry('Later')]),
+      addEntries([createTestCustomEntry('Later')]),
       restoreEntries({ listId: filledState.activeListId, entries }),
     ],
     filledState,
@@ -56,17 +58,11 @@ it('restores entries ahead of those added since their removal', () => {
   expect(selectEntries(state).map(entry => entry.name)).toEqual(['Place 1', 'Place 2', 'Later']);
 });
 
-it('keeps the last 50 spin records', () => {
-  const { spinRecords } = applyActions(Array.from({ length: 51 }, (_, id) => recordSpin({ id })));
-
-  expect([spinRecords.length, spinRecords[0].id]).toEqual([50, 50]);
-});
-
 describe('any sequence of actions', () => {
   /** Each creates actions from the current state, an earlier state, and an arbitrary number. */
   const ACTION_FACTORIES = [
-    ({ number }) => [addEntries(buildCustomEntries(number))],
-    ({ number }) => [addEntries([buildFoundEntry({ providerId: `r${number % 3}` })])],
+    ({ number }) => [addEntries(createTestCustomEntries(number))],
+    ({ number }) => [addEntries([createTestFoundEntry({ providerId: `r${number % 3}` })])],
     ({ state, number }) => [
       removeEntries(
         selectEntries(state)
@@ -77,7 +73,7 @@ describe('any sequence of actions', () => {
     ({ earlierState }) => [
       restoreEntries({ listId: earlierState.activeListId, entries: selectEntries(earlierState) }),
     ],
-    ({ number }) => buildCustomEntries(number).map(({ id }) => addList({ id, name: id })),
+    ({ number }) => createTestCustomEntries(number).map(({ id }) => addList({ id, name: id })),
     ({ earlierState }) => [activateList(earlierState.activeListId)],
     ({ earlierState }) => [deleteList(earlierState.activeListId)],
   ];
@@ -87,7 +83,7 @@ describe('any sequence of actions', () => {
   }
 
   function expectListRules(state) {
-    expect(wheelStateSchema.parse(state)).toEqual(state);
+    expect(listsStateSchema.parse(state)).toEqual(state);
     expect(state.lists.length).toBeLessThanOrEqual(20);
     expect(state.lists.map(list => list.id)).toContain(state.activeListId);
     for (const { entries } of state.lists) {
@@ -103,7 +99,7 @@ describe('any sequence of actions', () => {
     const arbitraryStep = fc.tuple(fc.constantFrom(...ACTION_FACTORIES), fc.nat(20));
 
     checkProperty(fc.array(arbitraryStep, { maxLength: 30, size: 'max' }), steps => {
-      const states = [wheelSlice.getInitialState()];
+      const states = [listsSlice.getInitialState()];
       for (const [createActions, number] of steps) {
         const state = states.at(-1);
         const earlierState = states[number % states.length];

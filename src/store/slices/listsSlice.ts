@@ -1,8 +1,8 @@
-import { type Restaurant, timestampSchema } from '@noshwheel/contract';
+import type { PlacesResponse } from '@noshwheel/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { getRestaurant, searchRestaurants } from '../../api/restaurantApi';
+import { getRestaurant, getRestaurants } from '../../api/restaurantApi';
 import {
   createEntryList,
   type EntryList,
@@ -10,71 +10,53 @@ import {
   getInsertionFailure,
   MAX_LIST_COUNT,
 } from '../../utils/lists/entryList';
-import type { Exclusion } from '../../utils/lists/skip';
+import type { Skip } from '../../utils/lists/skip';
+import { clearTurns, commitTurn } from '../../utils/lists/turns';
 import {
-  createCustomContent,
   type CustomEntryInput,
+  isFoundEntry,
+  updateCustomEntry,
   type WheelEntry,
 } from '../../utils/lists/wheelEntry';
 import { updateSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { findByName } from '../../utils/text/nameMatching';
 
-const MAX_SPIN_RECORD_COUNT = 50;
-
-export const spinRecordSchema = z.object({
-  id: z.string(),
-  entryId: z.string(),
-  entryName: z.string(),
-  spunAt: timestampSchema,
-  /** Degrees. The next spin starts here. */
-  restingAngle: z.number(),
-});
-type SpinRecord = z.infer<typeof spinRecordSchema>;
-
-export const wheelStateSchema = z.object({
+export const listsStateSchema = z.object({
   lists: z.tuple([entryListSchema], entryListSchema),
   activeListId: z.string(),
-  /** Newest first. */
-  spinRecords: z.array(spinRecordSchema),
 });
-export type WheelState = z.infer<typeof wheelStateSchema>;
+export type ListsState = z.infer<typeof listsStateSchema>;
 
 const initialList = createEntryList('default', 'My list');
 
-const initialState: WheelState = {
-  lists: [initialList],
-  activeListId: initialList.id,
-  spinRecords: [],
-};
+const initialState: ListsState = { lists: [initialList], activeListId: initialList.id };
 
-function findList(state: WheelState, listId: string): EntryList | undefined {
+function findList(state: ListsState, listId: string): EntryList | undefined {
   return state.lists.find(list => list.id === listId);
 }
 
-function getActiveList(state: WheelState): EntryList {
+function getActiveList(state: ListsState): EntryList {
   return findList(state, state.activeListId) ?? state.lists[0];
 }
 
-function getAllEntries(state: WheelState): WheelEntry[] {
-  return state.lists.flatMap(list => list.entries);
-}
-
-function updateFoundEntries(state: WheelState, restaurants: Restaurant[]): void {
-  const restaurantsById = new Map(restaurants.map(record => [record.providerId, record]));
-  for (const entry of getAllEntries(state)) {
-    const restaurant = entry.providerId && restaurantsById.get(entry.providerId);
+/** Search results are not applied: Yelp's lack the holiday hours that its details have. */
+function applyRefresh(state: ListsState, { results, unlistedIds }: PlacesResponse): void {
+  for (const entry of state.lists.flatMap(list => list.entries).filter(isFoundEntry)) {
+    const restaurant = results.find(({ providerId }) => providerId === entry.providerId);
     if (restaurant) {
-      Object.assign(entry, updateSnapshot(entry, restaurant), { isUnlisted: false });
-      if (entry.excludedUntil === 'indefinite') {
-        entry.excludedUntil = restaurant.openIntervals?.[0]?.opensAt ?? 'indefinite';
+      Object.assign(entry, updateSnapshot(entry, restaurant));
+      if (entry.skip?.reason === 'closed') {
+        entry.skip.endsAt ??= restaurant.openIntervals?.[0]?.opensAt ?? null;
       }
+    } else if (unlistedIds.includes(entry.providerId)) {
+      entry.isUnlisted = true;
     }
   }
 }
 
 /** An entry action without a `listId` applies to the active list. */
-export const wheelSlice = createSlice({
-  name: 'wheel',
+export const listsSlice = createSlice({
+  name: 'lists',
   initialState,
   reducers: {
     addEntries(state, { payload: entries }: PayloadAction<WheelEntry[]>) {
@@ -105,16 +87,33 @@ export const wheelSlice = createSlice({
     editCustomEntry(state, { payload }: PayloadAction<{ id: string; input: CustomEntryInput }>) {
       const entry = getActiveList(state).entries.find(({ id }) => id === payload.id);
       if (entry?.source === 'custom') {
-        Object.assign(entry, createCustomContent(payload.input));
+        Object.assign(entry, updateCustomEntry(entry, payload.input));
       }
     },
-    setExclusions(state, { payload: exclusions }: PayloadAction<Exclusion[]>) {
+    skipEntries(state, { payload: skips }: PayloadAction<{ entryId: string; skip: Skip }[]>) {
       for (const entry of getActiveList(state).entries) {
-        const exclusion = exclusions.find(({ entryId }) => entryId === entry.id);
-        if (exclusion) {
-          entry.excludedUntil = exclusion.excludedUntil;
-        }
+        entry.skip = skips.find(({ entryId }) => entryId === entry.id)?.skip ?? entry.skip;
       }
+    },
+    endSkips(state, { payload: entryIds }: PayloadAction<string[]>) {
+      const list = getActiveList(state);
+      Object.assign(list, commitTurn(list));
+      for (const entry of list.entries.filter(({ id }) => entryIds.includes(id))) {
+        entry.skip = null;
+      }
+    },
+    recordPick(state, { payload: pick }: PayloadAction<{ entryId: string; pickedAt: string }>) {
+      const list = getActiveList(state);
+      Object.assign(list, commitTurn(list));
+      list.lastPick = { ...pick, isCommitted: false };
+    },
+    withdrawLastPick(state) {
+      getActiveList(state).lastPick = null;
+    },
+    setTakesTurns(state, { payload: takesTurns }: PayloadAction<boolean>) {
+      const list = getActiveList(state);
+      list.takesTurns = takesTurns;
+      list.entries = clearTurns(list.entries);
     },
     addList(state, { payload }: PayloadAction<{ id: string; name: string }>) {
       if (state.lists.length < MAX_LIST_COUNT && !findByName(state.lists, payload.name)) {
@@ -141,26 +140,18 @@ export const wheelSlice = createSlice({
         state.activeListId = getActiveList(state).id;
       }
     },
-    recordSpin(state, { payload: record }: PayloadAction<SpinRecord>) {
-      state.spinRecords = [record, ...state.spinRecords].slice(0, MAX_SPIN_RECORD_COUNT);
-    },
   },
   extraReducers: builder => {
     builder
-      .addMatcher(searchRestaurants.matchFulfilled, (state, { payload }) => {
-        updateFoundEntries(state, payload.pages.at(-1)?.results ?? []);
+      .addMatcher(getRestaurants.matchFulfilled, (state, { payload: response }) => {
+        applyRefresh(state, response);
       })
       .addMatcher(getRestaurant.matchFulfilled, (state, { payload: restaurant }) => {
-        updateFoundEntries(state, [restaurant]);
+        applyRefresh(state, { results: [restaurant], unlistedIds: [] });
       })
       .addMatcher(getRestaurant.matchRejected, (state, { payload: failure, meta }) => {
-        if (failure !== 'restaurantNotFound') {
-          return;
-        }
-        for (const entry of getAllEntries(state)) {
-          if (entry.providerId === meta.arg.originalArgs) {
-            entry.isUnlisted = true;
-          }
+        if (failure === 'restaurantNotFound') {
+          applyRefresh(state, { results: [], unlistedIds: [meta.arg.originalArgs] });
         }
       });
   },
@@ -168,7 +159,6 @@ export const wheelSlice = createSlice({
     selectLists: (state): EntryList[] => state.lists,
     selectActiveList: getActiveList,
     selectEntries: state => getActiveList(state).entries,
-    selectRestingAngle: state => state.spinRecords[0]?.restingAngle ?? 0,
   },
 });
 
@@ -177,13 +167,15 @@ export const {
   removeEntries,
   restoreEntries,
   editCustomEntry,
-  setExclusions,
+  skipEntries,
+  endSkips,
+  recordPick,
+  withdrawLastPick,
+  setTakesTurns,
   addList,
   renameList,
   activateList,
   deleteList,
-  recordSpin,
-} = wheelSlice.actions;
+} = listsSlice.actions;
 
-export const { selectLists, selectActiveList, selectEntries, selectRestingAngle } =
-  wheelSlice.selectors;
+export const { selectLists, selectActiveList, selectEntries } = listsSlice.selectors;

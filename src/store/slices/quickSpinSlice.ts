@@ -1,21 +1,33 @@
+import { DEFAULT_FILTERS, searchFiltersSchema } from '@noshwheel/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
 
-import type { WheelEntry } from '../../utils/lists/wheelEntry';
-import { DEFAULT_FILTERS, type SearchFilters } from '../../utils/search/searchFilters';
+import type { FoundEntry } from '../../utils/lists/wheelEntry';
+import { areaChoiceSchema } from '../../utils/search/areaChoice';
 
-interface QuickSpinState {
-  entries: WheelEntry[];
-  filters: SearchFilters;
+export const storedQuickSpinSchema = z.object({
+  areaChoice: areaChoiceSchema,
+  filters: searchFiltersSchema,
+});
+
+interface QuickSpinState extends z.infer<typeof storedQuickSpinSchema> {
+  /** The temporary wheel. */
+  entries: FoundEntry[];
 }
 
-const initialState: QuickSpinState = { entries: [], filters: DEFAULT_FILTERS };
+const initialState: QuickSpinState = {
+  areaChoice: { kind: 'near' },
+  filters: { ...DEFAULT_FILTERS, kinds: ['meal'] },
+  entries: [],
+};
 
-/** The temporary wheel. It is never stored. */
 export const quickSpinSlice = createSlice({
   name: 'quickSpin',
   initialState,
   reducers: {
-    setQuickSpin: (_state, { payload }: PayloadAction<QuickSpinState>) => payload,
+    setQuickSpinEntries(state, { payload: entries }: PayloadAction<FoundEntry[]>) {
+      state.entries = entries;
+    },
     removeQuickSpinEntry(state, { payload: entryId }: PayloadAction<string>) {
       state.entries = state.entries.filter(entry => entry.id !== entryId);
     },
@@ -26,5 +38,5 @@ export const quickSpinSlice = createSlice({
   },
 });
 
-export const { setQuickSpin, removeQuickSpinEntry } = quickSpinSlice.actions;
+export const { setQuickSpinEntries, removeQuickSpinEntry } = quickSpinSlice.actions;
 export const { selectQuickSpinEntries, selectQuickSpinFilters } = quickSpinSlice.selectors;

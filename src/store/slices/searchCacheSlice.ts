@@ -1,10 +1,16 @@
 import { sourceInfoSchema } from '@noshwheel/contract';
 import { createSlice, current, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 
 import { getSourceInfo, searchRestaurants } from '../../api/restaurantApi';
-import { cachedSearchSchema, insertSearch, isExpired } from '../../utils/search/searchCache';
+import {
+  cachedSearchSchema,
+  insertSearch,
+  isExpired,
+  pruneSearches,
+} from '../../utils/search/searchCache';
 import { mergePages } from '../../utils/search/searchResults';
 
 export const searchCacheStateSchema = z.object({
@@ -20,6 +26,23 @@ export const searchCacheSlice = createSlice({
   name: 'searchCache',
   initialState,
   reducers: {
+    /** Responses that arrived while `cache` was read take precedence over it. */
+    restoreSearchCache(
+      draft,
+      { payload }: PayloadAction<{ cache: SearchCacheState; now: number }>,
+    ) {
+      const { cache, now } = payload;
+      const state = current(draft);
+      const searches = pruneSearches([...state.searches, ...cache.searches], now);
+      return {
+        // A new array, even an equal one, would be written to storage.
+        searches: shallowEqual(searches, cache.searches) ? cache.searches : searches,
+        sourceInfo: copyWithStructuralSharing(
+          cache.sourceInfo,
+          state.sourceInfo ?? cache.sourceInfo,
+        ),
+      };
+    },
     /** Keeps `sourceInfo`, since saved entries need its attribution offline. */
     clearSearches(state) {
       state.searches = [];
@@ -51,5 +74,6 @@ export const searchCacheSlice = createSlice({
   },
 });
 
-export const { clearSearches, deleteExpiredSearches } = searchCacheSlice.actions;
+export const { restoreSearchCache, clearSearches, deleteExpiredSearches } =
+  searchCacheSlice.actions;
 export const { selectCachedSearches, selectSourceInfo } = searchCacheSlice.selectors;

@@ -1,32 +1,18 @@
-import {
-  type Coordinates,
-  coordinatesSchema,
-  latitudeSchema,
-  longitudeSchema,
-  searchModeSchema,
-} from '@noshwheel/contract';
+import { type Coordinates, latitudeSchema, longitudeSchema } from '@noshwheel/contract';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { searchRestaurants } from '../../api/restaurantApi';
-import { distanceUnitSchema } from '../../utils/restaurant/distance';
-import { roundCoordinates } from '../../utils/search/coordinates';
-import { DEFAULT_FILTERS, searchFiltersSchema } from '../../utils/search/searchFilters';
+import { type DistanceUnit, distanceUnitSchema } from '../../utils/restaurant/distance';
 
 export const settingsStateSchema = z.object({
   unit: distanceUnitSchema,
   haptics: z.boolean(),
   sound: z.boolean(),
-  /** The last device position. */
+  /** The last device position, rounded. */
   lastLatitude: latitudeSchema.nullable(),
   lastLongitude: longitudeSchema.nullable(),
-  /** The center of the last search in any mode. The map opens here. */
-  lastSearchCenter: coordinatesSchema.nullable(),
-  lastZipCode: z.string().nullable(),
-  searchMode: searchModeSchema,
-  filters: searchFiltersSchema,
 });
-export type SettingsState = z.infer<typeof settingsStateSchema>;
+type SettingsState = z.infer<typeof settingsStateSchema>;
 
 const initialState: SettingsState = {
   unit: 'mi',
@@ -34,27 +20,25 @@ const initialState: SettingsState = {
   sound: true,
   lastLatitude: null,
   lastLongitude: null,
-  lastSearchCenter: null,
-  lastZipCode: null,
-  searchMode: 'near',
-  filters: DEFAULT_FILTERS,
 };
 
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
-    updateSettings(state, { payload: changes }: PayloadAction<Partial<SettingsState>>) {
-      Object.assign(state, changes);
+    setDistanceUnit(state, { payload: unit }: PayloadAction<DistanceUnit>) {
+      state.unit = unit;
     },
-  },
-  extraReducers: builder => {
-    builder.addMatcher(searchRestaurants.matchFulfilled, (state, { payload }) => {
-      const [firstPage] = payload.pages;
-      if (firstPage) {
-        state.lastSearchCenter = roundCoordinates(firstPage.center);
-      }
-    });
+    setHapticsEnabled(state, { payload: isEnabled }: PayloadAction<boolean>) {
+      state.haptics = isEnabled;
+    },
+    setSoundEnabled(state, { payload: isEnabled }: PayloadAction<boolean>) {
+      state.sound = isEnabled;
+    },
+    saveLastPosition(state, { payload: position }: PayloadAction<Coordinates>) {
+      state.lastLatitude = position.latitude;
+      state.lastLongitude = position.longitude;
+    },
   },
   selectors: {
     selectSettings: state => state,
@@ -68,5 +52,6 @@ export const settingsSlice = createSlice({
   },
 });
 
-export const { updateSettings } = settingsSlice.actions;
+export const { setDistanceUnit, setHapticsEnabled, setSoundEnabled, saveLastPosition } =
+  settingsSlice.actions;
 export const { selectSettings, selectUnit, selectLastPosition } = settingsSlice.selectors;

@@ -1,16 +1,17 @@
-import type { SearchResult } from '@noshwheel/contract';
+import type { SearchFilters, SearchResult } from '@noshwheel/contract';
 
 import { locateDevice, type LocationFailure } from './locateDevice';
 import { type ApiFailure, getApiFailure } from '../../api/apiFailure';
 import { getSourceInfo, searchRestaurants } from '../../api/restaurantApi';
-import { createFoundEntry, type WheelEntry } from '../../utils/lists/wheelEntry';
-import { restrictFilters, type SearchFilters } from '../../utils/search/searchFilters';
+import { createFoundEntry, type FoundEntry } from '../../utils/lists/wheelEntry';
+import { createFoundSnapshot } from '../../utils/restaurant/restaurantSnapshot';
+import { restrictFilters } from '../../utils/search/searchFilters';
 import type { SearchRequest } from '../../utils/search/searchRequest';
 import { mergePages } from '../../utils/search/searchResults';
 import { selectQuickSpinCandidates } from '../../utils/wheel/quickSpinCandidates';
 import { selectIsOffline } from '../slices/deviceSlice';
 import { selectSourceInfo } from '../slices/searchCacheSlice';
-import { selectSettings } from '../slices/settingsSlice';
+import { selectSavedFilters } from '../slices/searchSlice';
 import type { AppDispatch, AppThunk } from '../store';
 
 export type QuickSpinFailure =
@@ -19,7 +20,7 @@ export type QuickSpinFailure =
   | { status: 'noResults' };
 
 type QuickSpinResult =
-  { status: 'success'; entries: WheelEntry[]; filters: SearchFilters } | QuickSpinFailure;
+  { status: 'success'; entries: FoundEntry[]; filters: SearchFilters } | QuickSpinFailure;
 
 /** Resolves to the first two pages: the nearest 40 restaurants. */
 async function fetchNearestResults(
@@ -53,7 +54,7 @@ export function createQuickSpin(): AppThunk<Promise<QuickSpinResult>> {
       return { status: 'locationFailed', failure: location.status };
     }
 
-    const savedFilters = selectSettings(getState()).filters;
+    const savedFilters = selectSavedFilters(getState());
     if (savedFilters.priceLevels.length > 0) {
       // The server's source, and with it the support for prices, can have changed.
       await dispatch(getSourceInfo.initiate(undefined, { subscribe: false }));
@@ -69,7 +70,7 @@ export function createQuickSpin(): AppThunk<Promise<QuickSpinResult>> {
     }
 
     const entries = selectQuickSpinCandidates(results, Date.now(), getRandomBytes).map(result =>
-      createFoundEntry(result, getRandomBytes),
+      createFoundEntry(createFoundSnapshot(result, null), getRandomBytes),
     );
     return entries.length > 0 ? { status: 'success', entries, filters } : { status: 'noResults' };
   };

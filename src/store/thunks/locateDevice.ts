@@ -2,7 +2,7 @@ import type { Coordinates } from '@noshwheel/contract';
 
 import type { PositionFailure } from '../../services/Services';
 import { isSamePosition, roundCoordinates } from '../../utils/search/coordinates';
-import { selectLastPosition, updateSettings } from '../slices/settingsSlice';
+import { saveLastPosition, selectLastPosition } from '../slices/settingsSlice';
 import type { AppThunk } from '../store';
 
 export type LocationFailure = PositionFailure | 'blocked';
@@ -31,9 +31,7 @@ export function locateDevice(options: { canPrompt: boolean }): AppThunk<Promise<
     // A drifting fix would otherwise start a new search.
     const coordinates =
       lastPosition && isSamePosition(lastPosition, newPosition) ? lastPosition : newPosition;
-    dispatch(
-      updateSettings({ lastLatitude: coordinates.latitude, lastLongitude: coordinates.longitude }),
-    );
+    dispatch(saveLastPosition(coordinates));
     return { status: 'success', coordinates, isApproximate: permission === 'approximate' };
   };
 }

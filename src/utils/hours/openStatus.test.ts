@@ -1,5 +1,5 @@
 import { getOpenStatus } from './openStatus';
-import { buildInterval } from '../../../__tests__/support/fixtures';
+import { createTestInterval } from '../../../__tests__/support/fixtures';
 
 // January 8 is a Friday. The intervals cover the time until January 16 at 12:00.
 const FETCHED_AT = '2027-01-08T12:00:00-08:00';
@@ -20,18 +20,20 @@ it.each([
   ['08T00:00', '16T12:00', '08T21:40', 'Open 24 hours'],
   ['08T00:00', '11T00:00', '08T21:40', 'Open 24 hours'],
 ])('labels %s to %s at %s as "%s"', (opensAt, closesAt, time, expectedLabel) => {
-  expect(getLabel([buildInterval(opensAt, closesAt)], time)).toBe(expectedLabel);
+  expect(getLabel([createTestInterval(opensAt, closesAt)], time)).toBe(expectedLabel);
 });
 
 it.each([
   ['08T00:00', 'Open 24 hours'],
   ['16T11:00', 'Open now'],
 ])('does not treat the end of the 8 days as a closing time after %s', (opensAt, expectedLabel) => {
-  expect(getLabel([buildInterval(opensAt, '16T12:00')], '16T11:50')).toBe(expectedLabel);
+  expect(getLabel([createTestInterval(opensAt, '16T12:00')], '16T11:50')).toBe(expectedLabel);
 });
 
 it('does not know the status after the 8 days', () => {
-  expect(getLabel([buildInterval('08T00:00', '16T12:00')], '16T12:00')).toBe('Hours out of date');
+  expect(getLabel([createTestInterval('08T00:00', '16T12:00')], '16T12:00')).toBe(
+    'Hours out of date',
+  );
 });
 
 it('does not know the status without hours', () => {
@@ -39,7 +41,9 @@ it('does not know the status without hours', () => {
 });
 
 it("is open when the device's clock is behind the opening that the server saw", () => {
-  expect(getLabel([buildInterval('08T12:00', '08T23:00')], '08T11:55')).toBe('Open until 11 PM');
+  expect(getLabel([createTestInterval('08T12:00', '08T23:00')], '08T11:55')).toBe(
+    'Open until 11 PM',
+  );
 });
 
 it("shows the time at the restaurant's UTC offset", () => {

@@ -2,18 +2,18 @@ import { OPEN_INTERVALS_WINDOW_MS, type OpenInterval } from '@noshwheel/contract
 
 import { DAY_MS, MINUTE_MS } from './duration';
 import { formatTimeOfDay, parseLocalTime } from './localTime';
-import type { RestaurantSnapshot } from '../restaurant/restaurantSnapshot';
+import type { FoundSnapshot } from '../restaurant/restaurantSnapshot';
 
 const CLOSING_SOON_MS = 30 * MINUTE_MS;
 
-export type OpeningHours = Pick<RestaurantSnapshot, 'openIntervals' | 'fetchedAt'>;
+export type OpeningHours = Pick<FoundSnapshot, 'openIntervals' | 'fetchedAt'>;
 
 export type OpenStatus =
   | { kind: 'open' | 'closingSoon' | 'unknown' | 'expired'; label: string }
   | { kind: 'closed'; label: string; opensAt: string | null };
 
 export function getOpenStatus({ openIntervals, fetchedAt }: OpeningHours, now: number): OpenStatus {
-  if (openIntervals === null || fetchedAt === null) {
+  if (openIntervals === null) {
     return { kind: 'unknown', label: 'Hours not listed' };
   }
   const windowStart = Date.parse(fetchedAt);

@@ -16,7 +16,7 @@ export function getWeeklyHours(
   now: number,
 ): DailyHours[] {
   const nextInterval = openIntervals?.find(({ closesAt }) => now < Date.parse(closesAt));
-  if (!openIntervals || !fetchedAt || !nextInterval) {
+  if (!openIntervals || !nextInterval) {
     return [];
   }
   const today = convertToLocalTime(now, nextInterval.opensAt).startOf('day');

@@ -1,3 +1,4 @@
+import { timestampSchema } from '@noshwheel/contract';
 import { z } from 'zod';
 
 import { type WheelEntry, wheelEntrySchema } from './wheelEntry';
@@ -7,6 +8,14 @@ export const MAX_ENTRY_COUNT = 30;
 export const MAX_LIST_COUNT = 20;
 export const LIST_FULL_MESSAGE = `The wheel holds up to ${MAX_ENTRY_COUNT} places`;
 
+const lastPickSchema = z.object({
+  /** Can name an entry that has been removed. */
+  entryId: z.string(),
+  pickedAt: timestampSchema,
+  /** False until `commitTurn` has stored the pick as its entry's turn. */
+  isCommitted: z.boolean(),
+});
+
 export const entryListSchema = z.object({
   id: z.string(),
   name: z.string().min(1),
@@ -14,31 +23,38 @@ export const entryListSchema = z.object({
   entries: z.array(wheelEntrySchema),
   /** Never decreases, so a removed entry can be restored to its former position. */
   nextSortIndex: z.int(),
+  takesTurns: z.boolean(),
+  lastPick: lastPickSchema.nullable(),
 });
 export type EntryList = z.infer<typeof entryListSchema>;
 
-type InsertionFailure = 'duplicate' | 'listFull';
+/** Identifies a found restaurant on any list or on none, or else a custom entry. */
+export type RestaurantKey = { providerId: string } | { entryId: string };
+
+export type InsertionFailure = 'duplicate' | 'listFull';
 
 export function createEntryList(id: string, name: string): EntryList {
-  return { id, name, entries: [], nextSortIndex: 0 };
+  return { id, name, entries: [], nextSortIndex: 0, takesTurns: false, lastPick: null };
 }
 
 export function hasEnoughToSpin(entries: unknown[]): boolean {
   return entries.length >= MIN_SPIN_ENTRY_COUNT;
 }
 
-/** Matches a found restaurant by `providerId` and a custom entry by `id`. */
-export function findEntry(
-  entries: WheelEntry[],
-  { id, providerId }: { id?: string; providerId: string | null },
-): WheelEntry | undefined {
+export function getRestaurantKey(entry: WheelEntry): RestaurantKey {
+  return entry.source === 'found' ? { providerId: entry.providerId } : { entryId: entry.id };
+}
+
+export function findEntry(entries: WheelEntry[], key: RestaurantKey): WheelEntry | undefined {
   return entries.find(entry =>
-    providerId === null ? entry.id === id : entry.providerId === providerId,
+    'entryId' in key
+      ? entry.id === key.entryId
+      : entry.source === 'found' && entry.providerId === key.providerId,
   );
 }
 
 export function getInsertionFailure(list: EntryList, entry: WheelEntry): InsertionFailure | null {
-  if (findEntry(list.entries, entry)) {
+  if (findEntry(list.entries, getRestaurantKey(entry))) {
     return 'duplicate';
   }
   return list.entries.length >= MAX_ENTRY_COUNT ? 'listFull' : null;

@@ -3,7 +3,10 @@ import type { RestaurantSnapshot } from '../restaurant/restaurantSnapshot';
 import { joinParts } from '../text/text';
 
 export function formatRestaurantShareText(restaurant: RestaurantSnapshot): string {
-  return joinParts([restaurant.name, restaurant.address, restaurant.providerUrl], '\n');
+  return joinParts(
+    [restaurant.name, restaurant.address, restaurant.source === 'found' && restaurant.providerUrl],
+    '\n',
+  );
 }
 
 export function formatResultShareText(restaurant: RestaurantSnapshot): string {

@@ -1,47 +1,27 @@
+import { timestampSchema } from '@noshwheel/contract';
 import dayjs from 'dayjs';
+import { z } from 'zod';
 
-import type { WheelEntry } from './wheelEntry';
-import { getOpenStatus } from '../hours/openStatus';
+/** A late dinner still counts as the day before. */
+const DAY_END_HOUR = 4;
 
-/** A late dinner still counts as today. */
-const DAY_ROLLOVER_HOUR = 4;
+export const skipSchema = z.discriminatedUnion('reason', [
+  z.object({ reason: z.literal('user'), endsAt: timestampSchema }),
+  /** `endsAt` is the next opening, or null while none is known. */
+  z.object({ reason: z.literal('closed'), endsAt: timestampSchema.nullable() }),
+  /** Ends with the round. */
+  z.object({ reason: z.literal('hadTurn'), pickedAt: timestampSchema }),
+]);
+export type Skip = z.infer<typeof skipSchema>;
 
-export interface Exclusion {
-  entryId: string;
-  excludedUntil: WheelEntry['excludedUntil'];
+/** Lasts through the device's calendar day at `instant`, and the night that follows. */
+export function createUserSkip(instant: number): Skip {
+  const endsAt = dayjs(instant).add(1, 'day').hour(DAY_END_HOUR).startOf('hour').toISOString();
+  return { reason: 'user', endsAt };
 }
 
-export function isExcluded({ excludedUntil }: WheelEntry, now: number): boolean {
-  if (excludedUntil === null) {
-    return false;
-  }
-  return excludedUntil === 'indefinite' || now < Date.parse(excludedUntil);
-}
-
-export function getIncludedEntries(entries: WheelEntry[], now: number): WheelEntry[] {
-  return entries.filter(entry => !isExcluded(entry, now));
-}
-
-/** Returns the next 4 AM in the device's time zone. */
-export function getNextDayRollover(now: number): string {
-  const today = dayjs(now);
-  const day = today.hour() < DAY_ROLLOVER_HOUR ? today : today.add(1, 'day');
-  return day.hour(DAY_ROLLOVER_HOUR).startOf('hour').toISOString();
-}
-
-/** Returns one exclusion for each closed entry, which ends when the restaurant opens. */
-export function createClosedExclusions(entries: WheelEntry[], now: number): Exclusion[] {
-  return entries.flatMap(entry => {
-    const status = getOpenStatus(entry, now);
-    return status.kind === 'closed'
-      ? [{ entryId: entry.id, excludedUntil: status.opensAt ?? 'indefinite' }]
-      : [];
-  });
-}
-
-export function formatExclusion({ excludedUntil }: WheelEntry, now: number): string {
-  if (excludedUntil === 'indefinite') {
-    return 'Skipped until you bring it back';
-  }
-  return excludedUntil === getNextDayRollover(now) ? 'Skipped today' : 'Skipped until it opens';
+export function formatSkip({ reason }: Skip): string {
+  return { user: 'Skipped today', closed: 'Skipped until it opens', hadTurn: 'Had its turn' }[
+    reason
+  ];
 }

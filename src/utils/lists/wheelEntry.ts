@@ -1,26 +1,39 @@
-import { CATEGORY_ALIASES, getCategoryLabel, timestampSchema } from '@noshwheel/contract';
+import {
+  CATEGORY_ALIASES,
+  type Coordinates,
+  getCategoryLabel,
+  timestampSchema,
+} from '@noshwheel/contract';
 import { z } from 'zod';
 
+import { skipSchema } from './skip';
 import {
-  createSnapshot,
-  type RestaurantSnapshot,
-  restaurantSnapshotSchema,
+  type CustomSnapshot,
+  customSnapshotSchema,
+  type FoundSnapshot,
+  foundSnapshotSchema,
 } from '../restaurant/restaurantSnapshot';
 import { getNameKey } from '../text/nameMatching';
 import { createId, type RandomByteSource } from '../wheel/random';
 
-export const wheelEntrySchema = restaurantSnapshotSchema.extend({
+const entryFieldsSchema = z.object({
   id: z.string(),
-  source: z.enum(['found', 'custom']),
   notes: z.string().nullable(),
   addedAt: timestampSchema,
   /** Assigned by the list that the entry is added to. */
   sortIndex: z.int(),
-  /** The end of a skip. `indefinite` lasts until an opening is known or the user ends it. */
-  excludedUntil: z.union([timestampSchema, z.literal('indefinite')]).nullable(),
-  isUnlisted: z.boolean(),
+  /** Can have ended. `getEligibility` decides whether it applies. */
+  skip: skipSchema.nullable(),
 });
+type EntryFields = z.infer<typeof entryFieldsSchema>;
+
+export const wheelEntrySchema = z.discriminatedUnion('source', [
+  foundSnapshotSchema.extend(entryFieldsSchema.shape),
+  customSnapshotSchema.extend(entryFieldsSchema.shape),
+]);
 export type WheelEntry = z.infer<typeof wheelEntrySchema>;
+export type FoundEntry = Extract<WheelEntry, { source: 'found' }>;
+export type CustomEntry = Extract<WheelEntry, { source: 'custom' }>;
 
 /** An empty string is an omitted field. */
 export interface CustomEntryInput {
@@ -30,9 +43,28 @@ export interface CustomEntryInput {
   notes: string;
 }
 
-type EntryContent = RestaurantSnapshot & Pick<WheelEntry, 'source' | 'notes'>;
+export function isFoundEntry(entry: WheelEntry): entry is FoundEntry {
+  return entry.source === 'found';
+}
 
-export function createCustomContent(input: CustomEntryInput): EntryContent {
+function createEntryFields(getRandomBytes: RandomByteSource): EntryFields {
+  return {
+    id: createId(getRandomBytes),
+    notes: null,
+    addedAt: new Date().toISOString(),
+    sortIndex: 0,
+    skip: null,
+  };
+}
+
+export function createFoundEntry(
+  snapshot: FoundSnapshot,
+  getRandomBytes: RandomByteSource,
+): FoundEntry {
+  return { ...snapshot, ...createEntryFields(getRandomBytes) };
+}
+
+function parseInput(input: CustomEntryInput): CustomSnapshot & Pick<EntryFields, 'notes'> {
   const alias = CATEGORY_ALIASES.find(candidate => candidate === getNameKey(input.category));
   const categoryTitle = alias ? getCategoryLabel(alias) : input.category;
   return {
@@ -41,44 +73,22 @@ export function createCustomContent(input: CustomEntryInput): EntryContent {
     categoryTitles: categoryTitle ? [categoryTitle] : [],
     categoryAliases: alias ? [alias] : [],
     address: input.address || null,
-    notes: input.notes || null,
-    providerId: null,
-    rating: null,
-    reviewCount: null,
-    priceLevel: null,
     latitude: null,
     longitude: null,
-    phone: null,
-    providerUrl: null,
-    imageUrl: null,
-    distanceMeters: null,
-    openIntervals: null,
-    fetchedAt: null,
-  };
-}
-
-function createEntry(content: EntryContent, getRandomBytes: RandomByteSource): WheelEntry {
-  return {
-    ...content,
-    id: createId(getRandomBytes),
-    addedAt: new Date().toISOString(),
-    sortIndex: 0,
-    excludedUntil: null,
-    isUnlisted: false,
+    notes: input.notes || null,
   };
 }
 
 export function createCustomEntry(
-  input: CustomEntryInput,
+  input: CustomEntryInput & { coordinates?: Coordinates | null },
   getRandomBytes: RandomByteSource,
-): WheelEntry {
-  return createEntry(createCustomContent(input), getRandomBytes);
+): CustomEntry {
+  return { ...createEntryFields(getRandomBytes), ...parseInput(input), ...input.coordinates };
 }
 
-export function createFoundEntry(
-  restaurant: RestaurantSnapshot,
-  getRandomBytes: RandomByteSource,
-): WheelEntry {
-  const content: EntryContent = { ...createSnapshot(restaurant), source: 'found', notes: null };
-  return createEntry(content, getRandomBytes);
+/** A new address replaces the entry's coordinates, which Directions would otherwise prefer. */
+export function updateCustomEntry(entry: CustomEntry, input: CustomEntryInput): CustomEntry {
+  const updatedEntry = { ...entry, ...parseInput(input) };
+  const { address, latitude, longitude } = entry;
+  return updatedEntry.address === address ? { ...updatedEntry, latitude, longitude } : updatedEntry;
 }

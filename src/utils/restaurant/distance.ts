@@ -12,8 +12,8 @@ export function getRadiusMeters(radiusMiles: number): number {
   return Math.min(radiusMiles * Math.floor(METERS_PER_UNIT.mi), MAX_RADIUS_METERS);
 }
 
-export function formatRadius(radiusMiles: number, unit: DistanceUnit): string {
-  const radius = (radiusMiles * METERS_PER_UNIT.mi) / METERS_PER_UNIT[unit];
+export function formatRadius(radiusMeters: number, unit: DistanceUnit): string {
+  const radius = radiusMeters / METERS_PER_UNIT[unit];
   return `${Number(radius.toPrecision(2))} ${unit}`;
 }
 

@@ -1,12 +1,10 @@
 import {
-  categoryAliasSchema,
   latitudeSchema,
   longitudeSchema,
-  openIntervalSchema,
-  priceLevelSchema,
   type Restaurant,
+  restaurantKindSchema,
+  restaurantSchema,
   type SearchResult,
-  timestampSchema,
 } from '@noshwheel/contract';
 import { z } from 'zod';
 
@@ -14,41 +12,61 @@ import { normalizeLine, truncateText } from '../text/text';
 
 export const MAX_NAME_LENGTH = 60;
 
-/** The fields that a search result, a found entry and a custom entry have in common. */
-export const restaurantSnapshotSchema = z.object({
-  providerId: z.string().nullable(),
-  name: z.string().min(1),
-  categoryTitles: z.array(z.string()),
-  categoryAliases: z.array(categoryAliasSchema),
-  rating: z.number().min(0).max(5).nullable(),
-  reviewCount: z.int().nullable(),
-  priceLevel: priceLevelSchema.nullable(),
-  latitude: latitudeSchema.nullable(),
-  longitude: longitudeSchema.nullable(),
-  address: z.string().nullable(),
-  phone: z.string().nullable(),
-  providerUrl: z.string().nullable(),
-  imageUrl: z.string().nullable(),
-  distanceMeters: z.number().nullable(),
-  openIntervals: z.array(openIntervalSchema).nullable(),
-  fetchedAt: timestampSchema.nullable(),
+const recordFieldsSchema = restaurantSchema.omit({ isClosed: true }).extend({
+  /** Empty when the server named no kind that the app knows. */
+  kinds: z.array(restaurantKindSchema),
 });
-export type RestaurantSnapshot = z.infer<typeof restaurantSnapshotSchema>;
 
-/** Copies only the snapshot's fields, and fits the provider's name to `MAX_NAME_LENGTH`. */
-export function createSnapshot(restaurant: RestaurantSnapshot): RestaurantSnapshot {
+export const foundSnapshotSchema = recordFieldsSchema.extend({
+  source: z.literal('found'),
+  /** From the center of the search that found the restaurant. No later search changes it. */
+  searchDistance: z
+    .object({
+      meters: z.number(),
+      /** A zip code or a locality. Null when the center was a position. */
+      originName: z.string().nullable(),
+    })
+    .nullable(),
+  isUnlisted: z.boolean(),
+});
+export type FoundSnapshot = z.infer<typeof foundSnapshotSchema>;
+
+export const customSnapshotSchema = restaurantSchema
+  .pick({ name: true, categoryTitles: true, categoryAliases: true, address: true })
+  .extend({
+    source: z.literal('custom'),
+    latitude: latitudeSchema.nullable(),
+    longitude: longitudeSchema.nullable(),
+  });
+export type CustomSnapshot = z.infer<typeof customSnapshotSchema>;
+
+/** What the device knows about a restaurant, whether or not it is on a list. */
+export type RestaurantSnapshot = FoundSnapshot | CustomSnapshot;
+
+function copyRecordFields(restaurant: Restaurant): z.infer<typeof recordFieldsSchema> {
   const name = truncateText(normalizeLine(restaurant.name), MAX_NAME_LENGTH) || 'Unnamed place';
-  return restaurantSnapshotSchema.parse({ ...restaurant, name });
+  return recordFieldsSchema.parse({ ...restaurant, name });
 }
 
-/** Applies `restaurant` unless `snapshot` is newer. A record without a distance keeps the old one. */
-export function updateSnapshot<Snapshot extends RestaurantSnapshot>(
+export function createFoundSnapshot(
+  searchResult: SearchResult,
+  originName: string | null,
+): FoundSnapshot {
+  return {
+    ...copyRecordFields(searchResult),
+    source: 'found',
+    searchDistance: { meters: searchResult.distanceMeters, originName },
+    isUnlisted: false,
+  };
+}
+
+/** Applies `restaurant` unless `snapshot` is newer. */
+export function updateSnapshot<Snapshot extends FoundSnapshot>(
   snapshot: Snapshot,
-  restaurant: Restaurant | SearchResult,
+  restaurant: Restaurant,
 ): Snapshot {
-  if (snapshot.fetchedAt && Date.parse(snapshot.fetchedAt) > Date.parse(restaurant.fetchedAt)) {
+  if (Date.parse(snapshot.fetchedAt) > Date.parse(restaurant.fetchedAt)) {
     return snapshot;
   }
-  const { distanceMeters } = snapshot;
-  return { ...snapshot, ...createSnapshot({ distanceMeters, ...restaurant }) };
+  return { ...snapshot, ...copyRecordFields(restaurant), isUnlisted: false };
 }

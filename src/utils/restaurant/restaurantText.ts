@@ -23,14 +23,17 @@ export function describePrice(priceLevel: PriceLevel): string {
 }
 
 export function describeRestaurant(restaurant: RestaurantSnapshot, unit: DistanceUnit): string {
-  const { rating, reviewCount, priceLevel, categoryTitles, distanceMeters } = restaurant;
+  if (restaurant.source === 'custom') {
+    return restaurant.categoryTitles.join(', ');
+  }
+  const { rating, reviewCount, priceLevel, categoryTitles, searchDistance } = restaurant;
   return joinParts(
     [
       rating !== null && `Rated ${rating} out of 5`,
       reviewCount !== null && formatReviewCount(reviewCount),
       priceLevel !== null && describePrice(priceLevel),
       ...categoryTitles,
-      distanceMeters !== null && describeDistance(distanceMeters, unit),
+      searchDistance && describeDistance(searchDistance.meters, unit),
     ],
     ', ',
   );

@@ -1,6 +1,9 @@
 import { type Coordinates, RADIANS_PER_DEGREE } from '@noshwheel/contract';
 
-import type { MapRegion } from '../../services/PlatformComponents';
+export interface MapRegion extends Coordinates {
+  latitudeDelta: number;
+  longitudeDelta: number;
+}
 
 const METERS_PER_LATITUDE_DEGREE = 111_320;
 const MIN_RADIUS_METERS = 250;

@@ -1,32 +1,17 @@
 import {
-  categoryAliasSchema,
+  DEFAULT_FILTERS,
   getCategoryLabel,
+  getUnsupportedFilterNames,
   type OptionalFilter,
-  priceLevelSchema,
+  type SearchFilters,
   type SourceInfo,
 } from '@noshwheel/contract';
-import { z } from 'zod';
 
-import { type DistanceUnit, formatRadius } from '../restaurant/distance';
+import { type DistanceUnit, formatRadius, getRadiusMeters } from '../restaurant/distance';
 import { formatPrice } from '../restaurant/restaurantText';
 import { joinParts } from '../text/text';
 
-export const RADIUS_OPTIONS_MILES = [1, 2, 5, 10, 25] as const;
-
-export const searchFiltersSchema = z.object({
-  categories: z.array(categoryAliasSchema),
-  priceLevels: z.array(priceLevelSchema),
-  radiusMiles: z.literal(RADIUS_OPTIONS_MILES),
-  includeUnknownHours: z.boolean(),
-});
-export type SearchFilters = z.infer<typeof searchFiltersSchema>;
-
-export const DEFAULT_FILTERS: SearchFilters = {
-  categories: [],
-  priceLevels: [],
-  radiusMiles: 5,
-  includeUnknownHours: false,
-};
+export const RADIUS_OPTIONS_METERS = [1, 2, 5, 10, 25].map(getRadiusMeters);
 
 export function isFilterSupported(sourceInfo: SourceInfo | null, filter: OptionalFilter): boolean {
   return sourceInfo?.supportedFilters.includes(filter) ?? false;
@@ -37,15 +22,8 @@ export function restrictFilters(
   filters: SearchFilters,
   sourceInfo: SourceInfo | null,
 ): SearchFilters {
-  if (sourceInfo === null) {
-    return filters;
-  }
-  return {
-    ...filters,
-    priceLevels: isFilterSupported(sourceInfo, 'priceLevels') ? filters.priceLevels : [],
-    includeUnknownHours:
-      isFilterSupported(sourceInfo, 'includeUnknownHours') && filters.includeUnknownHours,
-  };
+  const names = sourceInfo ? getUnsupportedFilterNames(filters, sourceInfo.supportedFilters) : [];
+  return { ...filters, ...Object.fromEntries(names.map(name => [name, DEFAULT_FILTERS[name]])) };
 }
 
 /** The result is sorted, so equal selections give equal requests. */
@@ -57,12 +35,12 @@ export function toggleValue<Value>(values: Value[], value: Value): Value[] {
 
 /** Lists the filters that differ from the defaults, such as "Pizza, Thai · $ · within 2 mi". */
 export function formatActiveFilters(filters: SearchFilters, unit: DistanceUnit): string {
-  const hasDefaultRadius = filters.radiusMiles === DEFAULT_FILTERS.radiusMiles;
+  const hasDefaultRadius = filters.radiusMeters === DEFAULT_FILTERS.radiusMeters;
   return joinParts(
     [
       filters.categories.map(getCategoryLabel).join(', '),
       filters.priceLevels.map(formatPrice).join(', '),
-      !hasDefaultRadius && `within ${formatRadius(filters.radiusMiles, unit)}`,
+      !hasDefaultRadius && `within ${formatRadius(filters.radiusMeters, unit)}`,
     ],
     ' · ',
   );

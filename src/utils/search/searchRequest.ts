@@ -1,8 +1,10 @@
-import { coordinatesSchema, PAGE_SIZE } from '@noshwheel/contract';
+import {
+  coordinatesSchema,
+  getActiveFilterNames,
+  type SearchFilters,
+  searchFiltersSchema,
+} from '@noshwheel/contract';
 import { z } from 'zod';
-
-import { type SearchFilters, searchFiltersSchema } from './searchFilters';
-import { getRadiusMeters } from '../restaurant/distance';
 
 const searchAreaSchema = z.discriminatedUnion('mode', [
   coordinatesSchema.extend({ mode: z.enum(['near', 'map']) }),
@@ -16,18 +18,13 @@ export const searchRequestSchema = z.object({
 });
 export type SearchRequest = z.infer<typeof searchRequestSchema>;
 
-/** An undefined value is left out of the URL. */
-export type QueryParameters = Record<string, string | number | boolean | undefined>;
-
-export function createFilterParameters(filters: SearchFilters): QueryParameters {
-  return {
-    categories: filters.categories.join(',') || undefined,
-    priceLevels: filters.priceLevels.join(',') || undefined,
-    radiusMeters: getRadiusMeters(filters.radiusMiles),
-    includeUnknownHours: filters.includeUnknownHours || undefined,
-  };
+/** Returns the radius and the active filters as query string values. `String` joins a list. */
+export function createFilterParameters(filters: SearchFilters): Record<string, string> {
+  const names = [...getActiveFilterNames(filters), 'radiusMeters' as const];
+  return Object.fromEntries(names.map(name => [name, String(filters[name])]));
 }
 
-export function createSearchParameters(request: SearchRequest, offset: number): QueryParameters {
-  return { ...request.area, ...createFilterParameters(request.filters), offset, limit: PAGE_SIZE };
+/** The name of the point that the distances of a search in `area` are measured from. */
+export function getOriginName(area: SearchArea): string | null {
+  return area.mode === 'zip' ? area.zip : null;
 }

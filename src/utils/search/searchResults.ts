@@ -3,22 +3,25 @@ import {
   PAGE_SIZE,
   searchResponseSchema,
   type SearchResult,
+  searchResultSchema,
 } from '@noshwheel/contract';
 import { z } from 'zod';
 
 import { MINUTE_MS } from '../hours/duration';
 import { getOpenStatus } from '../hours/openStatus';
+import { foundSnapshotSchema } from '../restaurant/restaurantSnapshot';
 
 const STALE_AFTER_MS = 30 * MINUTE_MS;
 
 /** One page of a search, or several pages merged. */
 export const resultSetSchema = searchResponseSchema.extend({
+  results: z.array(searchResultSchema.extend({ kinds: foundSnapshotSchema.shape.kinds })),
   /** Device time in epoch milliseconds. */
   receivedAt: z.number(),
 });
 export type ResultSet = z.infer<typeof resultSetSchema>;
 
-/** Pages can overlap or be out of order, since restaurants open and close between requests. */
+/** Pages can overlap or be out of order, since Yelp's order is loose. */
 export function mergePages(pages: ResultSet[]): ResultSet | undefined {
   const [firstPage] = pages;
   if (firstPage === undefined) {
@@ -42,21 +45,16 @@ export function isStale(resultSet: ResultSet, now: number): boolean {
   return now - resultSet.receivedAt > STALE_AFTER_MS;
 }
 
-/**
- * Returns undefined after the last page. The server omits the restaurants that have closed since
- * that page, which moves the later ones to lower offsets.
- */
-export function getNextOffset(
-  lastPage: ResultSet,
-  pages: ResultSet[],
-  lastOffset: number,
-): number | undefined {
-  if (!lastPage.hasMore || pages.length * PAGE_SIZE >= MAX_RESULT_COUNT) {
-    return undefined;
-  }
-  const results = mergePages(pages)?.results ?? [];
-  const closedCount =
-    removeClosedResults(results, lastPage.receivedAt).length -
-    removeClosedResults(results, Date.now()).length;
-  return Math.max(lastOffset + PAGE_SIZE - Math.max(closedCount, 0), 0);
+export interface PageCursor {
+  offset: number;
+  /** The first page's time. Without it, restaurants that open or close would shift the offsets. */
+  openAt?: string;
+}
+
+/** Returns undefined after the last page. */
+export function getNextPageCursor(lastPage: ResultSet, pages: ResultSet[]): PageCursor | undefined {
+  const offset = pages.length * PAGE_SIZE;
+  return lastPage.hasMore && offset < MAX_RESULT_COUNT
+    ? { offset, openAt: lastPage.openAt }
+    : undefined;
 }

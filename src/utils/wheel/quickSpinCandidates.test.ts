@@ -1,16 +1,16 @@
 import { selectQuickSpinCandidates } from './quickSpinCandidates';
 import {
-  buildInterval,
-  buildSearchResult,
+  createTestInterval,
+  createTestSearchResult,
   createSeededBytes,
   START_TIME,
 } from '../../../__tests__/support/fixtures';
 
 it('omits restaurants that close within 30 minutes', () => {
   const results = ['21:00', '22:10', '22:11'].map(closingTime =>
-    buildSearchResult({
+    createTestSearchResult({
       name: closingTime,
-      openIntervals: [buildInterval('08T11:00', `08T${closingTime}`)],
+      openIntervals: [createTestInterval('08T11:00', `08T${closingTime}`)],
     }),
   );
 

@@ -1,44 +1,44 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Dialog } from '../components/Popups/Dialog';
 import { useAppNavigation } from '../navigation/routes';
 
+export interface DiscardPrompt {
+  onDiscard: () => void;
+  onCancel: () => void;
+}
+
 interface DiscardConfirmation {
-  discardDialog: ReactElement | null;
+  /** The props of a `DiscardDialog`, while one is due. */
+  discardPrompt: DiscardPrompt | null;
   /** Call it before navigating away from changes that are saved. */
-  skipConfirmation: () => void;
+  allowLeaving: () => void;
 }
 
 /** Asks before a screen with unsaved changes is closed. */
 export function useDiscardConfirmation(hasChanges: boolean): DiscardConfirmation {
   const navigation = useAppNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  const isSkipped = useRef(false);
+  const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     Keyboard.dismiss();
-    if (isSkipped.current) {
+    if (isLeavingAllowed.current) {
       navigation.dispatch(action);
     } else {
       setPendingAction(action);
     }
   });
 
-  const discardDialog = pendingAction && (
-    <Dialog
-      title="Discard changes?"
-      message="What you typed hasn't been saved."
-      confirmAction={{ label: 'Discard', onPress: () => navigation.dispatch(pendingAction) }}
-      cancelLabel="Keep editing"
-      onCancel={() => setPendingAction(null)}
-    />
-  );
+  const discardPrompt = pendingAction && {
+    onDiscard: () => navigation.dispatch(pendingAction),
+    onCancel: () => setPendingAction(null),
+  };
 
-  function skipConfirmation(): void {
-    isSkipped.current = true;
+  function allowLeaving(): void {
+    isLeavingAllowed.current = true;
   }
 
-  return { discardDialog, skipConfirmation };
+  return { discardPrompt, allowLeaving };
 }

@@ -3,16 +3,15 @@ import { z } from 'zod';
 
 import { entryListSchema } from '../../utils/lists/entryList';
 import { wheelEntrySchema } from '../../utils/lists/wheelEntry';
-import { spinRecordSchema, type WheelState, wheelStateSchema } from '../slices/listsSlice';
+import { type ListsState, listsStateSchema } from '../slices/listsSlice';
 
-/** Drops the invalid entries, lists and spin records. Returns undefined when no list is valid. */
-export function salvageWheelState(value: unknown): WheelState | undefined {
+/** Drops the invalid entries and lists. Returns undefined when no list is valid. */
+export function recoverListsState(value: unknown): ListsState | undefined {
   const lenientSchema = z.object({
     lists: createLenientArraySchema(
       entryListSchema.extend({ entries: createLenientArraySchema(wheelEntrySchema) }),
     ),
     activeListId: z.string().catch(''),
-    spinRecords: createLenientArraySchema(spinRecordSchema),
   });
-  return wheelStateSchema.safeParse(lenientSchema.safeParse(value).data).data;
+  return listsStateSchema.safeParse(lenientSchema.safeParse(value).data).data;
 }

@@ -1,0 +1,3 @@
+export { createPersistence, type WriteControls } from './createPersistence';
+export { type ReadFailure, replaceUnreadableState } from './storedState';
+export { readUserData, type UserData } from './userData';

@@ -1,0 +1,103 @@
+import { getOpenStatus } from '../hours/openStatus';
+import { getVisitInstant, type VisitTime } from '../hours/visitTime';
+import type { Skip } from '../lists/skip';
+import type { WheelEntry } from '../lists/wheelEntry';
+
+/** `saved` is the active list; `temporary` is the wheel of a quick spin. */
+export type WheelKind = 'saved' | 'temporary';
+
+/** `expired` is a found entry whose stored hours end before the visit. */
+export type Availability = 'open' | 'closed' | 'unlisted' | 'unknown' | 'expired';
+
+export interface EntryState {
+  entry: WheelEntry;
+  availability: Availability;
+  /** The next opening of a closed entry, when it is known. */
+  opensAt: string | null;
+  /** Why the entry has no segment. Null when it may spin, which a closed entry may until skipped. */
+  skip: Skip | null;
+}
+
+export interface Eligibility {
+  /** One for each entry, in the list's order. */
+  entryStates: EntryState[];
+  /** The entries that have a segment. */
+  eligibleEntries: WheelEntry[];
+  /** The entries that have a segment although they are closed or no longer listed. */
+  unavailableStates: EntryState[];
+  skippedStates: EntryState[];
+}
+
+export function isUnavailable({ availability }: EntryState): boolean {
+  return availability === 'closed' || availability === 'unlisted';
+}
+
+function isSkipActive(skip: Skip, availability: Availability, instant: number): boolean {
+  switch (skip.reason) {
+    case 'user':
+      return instant < Date.parse(skip.endsAt);
+    case 'closed':
+      // The skip can stem from a plan for another time.
+      return availability !== 'open' && (skip.endsAt === null || instant < Date.parse(skip.endsAt));
+    case 'hadTurn':
+      return true;
+  }
+}
+
+function getAvailability(
+  entry: WheelEntry,
+  instant: number,
+): Pick<EntryState, 'availability' | 'opensAt'> {
+  if (entry.source === 'custom') {
+    return { availability: 'unknown', opensAt: null };
+  }
+  if (entry.isUnlisted) {
+    return { availability: 'unlisted', opensAt: null };
+  }
+  const openStatus = getOpenStatus(entry, instant);
+  return {
+    availability: openStatus.kind === 'closingSoon' ? 'open' : openStatus.kind,
+    opensAt: openStatus.kind === 'closed' ? openStatus.opensAt : null,
+  };
+}
+
+function getEntryState(entry: WheelEntry, visitTime: VisitTime): EntryState {
+  const instant = getVisitInstant(visitTime, entry.source === 'found' ? entry.openIntervals : null);
+  const { availability, opensAt } = getAvailability(entry, instant);
+  const skip = entry.skip && isSkipActive(entry.skip, availability, instant) ? entry.skip : null;
+  return { entry, availability, opensAt, skip };
+}
+
+function hasViableEntry(states: EntryState[]): boolean {
+  return states.some(state => state.skip === null && !isUnavailable(state));
+}
+
+function endTurnsBefore(states: EntryState[], instant: number): EntryState[] {
+  return states.map(state =>
+    state.skip?.reason === 'hadTurn' && Date.parse(state.skip.pickedAt) < instant
+      ? { ...state, skip: null }
+      : state,
+  );
+}
+
+/** The latest pick does not begin the round, unless no other entry is viable. */
+function beginRound(states: EntryState[]): EntryState[] {
+  const latestPickedAt = Math.max(
+    ...states.map(({ skip }) => (skip?.reason === 'hadTurn' ? Date.parse(skip.pickedAt) : 0)),
+  );
+  const withoutLatestPick = endTurnsBefore(states, latestPickedAt);
+  return hasViableEntry(withoutLatestPick) ? withoutLatestPick : endTurnsBefore(states, Infinity);
+}
+
+/** Decides which of `entries` may spin at `visitTime`, and why the others may not. */
+export function getEligibility(entries: WheelEntry[], visitTime: VisitTime): Eligibility {
+  const states = entries.map(entry => getEntryState(entry, visitTime));
+  const entryStates = hasViableEntry(states) ? states : beginRound(states);
+  const eligibleStates = entryStates.filter(state => state.skip === null);
+  return {
+    entryStates,
+    eligibleEntries: eligibleStates.map(state => state.entry),
+    unavailableStates: eligibleStates.filter(isUnavailable),
+    skippedStates: entryStates.filter(state => state.skip !== null),
+  };
+}
