@@ -13,16 +13,24 @@ it.each([
   [{ type: 'unknown', isConnected: false }, false],
 ])('reports the state %j as isOffline %s', (state, expectedIsOffline) => {
   const listener = jest.fn();
-  NetInfo.addEventListener.mockImplementationOnce(onChange => onChange(state));
+  NetInfo.addEventListener.mockImplementation(onChange => onChange(state));
 
   createNetworkService().subscribe(listener);
 
   expect(listener.mock.calls).toEqual([[expectedIsOffline]]);
 });
 
+it('returns the latest state from isOffline', () => {
+  NetInfo.addEventListener.mockImplementation(onChange =>
+    onChange({ type: 'none', isConnected: false }),
+  );
+
+  expect(createNetworkService().isOffline()).toBe(true);
+});
+
 it("returns the library's unsubscribe function", () => {
   const unsubscribe = jest.fn();
-  NetInfo.addEventListener.mockReturnValueOnce(unsubscribe);
+  NetInfo.addEventListener.mockReturnValue(unsubscribe);
 
   expect(createNetworkService().subscribe(jest.fn())).toBe(unsubscribe);
 });

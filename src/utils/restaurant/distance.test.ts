@@ -1,5 +1,5 @@
 import { formatDistance, formatRadius } from './distance';
-import { RADIUS_OPTIONS_MILES } from '../search/searchFilters';
+import { RADIUS_OPTIONS_METERS } from '../search/searchFilters';
 
 it.each([
   [820, 'mi', '0.5\u00A0mi'],
@@ -11,7 +11,7 @@ it.each([
 });
 
 it('converts the radius labels to kilometers', () => {
-  const labels = RADIUS_OPTIONS_MILES.map(radiusMiles => formatRadius(radiusMiles, 'km'));
+  const labels = RADIUS_OPTIONS_METERS.map(radiusMeters => formatRadius(radiusMeters, 'km'));
 
   expect(labels).toEqual(['1.6 km', '3.2 km', '8 km', '16 km', '40 km']);
 });

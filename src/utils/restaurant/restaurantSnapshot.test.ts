@@ -1,8 +1,8 @@
-import { createSnapshot, updateSnapshot } from './restaurantSnapshot';
+import { createFoundSnapshot, updateSnapshot } from './restaurantSnapshot';
 import { createTestFoundEntry, createTestSearchResult } from '../../../__tests__/support/fixtures';
 
 it('truncates a provider name to 60 characters', () => {
-  expect(createSnapshot(createTestSearchResult({ name: 'a'.repeat(62) })).name).toBe(
+  expect(createFoundSnapshot(createTestSearchResult({ name: 'a'.repeat(62) }), null).name).toBe(
     `${'a'.repeat(59)}…`,
   );
 });
@@ -13,7 +13,7 @@ it('keeps the distance when the newer record has none', () => {
 
   expect(updateSnapshot(createTestFoundEntry(), record)).toMatchObject({
     rating: 3,
-    distanceMeters: 820,
+    searchDistance: { meters: 820 },
   });
 });
 

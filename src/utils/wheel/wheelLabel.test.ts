@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createWheelLabel } from './wheelLabel';
 import { createTestSearchResult } from '../../../__tests__/support/fixtures';
 import { arbitraryText, checkProperty } from '../../../__tests__/support/properties';
-import { createSnapshot } from '../restaurant/restaurantSnapshot';
+import { createFoundSnapshot } from '../restaurant/restaurantSnapshot';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 
@@ -34,7 +34,7 @@ it.each(['The Original Pancake House', 'مطعم الشام للمأكولات �
 
 it('gives any name a well-formed label of 1 to 18 graphemes', () => {
   checkProperty(arbitraryText, fc.integer({ min: 2, max: 30 }), (providerName, segmentCount) => {
-    const { name } = createSnapshot(createTestSearchResult({ name: providerName }));
+    const { name } = createFoundSnapshot(createTestSearchResult({ name: providerName }), null);
 
     const { text } = createWheelLabel(name, segmentCount);
 
