@@ -14,7 +14,7 @@ import { readPhone } from './tags/phone';
 import { readTagValues, type Tags } from './tags/readTag';
 import { mentionsTerminal } from './tags/terminal';
 import { readMenuUrl, readWebsiteUrl } from './tags/website';
-import { normalizeName } from '../names/normalizeName';
+import { readBrand, readChainKeys } from './tags/brand';
 import { findTimeZone } from '../openingHours/findTimeZone';
 import { MS_PER_DAY } from '../openingHours/localTime';
 import type { Listing } from '../sources/listing';
@@ -34,7 +34,6 @@ export interface TaggedPlace {
 export type ConvertPlace = (place: TaggedPlace) => ListingRecord;
 
 const CONFIRMATION_PERIOD_MS = 3 * 365.25 * MS_PER_DAY;
-const BRANCH_NAME_KEYS = ['name', 'brand', 'alt_name', 'official_name', 'short_name'];
 
 function readListing(
   { providerId, center, tags, mapUrl }: TaggedPlace,
@@ -49,7 +48,7 @@ function readListing(
     categoryTitles: readCategoryTitles(tags),
     categoryAliases: readCategoryAliases(tags),
     kinds: readKinds(tags),
-    brand: readTagValues(tags, 'brand')[0] ?? null,
+    brand: readBrand(tags),
     features: readFeatures(tags),
     rating: null,
     reviewCount: null,
@@ -97,8 +96,7 @@ export function createPlaceConverter(now: Date): ConvertPlace {
       hasCuisine: readCuisines(tags).length > 0,
       hasHoursTag: Boolean(tags.opening_hours),
       mentionsTerminal: mentionsTerminal(tags),
-      branchNames: listing.brand ? readTagValues(tags, ...BRANCH_NAME_KEYS).map(normalizeName) : [],
-      isKnownIndependent: Boolean(tags['not:brand:wikidata'] ?? tags.nobrand),
+      chainKeys: readChainKeys(tags),
     };
   };
 }

@@ -26,10 +26,8 @@ export interface ListingRecord {
   hasCuisine: boolean;
   hasHoursTag: boolean;
   mentionsTerminal: boolean;
-  /** For a branch with a brand: the normalized names that other branches may go by. */
-  branchNames: string[];
-  /** A mapper has noted that it does not belong to the chain of the same name. */
-  isKnownIndependent: boolean;
+  /** Values that it shares with the other branches of its chain, if it has any. */
+  chainKeys: string[];
 }
 
 /** A way or relation whose geometry the file does not hold. */

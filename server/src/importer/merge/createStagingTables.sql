@@ -14,9 +14,8 @@ ALTER TABLE records
   ADD COLUMN has_cuisine boolean,
   ADD COLUMN has_hours_tag boolean,
   ADD COLUMN mentions_terminal boolean,
-  ADD COLUMN branch_names text[] COLLATE "C",
-  ADD COLUMN is_known_independent boolean;
+  ADD COLUMN chain_keys text[] COLLATE "C";
 
 CREATE TEMPORARY TABLE terminals (outline polygon, holes polygon[]) ON COMMIT DROP;
 
-CREATE TEMPORARY TABLE generic_words (word text) ON COMMIT DROP;
+CREATE TEMPORARY TABLE common_words (word text) ON COMMIT DROP;

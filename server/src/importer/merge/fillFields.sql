@@ -4,8 +4,8 @@ CREATE TEMPORARY TABLE members ON COMMIT DROP AS
 SELECT restaurant_id, records.*, row_number() OVER (
   PARTITION BY restaurant_id
   ORDER BY
-    dataset <> 'osm', last_checked_at DESC NULLS LAST, provider_id <> restaurant_id,
-    NOT is_confirming, provider_id
+    dataset <> 'osm', omission_reason IS NOT NULL, last_checked_at DESC NULLS LAST,
+    provider_id <> restaurant_id, provider_id
 ) AS rank
 FROM (
   SELECT provider_id, absorbed_id FROM merges UNION SELECT provider_id, provider_id FROM merges
@@ -17,15 +17,13 @@ ANALYZE members (restaurant_id);
 
 UPDATE records AS restaurant
 SET
-  (
-    address, phone, website_url, menu_url, brand, has_hours_tag, is_unconfirmed
-  ) = (
+  (address, phone, website_url, menu_url, brand, has_hours_tag, is_unconfirmed) = (
     SELECT
-      (array_remove(array_agg(address ORDER BY dataset <> 'osm', provider_id <> restaurant_id, rank), NULL))[1],
+      (array_remove(array_agg(address ORDER BY provider_id <> restaurant_id, rank), NULL))[1],
       (array_remove(array_agg(phone ORDER BY rank), NULL))[1],
       (array_remove(array_agg(website_url ORDER BY rank), NULL))[1],
       (array_remove(array_agg(menu_url ORDER BY rank), NULL))[1],
-      (array_remove(array_agg(brand ORDER BY rank), NULL))[1],
+      (array_remove(array_agg(brand ORDER BY rank) FILTER (WHERE dataset = restaurant.dataset), NULL))[1],
       bool_or(has_hours_tag),
       restaurant.is_unconfirmed AND NOT bool_or(is_confirming)
     FROM members

@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Client, QueryResult } from 'pg';
 
 import { loadSpool, type Spool } from './spool';
-import { GENERIC_WORDS } from '../../names/genericWords';
+import { COMMON_WORDS } from './commonWords';
 import type { ImportCounts } from '../summary';
 
 /** The SQL files of this directory that turn the staged records into the catalog, in order. */
@@ -26,7 +26,7 @@ async function runSqlFile(client: Client, name: string): Promise<QueryResult> {
 /** Replaces the catalog's rows with the merged records. `client` must be in a transaction. */
 export async function mergeRecords(client: Client, spool: Spool): Promise<ImportCounts> {
   await runSqlFile(client, 'createStagingTables');
-  await client.query('INSERT INTO generic_words SELECT unnest($1::text[])', [[...GENERIC_WORDS]]);
+  await client.query('INSERT INTO common_words SELECT unnest($1::text[])', [COMMON_WORDS]);
   await loadSpool(client, spool);
 
   for (const stepName of STEP_NAMES) {

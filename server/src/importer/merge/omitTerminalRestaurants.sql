@@ -1,7 +1,7 @@
 WITH inside_outline AS MATERIALIZED (
   SELECT provider_id
   FROM terminals
-  JOIN match_keys ON position <@ outline AND NOT position <@ ANY (holes)
+  JOIN match_keys ON is_target AND position <@ outline AND NOT position <@ ANY (holes)
 ),
 -- Where a file lacks the outline, a restaurant whose tags name the terminal stands in for it.
 markers AS MATERIALIZED (
@@ -17,7 +17,8 @@ near_marker AS (
   CROSS JOIN LATERAL (SELECT marker.degrees_per_meter * point(400, 0) AS margin) AS margins
   JOIN match_keys AS neighbor
     ON neighbor.position <@ box(marker.position - margin, marker.position + margin)
-  WHERE neighbor.location <-> marker.location <= 400
+  WHERE neighbor.is_target
+    AND neighbor.location <-> marker.location <= 400
     AND (neighbor.house_number IS NULL OR neighbor.house_number = marker.house_number)
 )
 UPDATE records

@@ -13,4 +13,4 @@ WHERE ctid IN (
 
 ALTER TABLE records ADD PRIMARY KEY (provider_id);
 
-ANALYZE records (provider_id, normalized_name, brand, dataset, omission_reason, mentions_terminal);
+ANALYZE records (provider_id, dataset, omission_reason, mentions_terminal);

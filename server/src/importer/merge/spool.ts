@@ -28,8 +28,7 @@ function convertToRecordRow(record: ListingRecord | UnlocatedRecord): object {
     has_cuisine: record.hasCuisine,
     has_hours_tag: record.hasHoursTag,
     mentions_terminal: record.mentionsTerminal,
-    branch_names: record.branchNames,
-    is_known_independent: record.isKnownIndependent,
+    chain_keys: record.chainKeys,
   };
 }
 

@@ -29,6 +29,7 @@ const CUISINES_BY_CATEGORY = new Map([
   ['coffee_roastery', 'coffee_shop'],
   ['coffee_shop', 'coffee_shop'],
   ['delicatessen', 'deli'],
+  ['pancake_house', 'pancake'],
   ['salad_bar', 'salad'],
   ['smoothie_juice_bar', 'juice'],
   ['steakhouse', 'steak_house'],

@@ -26,7 +26,10 @@ export const SPECIALTY_RULES: { pattern: RegExp; kinds: RestaurantKind[] }[] = [
 
 /** Words that show a meal even beside a specialty, as in "Donuts & Burgers". */
 export const MEAL_PATTERN =
-  /burger|\b(sandwich(es)?|panini|wraps?|deli(catessen)?|salads?|soups?|pizz(a|eria)|pasta|chicken|steaks?|bbq|barbecue|tacos?|burritos?|taqueria|empanadas?|kebab|sushi|poke|ramen|noodles?|pho|crepes?|brunch|lunch|diner|grille?|kitchen|restaurante?|bistro|eatery)\b/;
+  /burger|\b(sandwich(es)?|bagels?|panini|wraps?|deli(catessen)?|salads?|soups?|pizz(a|eria)|pasta|chicken|steaks?|bbq|barbecue|tacos?|burritos?|taqueria|empanadas?|kebab|sushi|poke|ramen|noodles?|pho|crepes?|brunch|lunch|diner|restaurante?)\b/;
+
+/** Words that show a meal unless the place has a specialty, as "Ice Cream & Pie Kitchen" does. */
+export const KITCHEN_PATTERN = /\b(bistro|eatery|gastropub|grille?|kitchen)\b/;
 
 /** Values of `cuisine` that name no food. */
 export const NON_FOOD_CUISINE_PATTERN =

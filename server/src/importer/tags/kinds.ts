@@ -1,13 +1,54 @@
 import { restaurantKindSchema, type RestaurantKind } from '@noshwheel/contract';
 
 import { readCuisines } from './cuisines';
-import { MEAL_PATTERN, NON_FOOD_CUISINE_PATTERN, SPECIALTY_RULES } from './kindRules';
+import { KITCHEN_PATTERN, MEAL_PATTERN, NON_FOOD_CUISINE_PATTERN, SPECIALTY_RULES } from './kindRules';
 import { readPlaceTypes } from './placeTypes';
 import { readTag, type Tags } from './readTag';
 import { normalizeName } from '../../names/normalizeName';
 
+interface KindEvidence {
+  tags: Tags;
+  /** Normalized, like `cuisines`. */
+  name: string;
+  cuisines: string[];
+  defaultKinds: RestaurantKind[];
+}
+
 function findSpecialtyKinds(words: string): RestaurantKind[] {
   return SPECIALTY_RULES.filter(rule => rule.pattern.test(words)).flatMap(rule => rule.kinds);
+}
+
+function isSpecialty(words = ''): boolean {
+  return findSpecialtyKinds(words).length > 0;
+}
+
+function servesMeals({ tags, name, cuisines, defaultKinds }: KindEvidence): boolean {
+  if (tags.food === 'no') {
+    return false;
+  }
+  if (MEAL_PATTERN.test(name)) {
+    return true;
+  }
+
+  // A cafe with sandwiches serves meals. A doughnut shop or a coffee chain with them does not.
+  const isIndependentCafe = defaultKinds.includes('coffee') && !tags.brand;
+  if (isSpecialty(name) && isSpecialty(cuisines[0]) && !isIndependentCafe) {
+    return false;
+  }
+  if (cuisines.some(cuisine => MEAL_PATTERN.test(cuisine))) {
+    return true;
+  }
+  if (defaultKinds.includes('meal')) {
+    // The cuisine outranks a name such as "Tea Garden".
+    return !isSpecialty(cuisines[0] ?? name);
+  }
+
+  // For these, cuisine=italian only says where the coffee or the pastry comes from.
+  if (defaultKinds.includes('dessert') || isSpecialty(name) || isSpecialty(cuisines[0])) {
+    return false;
+  }
+  const hasKitchenTag = Boolean(tags.food ?? tags['opening_hours:kitchen']);
+  return hasKitchenTag || cuisines.length > 0 || KITCHEN_PATTERN.test(name);
 }
 
 /** Returns no kind for a place with no sign of food, such as most bars. */
@@ -18,24 +59,13 @@ export function readKinds(tags: Tags): RestaurantKind[] {
     .filter(cuisine => !NON_FOOD_CUISINE_PATTERN.test(cuisine));
   const defaultKinds = readPlaceTypes(tags).flatMap(({ defaultKind }) => defaultKind ?? []);
 
-  // A name such as "Tea Garden" or "The Juice Joint" says little about a restaurant that has a
-  // cuisine, or about a bar. It does about a cafe: "Koko Coffee" with cuisine=japanese.
+  // A name says little about a restaurant that has a cuisine, or about a bar.
   const isNameRelevant = defaultKinds.some(kind => kind !== 'meal' || cuisines.length === 0);
-  const nameKinds = isNameRelevant ? findSpecialtyKinds(name) : [];
-  const specialtyKinds = [...cuisines.flatMap(findSpecialtyKinds), ...nameKinds];
-
-  const isSpecialist =
-    defaultKinds.includes('dessert') ||
-    nameKinds.length > 0 ||
-    findSpecialtyKinds(cuisines[0] ?? '').length > 0;
-  const servesFood =
-    defaultKinds.includes('meal') ||
-    cuisines.length > 0 ||
-    Boolean(tags.food ?? tags['opening_hours:kitchen']);
-  const namesMeal = [name, ...cuisines].some(words => MEAL_PATTERN.test(words));
-  const servesMeals = tags.food !== 'no' && (namesMeal || (servesFood && !isSpecialist));
+  const specialtyKinds = (isNameRelevant ? [name, ...cuisines] : cuisines).flatMap(findSpecialtyKinds);
 
   return restaurantKindSchema.options.filter(kind =>
-    kind === 'meal' ? servesMeals : defaultKinds.includes(kind) || specialtyKinds.includes(kind),
+    kind === 'meal'
+      ? servesMeals({ tags, name, cuisines, defaultKinds })
+      : defaultKinds.includes(kind) || specialtyKinds.includes(kind),
   );
 }

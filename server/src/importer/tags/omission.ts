@@ -1,4 +1,4 @@
-import { readTag, readTagValues, type Tags } from './readTag';
+import { readTagValues, type Tags } from './readTag';
 import type { OmissionReason } from '../importRecord';
 
 interface OmissionRule {
