@@ -1,10 +1,12 @@
 import { createCatalogSource } from '.';
-import { createCatalogCriteria, createListing } from '../../../test/catalogFixtures';
+import {
+  CATALOG_CONTEXT,
+  createCatalogCriteria,
+  createListing,
+} from '../../../test/catalogFixtures';
 import { startDatabaseProxy } from '../../../test/databaseProxy';
 import { lockTable } from '../../../test/tableLock';
 import { createTestDatabase } from '../../../test/testDatabase';
-
-const CONTEXT = { now: new Date('2027-01-08T17:00:00Z'), clientKey: 'client' };
 
 let database;
 let proxy;
@@ -22,11 +24,12 @@ afterEach(async () => {
   await database.drop();
 });
 
-const search = criteria => source.searchRestaurants(createCatalogCriteria(criteria), CONTEXT);
+const searchRestaurants = criteria =>
+  source.searchRestaurants(createCatalogCriteria(criteria), CATALOG_CONTEXT);
 
 const METHODS = [
-  ['searchRestaurants', search],
-  ['getRestaurant', () => source.getRestaurant('osm-node-1', CONTEXT)],
+  ['searchRestaurants', searchRestaurants],
+  ['getRestaurants', () => source.getRestaurants(['osm-node-1'], CATALOG_CONTEXT)],
   ['checkHealth', () => source.checkHealth()],
 ];
 
@@ -49,11 +52,11 @@ describe('without a catalog', () => {
   });
 
   it('serves the first import without a restart', async () => {
-    await search().catch(() => {});
+    await searchRestaurants().catch(() => {});
 
     await database.seed([createListing()]);
 
-    expect((await search()).results).toHaveLength(1);
+    expect((await searchRestaurants()).results).toHaveLength(1);
   });
 });
 
@@ -68,16 +71,16 @@ describe('with a catalog', () => {
     const databaseName = new URL(database.databaseUrl).pathname.slice(1);
     await database.query(`ALTER DATABASE ${databaseName} SET default_transaction_read_only = on`);
 
-    expect((await search()).results).toHaveLength(1);
+    expect((await searchRestaurants()).results).toHaveLength(1);
   });
 
   it('gives two instances the same results', async () => {
     const otherSource = createCatalogSource(database);
 
-    const otherPage = await otherSource.searchRestaurants(createCatalogCriteria(), CONTEXT);
+    const otherPage = await otherSource.searchRestaurants(createCatalogCriteria(), CATALOG_CONTEXT);
     await otherSource.close();
 
-    expect(await search()).toEqual(otherPage);
+    expect(await searchRestaurants()).toEqual(otherPage);
   });
 
   it.each(METHODS)('%s is unavailable while the database is down', async (_name, call) => {
@@ -90,38 +93,38 @@ describe('with a catalog', () => {
     const lock = await lockTable(database, 'restaurants');
     const stopping = lock.waitForBlockedQuery().then(proxy.stop).then(lock.release);
 
-    await expectUnavailable(search(), 'the catalog query failed');
+    await expectUnavailable(searchRestaurants(), 'the catalog query failed');
     await stopping;
   });
 
   it('recovers when the database is back', async () => {
-    await search();
+    await searchRestaurants();
     await proxy.stop();
-    await search().catch(() => {});
+    await searchRestaurants().catch(() => {});
 
     await proxy.restart();
 
-    expect((await search()).results).toHaveLength(1);
+    expect((await searchRestaurants()).results).toHaveLength(1);
   });
 
   it('cancels a stalled query', async () => {
     const lock = await lockTable(database, 'restaurants');
 
-    await expectUnavailable(search().finally(lock.release), 'statement_timeout');
+    await expectUnavailable(searchRestaurants().finally(lock.release), 'statement_timeout');
   });
 
   it('abandons a query when the database does not respond', async () => {
-    await search();
+    await searchRestaurants();
 
     proxy.stall();
 
-    await expectUnavailable(search(), 'timeout');
+    await expectUnavailable(searchRestaurants(), 'timeout');
   });
 
   it('omits query parameters from an error message', async () => {
     // PostgreSQL's own message quotes the rejected value.
     await expectUnavailable(
-      search({ offset: 42.3576 }),
+      searchRestaurants({ offset: 42.3576 }),
       /^the catalog query failed with error code 22P02$/,
     );
   });

@@ -43,6 +43,9 @@ const MESSAGES_BY_ERROR_CODE: Record<string, string> = {
 
 /** An error with a code may quote query parameters or DATABASE_URL, so only its code is used. */
 function describeError({ code, message }: NodeJS.ErrnoException): string {
+  if (message.includes('client password must be')) {
+    return 'DATABASE_URL has no password, and the database requires one';
+  }
   if (code === undefined) {
     return `the catalog query failed: ${message}`;
   }

@@ -1,33 +1,33 @@
-import { createCatalogSource } from '.';
 import {
+  CATALOG_CONTEXT,
   createCatalogCriteria,
   createListing,
   createDailySchedule,
 } from '../../../test/catalogFixtures';
-import { createTestDatabase } from '../../../test/testDatabase';
+import { createTestCatalog } from '../../../test/testCatalog';
 import { evaluateSchedule } from '../../openingHours/evaluateSchedule';
 
-let database;
-let source;
+let catalog;
 
 beforeAll(async () => {
-  database = await createTestDatabase();
-  source = createCatalogSource(database);
+  catalog = await createTestCatalog();
 });
 
-afterAll(async () => {
-  await source.close();
-  await database.drop();
-});
+afterAll(() => catalog.drop());
 
 const createContext = timestamp => ({ now: new Date(timestamp), clientKey: 'client' });
 
 async function searchNames(timestamp, criteria = {}) {
-  const page = await source.searchRestaurants(
-    createCatalogCriteria(criteria),
-    createContext(timestamp),
+  const page = await catalog.source.searchRestaurants(
+    createCatalogCriteria({ openAt: new Date(timestamp), ...criteria }),
+    CATALOG_CONTEXT,
   );
   return page.results.map(result => result.name).sort();
+}
+
+async function getRestaurant(providerId, context) {
+  const { results } = await catalog.source.getRestaurants([providerId], context);
+  return results[0];
 }
 
 const createLocalRange = (start, end) => ({
@@ -39,7 +39,7 @@ describe('weekly hours', () => {
   const lunch = createListing({ name: 'Lunch', schedule: createDailySchedule(11, 15) });
 
   beforeAll(() =>
-    database.seed([
+    catalog.seed([
       lunch,
       createListing({ name: 'Late', schedule: createDailySchedule(18, 26) }),
       createListing({
@@ -67,10 +67,18 @@ describe('weekly hours', () => {
     expect(names).toEqual(['Lunch', 'Unknown']);
   });
 
+  it('reports isClosed for the present, not for openAt', async () => {
+    const criteria = createCatalogCriteria({ openAt: new Date('2027-01-08T19:00:00-05:00') });
+
+    const { results } = await catalog.source.searchRestaurants(criteria, CATALOG_CONTEXT);
+
+    expect(results).toMatchObject([{ name: 'Late', isClosed: true }]);
+  });
+
   it('gets a closed restaurant with its next opening time', async () => {
     const context = createContext('2027-01-08T21:40:00-05:00');
 
-    const restaurant = await source.getRestaurant(lunch.providerId, context);
+    const restaurant = await getRestaurant(lunch.providerId, context);
 
     expect(restaurant.isClosed).toBe(true);
     expect(restaurant.openIntervals[0].opensAt).toBe('2027-01-09T11:00:00-05:00');
@@ -87,7 +95,7 @@ describe('dated hours', () => {
     },
   });
 
-  beforeAll(() => database.seed([seasonal]));
+  beforeAll(() => catalog.seed([seasonal]));
 
   it.each([
     ['open on a listed date', '2027-01-08', false, ['Seasonal']],
@@ -101,7 +109,7 @@ describe('dated hours', () => {
   });
 
   it('has null openIntervals after the period', async () => {
-    const restaurant = await source.getRestaurant(seasonal.providerId, createContext('2027-02-05'));
+    const restaurant = await getRestaurant(seasonal.providerId, createContext('2027-02-05'));
 
     expect(restaurant).toMatchObject({ isClosed: false, openIntervals: null });
   });
@@ -113,9 +121,9 @@ describe('dated hours that span the window', () => {
     const schedule = { openRanges: [year], unknownRanges: [], datedPeriod: year };
     const restaurant = createListing({ schedule });
     const context = createContext('2027-03-06T23:59:00-05:00');
-    await database.seed([restaurant]);
+    await catalog.seed([restaurant]);
 
-    expect(await source.getRestaurant(restaurant.providerId, context)).toMatchObject(
+    expect(await getRestaurant(restaurant.providerId, context)).toMatchObject(
       evaluateSchedule(schedule, restaurant.timeZone, context.now),
     );
   });
@@ -124,7 +132,7 @@ describe('dated hours that span the window', () => {
 describe('time zones', () => {
   it('evaluates each restaurant of one search in its own time zone', async () => {
     const schedule = createDailySchedule(11, 15);
-    await database.seed([
+    await catalog.seed([
       createListing({ name: 'Eastern', timeZone: 'America/New_York', schedule }),
       createListing({ name: 'Central', timeZone: 'America/Chicago', schedule }),
     ]);
@@ -138,7 +146,7 @@ describe('time zones', () => {
       unknownRanges: [],
       datedPeriod: null,
     };
-    await database.seed([
+    await catalog.seed([
       createListing({ name: 'Monday', timeZone: 'Pacific/Guam', schedule }),
       createListing({ name: 'Still Sunday', timeZone: 'Pacific/Honolulu', schedule }),
     ]);
@@ -155,7 +163,7 @@ describe('time zones', () => {
     const restaurants = [1, 1.5, 2, 2.5, 3]
       .flatMap(hour => [createDailySchedule(18, 24 + hour), createDailySchedule(hour, 12)])
       .map(schedule => createListing({ timeZone, schedule }));
-    await database.seed(restaurants);
+    await catalog.seed(restaurants);
 
     for (let minute = -90; minute <= 90; minute += 10) {
       const now = new Date(Date.parse(changeAt) + minute * 60_000);
