@@ -6,9 +6,12 @@ const TEST_FILES = ['**/*.test.*', '**/*.bench.tsx', '__tests__/**', 'server/tes
 /** Libraries that the `Services` interface wraps. */
 const NATIVE_LIBRARIES = [
   '@d11/react-native-fast-image',
+  '@dr.pogodin/react-native-fs',
   '@react-native-async-storage/async-storage',
+  '@react-native-clipboard/clipboard',
   '@react-native-community/geolocation',
   '@react-native-community/netinfo',
+  '@react-native-documents/picker',
   '@sentry/react-native',
   'react-native-config',
   'react-native-get-random-values',

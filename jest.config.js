@@ -1,6 +1,7 @@
 /** Packages that publish ES modules, JSX or Flow, which Jest cannot load untransformed. */
 const UNTRANSPILED_APP_PACKAGES = [
   'react-native',
+  '@borewit',
   '@react-native',
   '@react-navigation',
   '@reduxjs',

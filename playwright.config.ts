@@ -3,7 +3,7 @@ import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
 // Not 8082, so the tests can run beside `npm run dev`.
-const PREVIEW_PORT = 8083;
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? 8083;
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
 function findChromium(): string {

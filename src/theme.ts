@@ -79,6 +79,16 @@ export const CATEGORY_TINTS = {
   orange: '#FF8A3D',
 };
 
+/** The user's position on a map, as the system's maps draw it. */
+export const USER_DOT_STYLE = {
+  width: 20,
+  height: 20,
+  borderWidth: 3,
+  borderRadius: 10,
+  borderColor: '#FFFFFF',
+  backgroundColor: '#2B7BF3',
+};
+
 // One family per weight: with `fontWeight`, Android falls back to the system font.
 export const FONTS = {
   regular: 'Poppins-Regular',

@@ -1,4 +1,8 @@
-import type { LocationPermission, PositionResult } from '../../src/services/Services';
+import type {
+  FileSaveOutcome,
+  LocationPermission,
+  PositionResult,
+} from '../../src/services/Services';
 
 const BEVERLY_HILLS = { latitude: 34.0736204, longitude: -118.4003563 };
 
@@ -11,7 +15,12 @@ export class FakeDevice {
   position: PositionResult = { status: 'success', coordinates: BEVERLY_HILLS };
   hasMap = true;
   canOpenUrls = true;
+  /** Null cancels the picker, and a null `content` cannot be read. */
+  fileToPick: { name: string; content: string | Uint8Array | null } | null = null;
+  saveOutcome: FileSaveOutcome = 'saved';
+  clipboardText = '';
   soundPlayCount = 0;
+  readonly savedFiles: { name: string; text: string }[] = [];
   readonly openedSettings: ('permission' | 'location')[] = [];
   readonly openedUrls: string[] = [];
   readonly sharedTexts: string[] = [];

@@ -1,49 +1,83 @@
+import type { Coordinates } from '@noshwheel/contract';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
-import { type ReactElement, useEffect, useImperativeHandle, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
+import { getBoundingRegion, getStillRegion, PIN_CLEARANCE } from '../../src/services/mapBounds';
 import type { PinMapProps } from '../../src/services/PlatformComponents';
+import { USER_DOT_STYLE } from '../../src/theme';
 
 const PIN_SIZE = 44;
+const DOT_RADIUS = USER_DOT_STYLE.borderRadius;
 const GRID_SIZE = 56;
 
 /** A draggable grid with pins. */
 export function FakePinMap({
   initialRegion,
   pins,
+  userPosition,
+  padding: { top = 0, bottom = 0 } = {},
+  isStill = false,
   onCenterChange,
   onPinPress,
   ref,
 }: PinMapProps): ReactElement {
-  const [region, setRegion] = useState(initialRegion);
-  const [size, setSize] = useState({ width: 390, height: 300 });
-  const pointsPerLatitude = size.height / region.latitudeDelta;
-  const pointsPerLongitude = size.height / region.longitudeDelta;
+  const stillRegion = getStillRegion(pins, userPosition);
+  const [movableRegion, setRegion] = useState(initialRegion ?? stillRegion);
+  const [{ width, height }, setSize] = useState({ width: 390, height: 600 });
+  const region = isStill ? stillRegion : movableRegion;
+  const margin = isStill ? 0 : 2 * PIN_CLEARANCE.top;
+  const pointsPerDegree = Math.min(
+    Math.max(height - top - bottom - margin, 1) / region.latitudeDelta,
+    (width - margin) / region.longitudeDelta,
+  );
 
-  useImperativeHandle(ref, () => ({ showRegion: setRegion }));
-  useEffect(() => onCenterChange(region), [onCenterChange, region]);
+  useImperativeHandle(ref, () => ({
+    showRegion: setRegion,
+    fitCoordinates: points => points[0] && setRegion(getBoundingRegion(points)),
+  }));
+  const reportCenter = useEffectEvent((center: Coordinates) => onCenterChange?.(center));
+  const { latitude, longitude } = region;
+  useEffect(() => {
+    reportCenter({ latitude, longitude });
+  }, [latitude, longitude]);
+
+  /** Positions a view so that its point (`anchorX`, `anchorY`) lies on `point`. */
+  function getPositionStyle(point: Coordinates, anchorX: number, anchorY: number): ViewStyle {
+    return {
+      position: 'absolute',
+      left: width / 2 + (point.longitude - longitude) * pointsPerDegree - anchorX,
+      top: (height + top - bottom) / 2 - (point.latitude - latitude) * pointsPerDegree - anchorY,
+    };
+  }
 
   const drag = Gesture.Pan()
+    .enabled(!isStill)
     .runOnJS(true)
     .onChange(({ changeX, changeY }) =>
       setRegion(previous => ({
         ...previous,
-        latitude: previous.latitude + changeY / pointsPerLatitude,
-        longitude: previous.longitude - changeX / pointsPerLongitude,
+        latitude: previous.latitude + changeY / pointsPerDegree,
+        longitude: previous.longitude - changeX / pointsPerDegree,
       })),
     );
 
   return (
     <GestureDetector gesture={drag}>
-      <View testID="map" onLayout={event => setSize(event.nativeEvent.layout)} style={styles.map}>
+      <View
+        testID="map"
+        aria-hidden={isStill}
+        onLayout={event => setSize(event.nativeEvent.layout)}
+        style={styles.map}
+      >
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <Defs>
             <Pattern
               id="grid"
-              x={(-region.longitude * pointsPerLongitude) % GRID_SIZE}
-              y={(region.latitude * pointsPerLatitude) % GRID_SIZE}
+              x={(-longitude * pointsPerDegree) % GRID_SIZE}
+              y={(latitude * pointsPerDegree) % GRID_SIZE}
               width={GRID_SIZE}
               height={GRID_SIZE}
               patternUnits="userSpaceOnUse"
@@ -57,21 +91,24 @@ export function FakePinMap({
           </Defs>
           <Rect width="100%" height="100%" fill="url(#grid)" />
         </Svg>
-        {pins.map(pin => {
-          const x = size.width / 2 + (pin.longitude - region.longitude) * pointsPerLongitude;
-          const y = size.height / 2 - (pin.latitude - region.latitude) * pointsPerLatitude;
-          return (
-            <Pressable
-              key={pin.id}
-              role="button"
-              aria-label={pin.accessibilityLabel}
-              onPress={() => onPinPress(pin.id)}
-              style={[styles.pin, { left: x - PIN_SIZE / 2, top: y - PIN_SIZE }]}
-            >
-              <MapPinIcon size={32} color="white" fill={pin.color} strokeWidth={1.5} />
-            </Pressable>
-          );
-        })}
+        {userPosition && (
+          <View
+            testID="user-position"
+            style={[USER_DOT_STYLE, getPositionStyle(userPosition, DOT_RADIUS, DOT_RADIUS)]}
+          />
+        )}
+        {pins.map(pin => (
+          <Pressable
+            key={pin.id}
+            role="button"
+            aria-label={[`Pin for ${pin.title}`, pin.description].filter(Boolean).join(', ')}
+            disabled={isStill}
+            onPress={() => onPinPress?.(pin.id)}
+            style={[styles.pin, getPositionStyle(pin, PIN_SIZE / 2, PIN_SIZE)]}
+          >
+            <MapPinIcon size={32} color="white" fill={pin.color} strokeWidth={1.5} />
+          </Pressable>
+        ))}
       </View>
     </GestureDetector>
   );
@@ -79,11 +116,5 @@ export function FakePinMap({
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden', backgroundColor: '#E6EBE3' },
-  pin: {
-    position: 'absolute',
-    width: PIN_SIZE,
-    height: PIN_SIZE,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
+  pin: { width: PIN_SIZE, height: PIN_SIZE, alignItems: 'center', justifyContent: 'flex-end' },
 });

@@ -1,7 +1,11 @@
+import { textEncode } from '@borewit/text-codec';
+
 import { FakePhoto, FakeSkeleton, FakeWebPage } from './fakeComponents';
 import type { FakeDevice } from './FakeDevice';
 import { FakePinMap } from './FakePinMap';
-import type { KeyValueStorage, Services } from '../../src/services/Services';
+import { version } from '../../app.json';
+import type { FileService, KeyValueStorage, Services } from '../../src/services/Services';
+import { decodeTextFile } from '../../src/services/textFile';
 
 function createFakeStorage(items: Map<string, string>): KeyValueStorage {
   return {
@@ -15,9 +19,29 @@ function createFakeStorage(items: Map<string, string>): KeyValueStorage {
   };
 }
 
+function createFakeFiles(device: FakeDevice): FileService {
+  return {
+    async pickTextFile(maxByteCount) {
+      if (device.fileToPick === null) {
+        return { status: 'canceled' };
+      }
+      const { name, content } = device.fileToPick;
+      const bytes = typeof content === 'string' ? textEncode(content) : content;
+      return bytes ? decodeTextFile(name, bytes, maxByteCount) : { status: 'unreadable', name };
+    },
+    async saveTextFile(name, text) {
+      if (device.saveOutcome === 'saved') {
+        device.savedFiles.push({ name, text });
+      }
+      return device.saveOutcome;
+    },
+  };
+}
+
 export function createFakeServices(device: FakeDevice, apiBaseUrl: string): Services {
   return {
     apiBaseUrl,
+    appVersion: version,
     storage: createFakeStorage(device.storedItems),
     location: {
       checkPermission: async () => device.permission,
@@ -55,6 +79,8 @@ export function createFakeServices(device: FakeDevice, apiBaseUrl: string): Serv
         device.sharedTexts.push(text);
       },
     },
+    files: createFakeFiles(device),
+    clipboard: { readText: async () => device.clipboardText },
     crashReporter: { captureError: error => device.capturedErrors.push(error) },
     announceMessage: message => device.announcements.push(message),
     getRandomBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),

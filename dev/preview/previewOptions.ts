@@ -1,4 +1,15 @@
+import { coordinatesSchema } from '@noshwheel/contract';
 import { z } from 'zod';
+
+import type { PositionResult } from '../../src/services/Services';
+
+const positionSchema = z.string().transform((text): PositionResult => {
+  if (text === 'timeout') {
+    return { status: 'timeout' };
+  }
+  const [latitude, longitude] = text.split(',').map(Number);
+  return { status: 'success', coordinates: coordinatesSchema.parse({ latitude, longitude }) };
+});
 
 /** The page's query string selects the device's state, such as `?permission=blocked`. */
 const optionsSchema = z.object({
@@ -6,7 +17,7 @@ const optionsSchema = z.object({
   permission: z
     .enum(['precise', 'approximate', 'denied', 'blocked', 'servicesOff'])
     .default('precise'),
-  position: z.literal('timeout').optional(),
+  position: positionSchema.optional(),
   map: z.literal('none').optional(),
   fontScale: z.coerce.number().optional(),
 });

@@ -1,16 +1,15 @@
 import type { PreviewOptions } from './previewOptions';
 import type { Services } from '../../src/services/Services';
 import { createFakeServices } from '../fakeServices';
+import { browserFiles } from './browserFiles';
 import { FakeDevice } from '../fakeServices/FakeDevice';
 
-/** The fake services, with the browser's storage, network state, tabs and clipboard. */
+/** The fake services, with the browser's storage, network state, tabs, files and clipboard. */
 export function createPreviewServices(options: PreviewOptions): Services {
   const device = new FakeDevice();
   device.permission = options.permission;
   device.hasMap = options.map !== 'none';
-  if (options.position) {
-    device.position = { status: options.position };
-  }
+  device.position = options.position ?? device.position;
 
   window.addEventListener('online', () => device.setOffline(false));
   window.addEventListener('offline', () => device.setOffline(true));
@@ -22,6 +21,8 @@ export function createPreviewServices(options: PreviewOptions): Services {
       setItem: async (key, value) => localStorage.setItem(key, value),
       removeItem: async key => localStorage.removeItem(key),
     },
+    files: browserFiles,
+    clipboard: { readText: () => navigator.clipboard.readText().catch(() => '') },
     linking: {
       async openUrl(url) {
         window.open(url, '_blank', 'noopener');

@@ -3,25 +3,35 @@ import type { ComponentType, ReactElement, Ref } from 'react';
 
 import type { MapRegion } from '../utils/search/mapRegion';
 
+/** A screen reader speaks `title` and `description`, and the pin's callout shows them. */
 export interface MapPin extends Coordinates {
   id: string;
   title: string;
-  accessibilityLabel: string;
+  description?: string;
   color: string;
 }
 
 export interface PinMapProps {
-  /** Read once, on mount. */
-  initialRegion: MapRegion;
+  /** Read once, on mount. Required unless `isStill`. */
+  initialRegion?: MapRegion;
   pins: MapPin[];
+  /** Drawn as a dot. */
+  userPosition?: Coordinates | null;
+  /** The edges that controls cover, in points. The center and the handle refer to the rest. */
+  padding?: { top?: number; bottom?: number };
+  /** Frames `pins` and `userPosition`, takes no touches and is hidden from screen readers. */
+  isStill?: boolean;
   /** Called when the map comes to rest, whether or not a gesture moved it. */
-  onCenterChange: (center: Coordinates) => void;
-  onPinPress: (pinId: string) => void;
+  onCenterChange?: (center: Coordinates) => void;
+  onPinPress?: (pinId: string) => void;
   ref?: Ref<PinMapHandle>;
 }
 
+/** The last request that is made before the map is ready is applied when it is. */
 export interface PinMapHandle {
   showRegion(region: MapRegion): void;
+  /** Shows a whole pin at each of `points`. Does nothing when `points` is empty. */
+  fitCoordinates(points: Coordinates[]): void;
 }
 
 export interface WebPageProps {

@@ -52,6 +52,28 @@ export interface LinkingService {
   shareText(text: string): Promise<void>;
 }
 
+export type FileFailure = 'tooLarge' | 'binary' | 'unreadable';
+
+/** `name` is empty when the system does not report one. */
+export type FilePickResult =
+  | { status: 'success'; name: string; text: string }
+  | { status: FileFailure; name: string }
+  | { status: 'canceled' };
+
+export type FileSaveOutcome = 'saved' | 'canceled' | 'failed';
+
+/** Both functions open a system dialog, leave no copy behind and never reject. */
+export interface FileService {
+  /** Decodes UTF-8, UTF-16LE and Windows-1252. A file over `maxByteCount` is not read. */
+  pickTextFile(maxByteCount: number): Promise<FilePickResult>;
+  saveTextFile(name: string, text: string): Promise<FileSaveOutcome>;
+}
+
+export interface ClipboardService {
+  /** Resolves to an empty string when there is no text or the user declines, and never rejects. */
+  readText(): Promise<string>;
+}
+
 export interface CrashReporter {
   captureError(error: unknown): void;
 }
@@ -59,12 +81,16 @@ export interface CrashReporter {
 /** Everything that only a phone provides. The entry point passes an implementation to `App`. */
 export interface Services {
   apiBaseUrl: string;
+  /** From app.json. */
+  appVersion: string;
   storage: KeyValueStorage;
   location: LocationService;
   network: NetworkService;
   haptics: HapticsService;
   sound: SoundService;
   linking: LinkingService;
+  files: FileService;
+  clipboard: ClipboardService;
   crashReporter: CrashReporter;
   /** Has the screen reader speak `message`. */
   announceMessage: (message: string) => void;

@@ -61,7 +61,7 @@ export function SearchResultMap({
       latitude: result.latitude,
       longitude: result.longitude,
       title: result.name,
-      accessibilityLabel: `Pin for ${result.name}${isOnWheel ? ', on the wheel' : ''}`,
+      description: isOnWheel ? 'On the wheel' : undefined,
       color: isOnWheel ? colors.primary : colors.selectedChip,
     };
   });

@@ -1,51 +1,99 @@
-import { type ReactElement, useImperativeHandle, useRef } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import type { Coordinates } from '@noshwheel/contract';
+import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Config } from 'react-native-config';
 import MapView, { Marker } from 'react-native-maps';
 
+import { USER_DOT_STYLE } from '../../theme';
+import type { MapRegion } from '../../utils/search/mapRegion';
+import { getBoundingRegion, getStillRegion, PIN_CLEARANCE } from '../mapBounds';
 import type { PinMapProps } from '../PlatformComponents';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 /** Google Maps crashes the Android app when it mounts without a key. iOS uses Apple Maps. */
 export function isMapAvailable(): boolean {
   return Platform.OS === 'ios' || Boolean(Config.GOOGLE_MAPS_API_KEY);
 }
 
+function getCorners(region: MapRegion): Coordinates[] {
+  return [-0.5, 0.5].map(offset => ({
+    latitude: region.latitude + offset * region.latitudeDelta,
+    longitude: region.longitude + offset * region.longitudeDelta,
+  }));
+}
+
 export function PinMap({
   initialRegion,
   pins,
+  userPosition,
+  padding,
+  isStill = false,
   onCenterChange,
   onPinPress,
   ref,
 }: PinMapProps): ReactElement {
   const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [hasSize, setHasSize] = useState(false);
+  const [requestedRegion, setRequestedRegion] = useState<MapRegion | null>(null);
 
   useImperativeHandle(ref, () => ({
-    showRegion: region => mapRef.current?.animateToRegion(region),
+    // The copy makes a repeated request move the map again.
+    showRegion: region => setRequestedRegion({ ...region }),
+    fitCoordinates: points => setRequestedRegion(points[0] ? getBoundingRegion(points) : null),
   }));
 
+  // Android drops a camera command before the map is ready, and throws on one while it has no size.
+  useEffect(() => {
+    if (isReady && hasSize && requestedRegion) {
+      mapRef.current?.fitToCoordinates(getCorners(requestedRegion), { edgePadding: PIN_CLEARANCE });
+    }
+  }, [isReady, hasSize, requestedRegion]);
+
   return (
-    <MapView
-      ref={mapRef}
-      style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
-      onRegionChangeComplete={({ latitude, longitude }) => onCenterChange({ latitude, longitude })}
-      moveOnMarkerPress={false}
-      toolbarEnabled={false}
-      pitchEnabled={false}
-      rotateEnabled={false}
-    >
-      {pins.map(pin => (
-        <Marker
-          key={pin.id}
-          coordinate={{ latitude: pin.latitude, longitude: pin.longitude }}
-          title={pin.title}
-          accessibilityLabel={pin.accessibilityLabel}
-          // Android uses only the hue of this color.
-          pinColor={pin.color}
-          tracksViewChanges={false}
-          onPress={() => onPinPress(pin.id)}
-        />
-      ))}
-    </MapView>
+    <View aria-hidden={isStill} style={[StyleSheet.absoluteFill, isStill && styles.still]}>
+      <MapView
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        initialRegion={initialRegion}
+        region={isStill ? getStillRegion(pins, userPosition) : undefined}
+        // Also keeps the provider's logo and legal link visible, as its terms require.
+        mapPadding={{ top: 0, right: 0, bottom: 0, left: 0, ...padding }}
+        onLayout={event => setHasSize(event.nativeEvent.layout.height > 0)}
+        onMapReady={() => setIsReady(true)}
+        onRegionChangeComplete={({ latitude, longitude }) =>
+          onCenterChange?.({ latitude, longitude })
+        }
+        moveOnMarkerPress={false}
+        toolbarEnabled={false}
+        pitchEnabled={false}
+        rotateEnabled={false}
+      >
+        {/* `showsUserLocation` would track the device, and on iOS prompt for the permission. */}
+        {userPosition && (
+          <Marker coordinate={userPosition} title="Your position" anchor={CENTER_ANCHOR}>
+            <View style={USER_DOT_STYLE} />
+          </Marker>
+        )}
+        {pins.map(pin => (
+          <Marker
+            key={pin.id}
+            coordinate={{ latitude: pin.latitude, longitude: pin.longitude }}
+            // Screen readers speak these two. `accessibilityLabel` never reaches the native marker.
+            title={pin.title}
+            description={pin.description}
+            // Android uses only the hue of this color.
+            pinColor={pin.color}
+            tracksViewChanges={false}
+            onPress={() => onPinPress?.(pin.id)}
+          />
+        ))}
+      </MapView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  still: { pointerEvents: 'none' },
+});
