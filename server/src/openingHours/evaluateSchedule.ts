@@ -1,7 +1,7 @@
 import { OPEN_INTERVALS_WINDOW_MS, type OpenInterval, type Restaurant } from '@noshwheel/contract';
 
 import { expandSchedule } from './expandSchedule';
-import { getEpochDay, getLocalMinute, MINUTES_PER_DAY, MS_PER_MINUTE } from './localTime';
+import { getEpochDay, getLocalMinute, MINUTES_PER_DAY } from './localTime';
 import { subtractRanges, type MinuteRange } from './ranges';
 import type { Schedule } from './schedule';
 import { formatLocalMinute } from './timestamps';

@@ -3,7 +3,7 @@ import { clipRanges, mergeRanges, shiftRanges, subtractRanges, type MinuteRange 
 import type { Schedule, SpecialDay } from './schedule';
 
 /** Ranges in local minutes. */
-type LocalRanges = Pick<Schedule, 'openRanges' | 'unknownRanges'>;
+export type LocalRanges = Pick<Schedule, 'openRanges' | 'unknownRanges'>;
 
 function repeatWeekly(weekRanges: MinuteRange[], period: MinuteRange): MinuteRange[] {
   const ranges: MinuteRange[] = [];

@@ -48,6 +48,10 @@ export function sliceRanges(
   return clipRanges(shiftRanges(ranges, -origin), { startMinute: 0, endMinute: minuteCount });
 }
 
+export function intersectRanges(first: MinuteRange[], second: MinuteRange[]): MinuteRange[] {
+  return first.flatMap(range => clipRanges(second, range));
+}
+
 /** Returns the parts of `ranges` that lie outside all of `removedRanges`. */
 export function subtractRanges(ranges: MinuteRange[], removedRanges: MinuteRange[]): MinuteRange[] {
   return ranges.flatMap(range => {

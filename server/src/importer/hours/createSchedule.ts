@@ -1,62 +1,111 @@
-import { OPEN_INTERVALS_WINDOW_MS } from '@noshwheel/contract';
-
-import { parseOpeningHours, type ParsedOpeningHours } from './parseOpeningHours';
+import type { Calendar } from './createCalendar';
+import { expandRules, getPossibleRanges, type CalendarRule } from './expandRules';
+import { readRules } from './readRules';
+import type { ServiceType } from './timeMistakes';
+import type { LocalRanges } from '../../openingHours/expandSchedule';
 import {
   getEpochDay,
   getWeekStart,
   MINUTES_PER_DAY,
   MINUTES_PER_WEEK,
-  MS_PER_DAY,
 } from '../../openingHours/localTime';
-import { mergeRanges, sliceRanges, type MinuteRange } from '../../openingHours/ranges';
+import {
+  clipRanges,
+  intersectRanges,
+  shiftRanges,
+  subtractRanges,
+  type MinuteRange,
+} from '../../openingHours/ranges';
 import type { Schedule } from '../../openingHours/schedule';
 
-/** Days from the import for which hours that differ between weeks are known. */
-const DATED_DAY_COUNT = 390;
+/** Everything about a restaurant that its schedule depends on. */
+export interface ScheduleInput {
+  openingHours: string | undefined;
+  kitchenHours: string | undefined;
+  countryCode: string;
+  serviceType: ServiceType;
+}
 
-const WINDOW_DAY_COUNT = OPEN_INTERVALS_WINDOW_MS / MS_PER_DAY;
+/** OpenStreetMap's limit for a tag value. */
+const MAX_VALUE_LENGTH = 255;
 
-/** Returns, in local minutes, the ranges that overlap the days `firstDay` to `lastDay`. */
-function expandDays(hours: ParsedOpeningHours, firstDay: number, lastDay: number): MinuteRange[] {
-  const ranges: MinuteRange[] = [];
-  for (let epochDay = firstDay - 1; epochDay <= lastDay; epochDay += 1) {
-    const midnight = epochDay * MINUTES_PER_DAY;
-    for (const { startMinute, endMinute } of hours.getDayRanges(epochDay)) {
-      ranges.push({ startMinute: midnight + startMinute, endMinute: midnight + endMinute });
-    }
+/** Returns null when `value` is absent or unreadable. */
+function readCalendarRules(
+  value: string | undefined,
+  { countryCode, serviceType }: ScheduleInput,
+  calendar: Calendar,
+): CalendarRule[] | null {
+  if (!value || value.length > MAX_VALUE_LENGTH) {
+    return null;
   }
-  return mergeRanges(ranges);
-}
-
-function createWeeklySchedule(hours: ParsedOpeningHours, today: number): Schedule {
-  const monday = getEpochDay(getWeekStart(today * MINUTES_PER_DAY));
-  const ranges = expandDays(hours, monday, monday + 6);
-  return {
-    openRanges: sliceRanges(ranges, monday * MINUTES_PER_DAY, MINUTES_PER_WEEK),
-    unknownRanges: [],
-    datedPeriod: null,
-  };
-}
-
-function createDatedSchedule(hours: ParsedOpeningHours, today: number): Schedule {
-  // West of Greenwich the local date can be a day behind.
-  const startDay = today - 1;
-  const endDay = today + DATED_DAY_COUNT;
-  return {
-    // openIntervals reaches one day back and a whole window ahead.
-    openRanges: expandDays(hours, startDay - 1, endDay + WINDOW_DAY_COUNT),
-    unknownRanges: [],
-    datedPeriod: { startMinute: startDay * MINUTES_PER_DAY, endMinute: endDay * MINUTES_PER_DAY },
-  };
-}
-
-/** Returns null when the `opening_hours` value is malformed or its hours are not definite. */
-export function createSchedule(value: string, countryCode: string, now: Date): Schedule | null {
-  const today = Math.floor(now.getTime() / MS_PER_DAY);
   try {
-    const hours = parseOpeningHours(value, countryCode);
-    return hours.isWeekly ? createWeeklySchedule(hours, today) : createDatedSchedule(hours, today);
+    const rules = readRules(value, countryCode, serviceType);
+    return rules.map(rule => ({ ...rule, ...calendar.selectDays(rule.days, countryCode) }));
   } catch {
     return null;
   }
+}
+
+/** Returns the calendar's first whole week, or all of it, in local minutes. */
+function getPeriod({ firstDay, dayCount }: Calendar, isWeekly: boolean): MinuteRange {
+  const startMinute = firstDay * MINUTES_PER_DAY;
+  const weekStart = getWeekStart(startMinute) + MINUTES_PER_WEEK;
+  return isWeekly
+    ? { startMinute: weekStart, endMinute: weekStart + MINUTES_PER_WEEK }
+    : { startMinute, endMinute: startMinute + dayCount * MINUTES_PER_DAY };
+}
+
+/** Returns the days whose hours can overlap `period`. */
+function listDays({ startMinute, endMinute }: MinuteRange): number[] {
+  const firstDay = getEpochDay(startMinute) - 1;
+  return Array.from({ length: getEpochDay(endMinute) - firstDay }, (_, index) => firstDay + index);
+}
+
+function limitToKitchen(
+  hours: LocalRanges,
+  kitchenHours: LocalRanges,
+  serviceType: ServiceType,
+): LocalRanges {
+  const possibleRanges = getPossibleRanges(hours);
+  return {
+    openRanges: intersectRanges(hours.openRanges, kitchenHours.openRanges),
+    // A cafe whose kitchen has closed serves no meal, but is not closed for coffee.
+    unknownRanges:
+      serviceType === 'cafe'
+        ? possibleRanges
+        : intersectRanges(possibleRanges, getPossibleRanges(kitchenHours)),
+  };
+}
+
+/** Returns the hours during which food is served, or null when nothing is known about them. */
+export function createSchedule(input: ScheduleInput, calendar: Calendar): Schedule | null {
+  const kitchenRules = readCalendarRules(input.kitchenHours, input, calendar);
+  const rules = readCalendarRules(input.openingHours, input, calendar) ?? kitchenRules;
+  if (!rules) {
+    return null;
+  }
+
+  const isWeekly = [...rules, ...(kitchenRules ?? [])].every(rule => rule.isWeekly);
+  const period = getPeriod(calendar, isWeekly);
+  const epochDays = listDays(period);
+  let hours = expandRules(rules, epochDays);
+  if (kitchenRules) {
+    hours = limitToKitchen(hours, expandRules(kitchenRules, epochDays), input.serviceType);
+  }
+
+  const openRanges = clipRanges(hours.openRanges, period);
+  const unknownRanges = subtractRanges(clipRanges(hours.unknownRanges, period), openRanges);
+  const isAlwaysUnknown = subtractRanges([period], unknownRanges).length === 0;
+  // Such as `2020 Mo-Fr 11:00-22:00`.
+  const hasExpired =
+    getPossibleRanges(hours).length === 0 && rules.some(rule => rule.openRanges.length > 0);
+  if (isAlwaysUnknown || hasExpired) {
+    return null;
+  }
+  const origin = isWeekly ? period.startMinute : 0;
+  return {
+    openRanges: shiftRanges(openRanges, -origin),
+    unknownRanges: shiftRanges(unknownRanges, -origin),
+    datedPeriod: isWeekly ? null : period,
+  };
 }
