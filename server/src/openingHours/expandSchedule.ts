@@ -25,15 +25,16 @@ function applySpecialDays(ranges: MinuteRange[], specialDays: SpecialDay[]): Min
 }
 
 function convertToLocalRanges(schedule: Schedule, period: MinuteRange): LocalRanges {
-  const { openRanges, unknownRanges, datedPeriod, specialDays = [] } = schedule;
+  const { openRanges, unknownRanges, datedPeriod, specialDays } = schedule;
   if (datedPeriod) {
     return {
       openRanges: clipRanges(openRanges, datedPeriod),
       unknownRanges: [...unknownRanges, ...subtractRanges([period], [datedPeriod])],
     };
   }
+  const regularRanges = repeatWeekly(openRanges, period);
   return {
-    openRanges: applySpecialDays(repeatWeekly(openRanges, period), specialDays),
+    openRanges: specialDays ? applySpecialDays(regularRanges, specialDays) : regularRanges,
     unknownRanges: repeatWeekly(unknownRanges, period),
   };
 }

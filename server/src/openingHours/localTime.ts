@@ -19,7 +19,7 @@ export const getUtcOffset = memoizeByTimeZone((timeZone, epochMinute): number =>
  * Returns the first epoch minute at which the wall clock reaches `localMinute`. A repeated time
  * resolves to its first occurrence, and a skipped time to the clock change.
  */
-export const convertToEpochMinute = memoizeByTimeZone((timeZone, localMinute): number => {
+export function convertToEpochMinute(timeZone: string, localMinute: number): number {
   const earlierOffset = getUtcOffset(timeZone, localMinute - MINUTES_PER_DAY);
   const laterOffset = getUtcOffset(timeZone, localMinute + MINUTES_PER_DAY);
   const validOffset = [earlierOffset, laterOffset].find(
@@ -28,7 +28,7 @@ export const convertToEpochMinute = memoizeByTimeZone((timeZone, localMinute): n
   return validOffset === undefined
     ? convertToEpochMinute(timeZone, localMinute + 1)
     : localMinute - validOffset;
-});
+}
 
 /**
  * Returns the latest local minute that the wall clock has reached at `instant`. It does not move

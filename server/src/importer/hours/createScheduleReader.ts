@@ -14,10 +14,10 @@ export type ReadSchedule = (
   countryCode: string,
 ) => Schedule | null;
 
-const MAX_CACHED_SCHEDULE_COUNT = 20_000;
+const MAX_CACHED_SCHEDULE_COUNT = 2_000;
 
 /** A weekly schedule has about 10 ranges, and a dated one up to 800. */
-const MAX_CACHED_RANGE_COUNT = 400_000;
+const MAX_CACHED_RANGE_COUNT = 50_000;
 
 function getServiceType(amenity = ''): ServiceType {
   if (amenity === 'fast_food') {

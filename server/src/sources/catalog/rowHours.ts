@@ -1,4 +1,5 @@
-import type { MinuteRange } from '../../openingHours/ranges';
+import { MINUTES_PER_WEEK } from '../../openingHours/localTime';
+import { sliceRanges, type MinuteRange } from '../../openingHours/ranges';
 import type { Schedule } from '../../openingHours/schedule';
 
 /** A `Schedule` in PostgreSQL's text format. `open_minutes` is null when there is none. */
@@ -23,8 +24,13 @@ function formatRange({ startMinute, endMinute }: MinuteRange): string {
   return `[${startMinute},${endMinute})`;
 }
 
-function formatMultirange(ranges: MinuteRange[]): string {
-  return `{${ranges.map(formatRange).join(',')}}`;
+/** The SQL looks up a minute of the week, so Sunday's hours after midnight move to Monday. */
+function wrapIntoWeek(ranges: MinuteRange[]): MinuteRange[] {
+  return [MINUTES_PER_WEEK, 0].flatMap(origin => sliceRanges(ranges, origin, MINUTES_PER_WEEK));
+}
+
+function formatMultirange(ranges: MinuteRange[], isWeekly: boolean): string {
+  return `{${(isWeekly ? wrapIntoWeek(ranges) : ranges).map(formatRange).join(',')}}`;
 }
 
 export function parseSchedule(row: HoursColumns): Schedule | null {
@@ -44,8 +50,9 @@ export function formatSchedule(schedule: Schedule | null): HoursColumns {
   }
   const { openRanges, unknownRanges, datedPeriod } = schedule;
   return {
-    open_minutes: formatMultirange(openRanges),
-    unknown_minutes: unknownRanges.length > 0 ? formatMultirange(unknownRanges) : null,
+    open_minutes: formatMultirange(openRanges, !datedPeriod),
+    unknown_minutes:
+      unknownRanges.length > 0 ? formatMultirange(unknownRanges, !datedPeriod) : null,
     dated_period: datedPeriod && formatRange(datedPeriod),
   };
 }
