@@ -30,6 +30,7 @@ describe('opening times on a 12-hour clock', () => {
     ['04:30-22:00', 'Mo 17:00', 'open'],
     ['05:00-10:00', 'Mo 07:00', 'unknown'],
     ['05:00-10:00', 'Mo 19:00', 'unknown'],
+    ['Mo-Su 4-12', 'Mo 19:00', 'unknown'],
     ['Mo-Fr 01:30-14:00', 'Mo 19:00', 'unknown'],
   ])('reads %j at %s as %s', (value, localTime, expectedState) => {
     expect(readState(value, localTime)).toBe(expectedState);
@@ -51,6 +52,8 @@ describe('plausible early and late hours', () => {
     ['11:00-02:00', 'Mo 01:00', 'open'],
     ['Mo-Th 15:00-2:00; Fr-Su 11:00-2:00', 'Sa 01:00', 'open'],
     ['07:00-27:30', 'Mo 03:00', 'open'],
+    ['06:00-12:00', 'Mo 07:00', 'open'],
+    ['07:00-10:00,10:30-12:00', 'Mo 11:00', 'open'],
     ['05:00-14:00', 'Mo 05:00', 'open'],
     ['07:00-10:00,11:00-24:00', 'Mo 10:30', 'closed'],
     ['00:00-02:00,10:30-24:00', 'Mo 01:00', 'open'],

@@ -54,7 +54,7 @@ const TIME_MISTAKES: TimeMistake[] = [
   {
     // The dinner of `11:00-02:00,05:00-09:00`.
     matches: ({ start, end, isFirstOfDay }, { mayUseTwelveHourClock }) =>
-      mayUseTwelveHourClock && !isFirstOfDay && start >= 1 && end <= 12,
+      mayUseTwelveHourClock && !isFirstOfDay && start >= 1 && start < 8 && end <= 12,
     getReading: ({ start, end }) => ({ open: { start: start + 12, end: end + 12 } }),
   },
   {
@@ -76,7 +76,7 @@ const TIME_MISTAKES: TimeMistake[] = [
       isLastOfDay &&
       start > 0 &&
       start <= 6 &&
-      end < (serviceType === 'tableService' ? 13 : 12),
+      end < (serviceType === 'tableService' && start < 6 ? 13 : 12),
     getReading: ({ start, end }) => ({ possible: { start, end: end + 12 } }),
   },
   {
@@ -137,6 +137,7 @@ function isEndDoubtful({ end }: DayRange, context: ValueContext): boolean {
   if (context.serviceType === 'fastFood') {
     return end > DAWN;
   }
+  // `08:00-02:00` is plausible for a restaurant with a bar, but not for a cafe.
   const maxDayHours = context.serviceType === 'cafe' ? 17.5 : 18.5;
   return end >= DAWN || context.partialDayRanges.some(day => day.end - day.start > maxDayHours);
 }
