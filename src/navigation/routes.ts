@@ -14,8 +14,10 @@ export type RouteParams = {
   RestaurantDetails: RestaurantKey;
   ReviewPage: { title: string; url: string };
   EntryList: undefined;
-  /** Edits the entry, or adds a custom one without `entryId`. */
-  EntryForm: { entryId: string } | undefined;
+  /** Edits the entry, or without `entryId` adds a custom one, whose name starts as `name`. */
+  EntryForm: { entryId?: string; name?: string } | undefined;
+  /** The custom entry's form, which opens with a search for its name. */
+  FindEntry: { entryId: string };
   PasteEntries: undefined;
   Settings: undefined;
 };

@@ -37,7 +37,7 @@ export function EntryFormScreen({ navigation, route }: RouteProps<'EntryForm'>):
     resolver: zodResolver(entryFormSchema),
     mode: 'onChange',
     defaultValues: {
-      name: editedEntry?.name ?? '',
+      name: editedEntry?.name ?? route.params?.name ?? '',
       category: editedEntry?.categoryTitles[0] ?? '',
       address: editedEntry?.address ?? '',
       notes: editedEntry?.notes ?? '',
