@@ -52,6 +52,8 @@ describe('with an address', () => {
     ['5 N. Elm St #2, Boston', '5 North Elm Street'],
     ['655 Mass Ave', '655 Massachusetts Avenue'],
     ['12 Elm St', '12-14 Elm Street'],
+    ['5 North St', '5 North Street'],
+    ['12205 Elm St', '12205 Elm Street, Louisville, KY 40245'],
   ])('chooses the branch for %j at %j', (address, branchAddress) => {
     const branch = createRestaurant('Subway', 900, branchAddress);
     const branches = [createRestaurant('Subway', 100, '5 Oak Street'), branch];
@@ -62,10 +64,16 @@ describe('with an address', () => {
     });
   });
 
-  it('does not match the only equal name at another address', () => {
-    const branch = createRestaurant('Subway', 900, '7 Elm Street');
+  it.each([
+    ['5 Elm St', '7 Elm Street'],
+    ['5 E Elm St', '5 West Elm Street'],
+    ['5 Elm St, Malden, MA 02148', '5 Elm Street, Medford, MA 02155'],
+    ['5 Elm St', null],
+    ['Chicago', '5 Elm Street, Boston'],
+  ])('does not match %j to the only equal name, at %j', (address, branchAddress) => {
+    const branch = createRestaurant('Subway', 900, branchAddress);
 
-    expect(decideMatch({ name: 'Subway', address: '5 Elm St' }, [branch]).status).toBe('ambiguous');
+    expect(decideMatch({ name: 'Subway', address }, [branch]).status).toBe('ambiguous');
   });
 
   it('does not match another name at the address', () => {

@@ -9,7 +9,7 @@ import {
 import { removeGenericWords } from './genericWords';
 import { extendsName, parseName } from './parseName';
 import { rankByName } from './rankSuggestions';
-import { isSameStreetAddress, parseStreetAddress } from './streetAddress';
+import { isSameAddress } from './streetAddress';
 
 /** `distanceMeters` is measured from the result of `getMatchCenter`. */
 type NearbyRestaurant = Pick<SearchResult, 'name' | 'address' | 'distanceMeters'>;
@@ -56,43 +56,30 @@ function isNameVariant(firstName: string, secondName: string): boolean {
   );
 }
 
-/** Returns null when either has no street address. */
-function hasSameAddress(item: MatchItem, restaurant: NearbyRestaurant): boolean | null {
-  const itemAddress = parseStreetAddress(item.address);
-  const restaurantAddress = parseStreetAddress(restaurant.address);
-  return itemAddress && restaurantAddress && isSameStreetAddress(itemAddress, restaurantAddress);
-}
-
 /** Returns the restaurants at the item's location, by the most precise evidence that finds any. */
 function selectAtLocation<Item extends NearbyRestaurant>(
   item: MatchItem,
   restaurants: Item[],
 ): Item[] {
-  const selectWithin = (meters: number): Item[] =>
-    restaurants.filter(({ distanceMeters }) => hasCoordinates(item) && distanceMeters <= meters);
+  const isAtAddress = ({ address }: Item): boolean => isSameAddress(item.address, address);
+  if (!hasCoordinates(item)) {
+    return restaurants.filter(isAtAddress);
+  }
 
-  const selections = [
-    selectWithin(SAME_POINT_METERS)
-      .filter(({ name }) => isSameName(name, item.name))
-      .slice(0, 1),
-    restaurants.filter(restaurant => hasSameAddress(item, restaurant)),
-    selectWithin(SAME_SITE_METERS),
-  ];
-  return selections.find(selection => selection.length > 0) ?? [];
-}
-
-/** Whether `restaurant` has the item's name, and nothing says that the item is somewhere else. */
-function matchesByNameAlone(item: MatchItem, restaurant: NearbyRestaurant): boolean {
+  const atSite = restaurants.filter(({ distanceMeters }) => distanceMeters <= SAME_SITE_METERS);
+  const atPoint = atSite.filter(
+    ({ name, distanceMeters }) =>
+      distanceMeters <= SAME_POINT_METERS && isSameName(name, item.name),
+  );
   return (
-    isSameName(item.name, restaurant.name) &&
-    !hasCoordinates(item) &&
-    hasSameAddress(item, restaurant) !== false
+    [atPoint.slice(0, 1), atSite.filter(isAtAddress)].find(({ length }) => length > 0) ?? atSite
   );
 }
 
 /**
- * An item is matched to the only restaurant with a variant of its name at its location, or else to
- * the only one with its name. Any other similar name is ambiguous, even if there is only one.
+ * An item with a location is matched to the only restaurant there with a variant of its name. One
+ * without is matched to the only variant nearby, if that is the same name. Any other similar name
+ * is ambiguous, even if there is only one.
  */
 export function decideMatch<Item extends NearbyRestaurant>(
   item: MatchItem,
@@ -105,7 +92,12 @@ export function decideMatch<Item extends NearbyRestaurant>(
   if (located.length === 1) {
     return { status: 'matched', results: located };
   }
-  if (variants.length === 1 && variants.every(variant => matchesByNameAlone(item, variant))) {
+  const hasLocation = hasCoordinates(item) || Boolean(item.address);
+  if (
+    !hasLocation &&
+    variants.length === 1 &&
+    variants.every(({ name }) => isSameName(name, item.name))
+  ) {
     return { status: 'matched', results: variants };
   }
   const results = [...new Set([...located, ...variants, ...similar])].slice(
