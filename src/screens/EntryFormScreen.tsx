@@ -10,13 +10,14 @@ import { FormLayout } from '../components/UI/FormLayout';
 import { Notice } from '../components/UI/Notice';
 import { Screen } from '../components/UI/Screen';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
-import { useEntryActions } from '../hooks/lists/useEntryActions';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import { useLastDefined } from '../hooks/useLastDefined';
 import type { RouteProps } from '../navigation/routes';
 import { useServices } from '../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { editCustomEntry, selectEntries } from '../store/slices/listsSlice';
+import { addEntry } from '../store/thunks/additions';
+import { removeEntriesWithUndo } from '../store/thunks/removals';
 import { LIST_FULL_MESSAGE, MAX_ENTRY_COUNT } from '../utils/lists/entryList';
 import { entryFormSchema } from '../utils/lists/formSchemas';
 import {
@@ -31,7 +32,6 @@ export function EntryFormScreen({ navigation, route }: RouteProps<'EntryForm'>):
   const { getRandomBytes } = useServices();
   const dispatch = useAppDispatch();
   const otherEntries = entries.filter(({ id }) => id !== editedEntry?.id);
-  const { addEntry, removeWithUndo } = useEntryActions();
   const [isPickingCategory, setIsPickingCategory] = useState(false);
   const form = useForm<CustomEntryInput>({
     resolver: zodResolver(entryFormSchema),
@@ -58,13 +58,13 @@ export function EntryFormScreen({ navigation, route }: RouteProps<'EntryForm'>):
     if (editedEntry) {
       dispatch(editCustomEntry({ id: editedEntry.id, input }));
       showList();
-    } else if (addEntry(createCustomEntry(input, getRandomBytes))) {
+    } else if (dispatch(addEntry(createCustomEntry(input, getRandomBytes)))) {
       showList();
     }
   }
 
   function deleteEntry(entry: WheelEntry): void {
-    removeWithUndo([entry]);
+    dispatch(removeEntriesWithUndo([entry]));
     allowLeaving();
     // Also closes the entry's Details and Result screens.
     navigation.reset({ index: 1, routes: [{ name: 'Wheel' }, { name: 'EntryList' }] });

@@ -12,13 +12,13 @@ import { Screen } from '../components/UI/Screen';
 import { ScreenFooter } from '../components/UI/ScreenFooter';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { StatusMessage } from '../components/UI/StatusMessage';
-import { useEntryActions } from '../hooks/lists/useEntryActions';
 import { useEntryRefresh } from '../hooks/lists/useEntryRefresh';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useEligibility } from '../hooks/wheel/useEligibility';
-import { useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectActiveList } from '../store/slices/listsSlice';
+import { removeEntriesWithUndo } from '../store/thunks/removals';
 import { SPACING } from '../theme';
 import type { WheelEntry } from '../utils/lists/wheelEntry';
 import { formatPlaceCount } from '../utils/text/countText';
@@ -27,7 +27,7 @@ import { getSegmentColors } from '../utils/wheel/segmentColors';
 export function EntryListScreen(): ReactElement {
   const list = useAppSelector(selectActiveList);
   const now = useCurrentTime();
-  const { removeWithUndo } = useEntryActions();
+  const dispatch = useAppDispatch();
   const [optionsEntryId, setOptionsEntryId] = useState<string | null>(null);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const optionsEntry = list.entries.find(entry => entry.id === optionsEntryId);
@@ -43,7 +43,7 @@ export function EntryListScreen(): ReactElement {
 
   function clearEntries(): void {
     setIsConfirmingClear(false);
-    removeWithUndo(list.entries);
+    dispatch(removeEntriesWithUndo(list.entries));
   }
 
   const overlay = optionsEntry ? (

@@ -16,10 +16,12 @@ import { ButtonRow } from '../components/UI/ButtonRow';
 import { Screen } from '../components/UI/Screen';
 import { ScreenFooter } from '../components/UI/ScreenFooter';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
-import { useEntryActions } from '../hooks/lists/useEntryActions';
 import { useLatestRestaurant } from '../hooks/restaurant/useLatestRestaurant';
 import { useLinking } from '../hooks/useLinking';
 import type { RouteProps } from '../navigation/routes';
+import { useAppDispatch } from '../store/hooks';
+import { addRestaurant } from '../store/thunks/additions';
+import { removeEntriesWithUndo } from '../store/thunks/removals';
 import { RADII, SPACING } from '../theme';
 import { formatRestaurantShareText } from '../utils/lists/shareText';
 
@@ -30,7 +32,7 @@ export function RestaurantDetailsScreen({
   const { restaurant, savedEntry, refreshFailure, retryRefresh } = useLatestRestaurant(
     route.params,
   );
-  const { addRestaurant, removeWithUndo } = useEntryActions();
+  const dispatch = useAppDispatch();
   const { shareText } = useLinking();
   const isFound = restaurant.source === 'found';
 
@@ -61,10 +63,17 @@ export function RestaurantDetailsScreen({
         <ButtonRow>
           <DirectionsButton restaurant={restaurant} />
           {isFound && !savedEntry && (
-            <Button label="Add to wheel" icon={Plus} onPress={() => addRestaurant(restaurant)} />
+            <Button
+              label="Add to wheel"
+              icon={Plus}
+              onPress={() => dispatch(addRestaurant(restaurant))}
+            />
           )}
           {isFound && savedEntry && (
-            <Button label="Remove from wheel" onPress={() => removeWithUndo([savedEntry])} />
+            <Button
+              label="Remove from wheel"
+              onPress={() => dispatch(removeEntriesWithUndo([savedEntry]))}
+            />
           )}
           {!isFound && savedEntry && (
             <Button

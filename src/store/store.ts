@@ -17,9 +17,11 @@ import { settingsSlice } from './slices/settingsSlice';
 import { spinsSlice } from './slices/spinsSlice';
 import { restaurantApi } from '../api/restaurantApi';
 import type { Services } from '../services/Services';
+import { removalsSlice } from './slices/removalsSlice';
 
 export interface RootState {
   lists: ReturnType<typeof listsSlice.reducer>;
+  removals: ReturnType<typeof removalsSlice.reducer>;
   spins: ReturnType<typeof spinsSlice.reducer>;
   search: ReturnType<typeof searchSlice.reducer>;
   settings: ReturnType<typeof settingsSlice.reducer>;
@@ -45,6 +47,7 @@ export function createPersistedStore(services: Services, userData: UserData): Pe
   const store = configureStore({
     reducer: combineReducers({
       lists: persistence.persistUserData(listsSlice),
+      removals: removalsSlice.reducer,
       spins: persistence.persistUserData(spinsSlice),
       search: persistence.persistUserData(searchSlice),
       settings: persistence.persistUserData(settingsSlice),

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SwipeToDelete } from './SwipeToDelete';
-import { useEntryActions } from '../../hooks/lists/useEntryActions';
 import { useColors } from '../../hooks/useColors';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppNavigation } from '../../navigation/routes';
+import { useAppDispatch } from '../../store/hooks';
+import { removeEntriesWithUndo } from '../../store/thunks/removals';
 import { type ColorToken, RADII, SPACING } from '../../theme';
 import { getOpenStatus } from '../../utils/hours/openStatus';
 import { getRestaurantKey } from '../../utils/lists/entryList';
@@ -61,13 +62,13 @@ export function EntryRow({
   const colors = useColors();
   const navigation = useAppNavigation();
   const hasLargeText = useHasLargeText();
-  const { removeWithUndo } = useEntryActions();
+  const dispatch = useAppDispatch();
   const badge = SOURCE_BADGES[entry.source];
   const category = entry.categoryTitles[0] ?? null;
   const status = getEntryStatus(entry, skip, now);
 
   return (
-    <SwipeToDelete onDelete={() => removeWithUndo([entry])}>
+    <SwipeToDelete onDelete={() => dispatch(removeEntriesWithUndo([entry]))}>
       <Card style={styles.card}>
         <TouchTarget
           testID="entry-row"
@@ -76,7 +77,7 @@ export function EntryRow({
           accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
           onAccessibilityAction={({ nativeEvent }) => {
             if (nativeEvent.actionName === 'delete') {
-              removeWithUndo([entry]);
+              dispatch(removeEntriesWithUndo([entry]));
             }
           }}
           onPress={() => navigation.navigate('RestaurantDetails', getRestaurantKey(entry))}

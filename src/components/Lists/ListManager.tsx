@@ -2,14 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  activateList,
-  addList,
-  deleteList,
-  renameList,
-  selectLists,
-} from '../../store/slices/listsSlice';
-import type { EntryList } from '../../utils/lists/entryList';
+import { activateList, addList, renameList, selectLists } from '../../store/slices/listsSlice';
+import { deleteListWithUndo } from '../../store/thunks/removals';
+import { createEntryList, type EntryList } from '../../utils/lists/entryList';
 import { formatPlaceCount } from '../../utils/text/countText';
 import { createId } from '../../utils/wheel/random';
 import { Dialog } from '../Popups/Dialog';
@@ -54,7 +49,9 @@ export function ListManager({ onClose }: ListManagerProps): ReactElement {
           initialName=""
           otherLists={lists}
           onSave={name => {
-            dispatch(addList({ id: createId(getRandomBytes), name }));
+            const list = createEntryList(createId(getRandomBytes), name);
+            dispatch(addList({ list }));
+            dispatch(activateList(list.id));
             onClose();
           }}
           onCancel={showSheet}
@@ -77,12 +74,12 @@ export function ListManager({ onClose }: ListManagerProps): ReactElement {
       return (
         <Dialog
           title={`Delete ${step.list.name}?`}
-          message={`It has ${formatPlaceCount(step.list.entries.length)}. This can't be undone.`}
+          message={`It has ${formatPlaceCount(step.list.entries.length)}.`}
           confirmAction={{
             label: 'Delete',
             onPress: () => {
-              dispatch(deleteList(step.list.id));
-              showSheet();
+              dispatch(deleteListWithUndo(step.list));
+              onClose();
             },
           }}
           onCancel={showSheet}

@@ -2,11 +2,11 @@ import type { SearchResult } from '@noshwheel/contract';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useEntryActions } from '../../hooks/lists/useEntryActions';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUnit } from '../../store/slices/settingsSlice';
+import { toggleRestaurant } from '../../store/thunks/additions';
 import { RADII, SPACING } from '../../theme';
 import { getOpenStatus } from '../../utils/hours/openStatus';
 import { createFoundSnapshot } from '../../utils/restaurant/restaurantSnapshot';
@@ -37,7 +37,7 @@ export const SearchResultRow = memo(function SearchResultRowContent({
 }: SearchResultRowProps): ReactElement {
   const navigation = useAppNavigation();
   const unit = useAppSelector(selectUnit);
-  const { toggleRestaurant } = useEntryActions();
+  const dispatch = useAppDispatch();
   const hasLargeText = useHasLargeText();
   const restaurant = createFoundSnapshot(result, null);
   const status = getOpenStatus(result, now);
@@ -78,7 +78,7 @@ export const SearchResultRow = memo(function SearchResultRowContent({
         accessibilityLabel={`On wheel: ${result.name}`}
         isChecked={isOnWheel}
         isInline={hasLargeText}
-        onToggle={() => toggleRestaurant(restaurant)}
+        onToggle={() => dispatch(toggleRestaurant(restaurant))}
       />
     </Card>
   );

@@ -6,10 +6,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { Sheet } from './Sheet';
-import { useEntryActions } from '../../hooks/lists/useEntryActions';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { endSkips } from '../../store/slices/listsSlice';
+import { removeEntriesWithUndo } from '../../store/thunks/removals';
 import { skipEntryForDay } from '../../store/thunks/skips';
 import { getRestaurantKey } from '../../utils/lists/entryList';
 import type { WheelEntry } from '../../utils/lists/wheelEntry';
@@ -27,7 +27,6 @@ export function EntryOptionsSheet({
   onClose,
 }: EntryOptionsSheetProps): ReactElement {
   const navigation = useAppNavigation();
-  const { removeWithUndo } = useEntryActions();
   const dispatch = useAppDispatch();
 
   function runOption(action: () => void): void {
@@ -68,7 +67,7 @@ export function EntryOptionsSheet({
         icon={Trash}
         label="Delete"
         labelColor="linkText"
-        onPress={() => runOption(() => removeWithUndo([entry]))}
+        onPress={() => runOption(() => dispatch(removeEntriesWithUndo([entry])))}
       />
     </Sheet>
   );

@@ -9,10 +9,12 @@ import { StyleSheet, View } from 'react-native';
 import { Sheet } from './Sheet';
 import { useColors } from '../../hooks/useColors';
 import { useAppSelector } from '../../store/hooks';
+import { selectListRemovals } from '../../store/selectors/removals';
 import { selectActiveList, selectLists } from '../../store/slices/listsSlice';
 import { SPACING } from '../../theme';
-import { type EntryList, MAX_LIST_COUNT } from '../../utils/lists/entryList';
+import { type EntryList, LIST_LIMIT_MESSAGE, MAX_LIST_COUNT } from '../../utils/lists/entryList';
 import { formatPlaceCount } from '../../utils/text/countText';
+import { RestoreButton } from '../Lists/RestoreButton';
 import { AppText } from '../UI/AppText';
 import { Button } from '../UI/Button';
 import { Icon } from '../UI/Icon';
@@ -38,6 +40,7 @@ export function ListsSheet({
   const colors = useColors();
   const lists = useAppSelector(selectLists);
   const activeList = useAppSelector(selectActiveList);
+  const listRemovals = useAppSelector(selectListRemovals);
 
   return (
     <Sheet title="Your lists" onClose={onClose}>
@@ -85,12 +88,13 @@ export function ListsSheet({
         );
       })}
       <View style={styles.footer}>
+        {listRemovals.map(removal => (
+          <RestoreButton key={removal.item.id} removals={[removal]} />
+        ))}
         {lists.length < MAX_LIST_COUNT ? (
           <Button label="New list" icon={Plus} onPress={onCreate} />
         ) : (
-          <Notice
-            message={`You can keep up to ${MAX_LIST_COUNT} lists. Delete one to make room.`}
-          />
+          <Notice message={LIST_LIMIT_MESSAGE} />
         )}
       </View>
     </Sheet>

@@ -4,12 +4,13 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useEntryActions } from '../../hooks/lists/useEntryActions';
 import { useSpinNavigation } from '../../hooks/wheel/useSpinNavigation';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveList, withdrawLastPick } from '../../store/slices/listsSlice';
 import { removeQuickSpinEntry } from '../../store/slices/quickSpinSlice';
+import { addRestaurant } from '../../store/thunks/additions';
+import { removeEntriesWithUndo } from '../../store/thunks/removals';
 import { skipEntryForDay } from '../../store/thunks/skips';
 import { SPACING } from '../../theme';
 import { findEntry, getRestaurantKey, hasEnoughToSpin } from '../../utils/lists/entryList';
@@ -37,7 +38,6 @@ export function SpinResultActions({
 }: SpinResultActionsProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { addRestaurant, removeWithUndo } = useEntryActions();
   const { spinWheel } = useSpinNavigation();
   const restaurantKey = getRestaurantKey(entry);
   const activeList = useAppSelector(selectActiveList);
@@ -60,8 +60,7 @@ export function SpinResultActions({
 
   function removeEntry(wheelEntry: WheelEntry): void {
     if (wheelKind === 'saved') {
-      // At the bottom, the toast would cover the next result's buttons.
-      removeWithUndo([wheelEntry], 'top');
+      dispatch(removeEntriesWithUndo([wheelEntry]));
     } else {
       dispatch(removeQuickSpinEntry(wheelEntry.id));
     }
@@ -89,7 +88,7 @@ export function SpinResultActions({
             icon={isSaved ? Check : Plus}
             variant="text"
             isDisabled={isSaved}
-            onPress={() => addRestaurant(restaurant)}
+            onPress={() => dispatch(addRestaurant(restaurant))}
           />
         )}
         {wheelKind === 'saved' && removableEntry && (

@@ -4,12 +4,14 @@ import { z } from 'zod';
 
 import { getRestaurant, getRestaurants } from '../../api/restaurantApi';
 import {
+  appendEntries,
   createEntryList,
   type EntryList,
   entryListSchema,
   getInsertionFailure,
   MAX_LIST_COUNT,
 } from '../../utils/lists/entryList';
+import type { EntryRemoval } from '../../utils/lists/removal';
 import type { Skip } from '../../utils/lists/skip';
 import { clearTurns, commitTurn } from '../../utils/lists/turns';
 import {
@@ -60,29 +62,20 @@ export const listsSlice = createSlice({
   initialState,
   reducers: {
     addEntries(state, { payload: entries }: PayloadAction<WheelEntry[]>) {
-      const list = getActiveList(state);
-      for (const entry of entries) {
-        if (getInsertionFailure(list, entry) === null) {
-          list.entries.push({ ...entry, sortIndex: list.nextSortIndex });
-          list.nextSortIndex += 1;
-        }
-      }
+      appendEntries(getActiveList(state), entries);
     },
     removeEntries(state, { payload: entryIds }: PayloadAction<string[]>) {
       const list = getActiveList(state);
       list.entries = list.entries.filter(entry => !entryIds.includes(entry.id));
     },
-    restoreEntries(state, { payload }: PayloadAction<{ listId: string; entries: WheelEntry[] }>) {
-      const list = findList(state, payload.listId);
-      if (list === undefined) {
-        return;
-      }
-      for (const entry of payload.entries) {
-        if (getInsertionFailure(list, entry) === null) {
+    restoreEntries(state, { payload: removals }: PayloadAction<EntryRemoval[]>) {
+      for (const { listId, item: entry } of removals) {
+        const list = findList(state, listId);
+        if (list && getInsertionFailure(list, entry) === null) {
           list.entries.push(entry);
+          list.entries.sort((a, b) => a.sortIndex - b.sortIndex);
         }
       }
-      list.entries.sort((a, b) => a.sortIndex - b.sortIndex);
     },
     editCustomEntry(state, { payload }: PayloadAction<{ id: string; input: CustomEntryInput }>) {
       const entry = getActiveList(state).entries.find(({ id }) => id === payload.id);
@@ -115,10 +108,11 @@ export const listsSlice = createSlice({
       list.takesTurns = takesTurns;
       list.entries = clearTurns(list.entries);
     },
-    addList(state, { payload }: PayloadAction<{ id: string; name: string }>) {
-      if (state.lists.length < MAX_LIST_COUNT && !findByName(state.lists, payload.name)) {
-        state.lists.push(createEntryList(payload.id, payload.name));
-        state.activeListId = payload.id;
+    addList(state, { payload }: PayloadAction<{ list: EntryList; index?: number }>) {
+      const { list, index = state.lists.length } = payload;
+      const duplicate = findList(state, list.id) ?? findByName(state.lists, list.name);
+      if (state.lists.length < MAX_LIST_COUNT && !duplicate) {
+        state.lists.splice(index, 0, list);
       }
     },
     renameList(state, { payload }: PayloadAction<{ id: string; name: string }>) {

@@ -2,10 +2,14 @@ import { timestampSchema } from '@noshwheel/contract';
 import { z } from 'zod';
 
 import { type WheelEntry, wheelEntrySchema } from './wheelEntry';
+import { findByName } from '../text/nameMatching';
+import { truncateText } from '../text/text';
 
 const MIN_SPIN_ENTRY_COUNT = 2;
 export const MAX_ENTRY_COUNT = 30;
 export const MAX_LIST_COUNT = 20;
+export const MAX_LIST_NAME_LENGTH = 30;
+export const LIST_LIMIT_MESSAGE = `You can keep up to ${MAX_LIST_COUNT} lists. Delete one to make room.`;
 export const LIST_FULL_MESSAGE = `The wheel holds up to ${MAX_ENTRY_COUNT} places`;
 
 const lastPickSchema = z.object({
@@ -33,8 +37,30 @@ export type RestaurantKey = { providerId: string } | { entryId: string };
 
 export type InsertionFailure = 'duplicate' | 'listFull';
 
-export function createEntryList(id: string, name: string): EntryList {
-  return { id, name, entries: [], nextSortIndex: 0, takesTurns: false, lastPick: null };
+export function createEntryList(id: string, name: string, entries: WheelEntry[] = []): EntryList {
+  const list = { id, name, entries: [], nextSortIndex: 0, takesTurns: false, lastPick: null };
+  appendEntries(list, entries);
+  return list;
+}
+
+/** Changes `list` in place. Omits duplicates, and entries past `MAX_ENTRY_COUNT`. */
+export function appendEntries(list: EntryList, entries: WheelEntry[]): void {
+  for (const entry of entries) {
+    if (getInsertionFailure(list, entry) === null) {
+      list.entries.push({ ...entry, sortIndex: list.nextSortIndex });
+      list.nextSortIndex += 1;
+    }
+  }
+}
+
+/** Returns the first of "Name", "Name 2" and so on that no list has, cut to the length limit. */
+export function findFreeListName(lists: EntryList[], preferredName: string): string {
+  let name = truncateText(preferredName, MAX_LIST_NAME_LENGTH);
+  for (let number = 2; findByName(lists, name); number++) {
+    const suffix = ` ${number}`;
+    name = truncateText(preferredName, MAX_LIST_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return name;
 }
 
 export function hasEnoughToSpin(entries: unknown[]): boolean {

@@ -2,13 +2,13 @@ import { zipCodeSchema } from '@noshwheel/contract';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
+import { MAX_LIST_NAME_LENGTH } from './entryList';
 import { MAX_NAME_LENGTH } from '../restaurant/restaurantSnapshot';
 import { normalizeLine } from '../text/text';
 
 export const MAX_NOTES_LENGTH = 200;
 const MAX_ADDRESS_LENGTH = 200;
 const MAX_CATEGORY_LENGTH = 40;
-const MAX_LIST_NAME_LENGTH = 30;
 
 function limitLength(schema: z.ZodString, maxGraphemeCount: number): z.ZodString {
   return schema.refine(

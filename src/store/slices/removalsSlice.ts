@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Removal } from '../../utils/lists/removal';
+
+/** Oldest first. Not stored, so a removal can be undone until the app is closed. */
+const initialState: Removal[] = [];
+
+export const removalsSlice = createSlice({
+  name: 'removals',
+  initialState,
+  reducers: {
+    recordRemovals(state, { payload: removals }: PayloadAction<Removal[]>) {
+      state.push(...removals);
+    },
+    discardRemovals(state, { payload: itemIds }: PayloadAction<string[]>) {
+      return state.filter(({ item }) => !itemIds.includes(item.id));
+    },
+  },
+  selectors: {
+    selectRemovals: state => state,
+  },
+});
+
+export const { recordRemovals, discardRemovals } = removalsSlice.actions;
+export const { selectRemovals } = removalsSlice.selectors;

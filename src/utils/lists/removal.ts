@@ -1,0 +1,50 @@
+import type { EntryList } from './entryList';
+import type { WheelEntry } from './wheelEntry';
+import { formatPlaceCount } from '../text/countText';
+import { joinParts, truncateText } from '../text/text';
+
+/** Keeps a toast to one line on most phones. */
+const MAX_SHOWN_NAME_LENGTH = 22;
+
+export interface EntryRemoval {
+  kind: 'entry';
+  item: WheelEntry;
+  listId: string;
+  /** Epoch milliseconds. */
+  removedAt: number;
+}
+
+export interface ListRemoval {
+  kind: 'list';
+  item: EntryList;
+  index: number;
+  wasActive: boolean;
+  /** Epoch milliseconds. */
+  removedAt: number;
+}
+
+/** A removed entry or list, with what is needed to put it back. */
+export type Removal = EntryRemoval | ListRemoval;
+
+function formatGroup(removals: Removal[], formatCount: (count: number) => string): string | null {
+  const [firstRemoval] = removals;
+  if (firstRemoval === undefined) {
+    return null;
+  }
+  return removals.length === 1
+    ? truncateText(firstRemoval.item.name, MAX_SHOWN_NAME_LENGTH)
+    : formatCount(removals.length);
+}
+
+/** Returns text such as "Slice House", "2 places" or "Work lunch and 2 places". */
+export function formatRemovals(removals: Removal[]): string {
+  const listRemovals = removals.filter(({ kind }) => kind === 'list');
+  const entryRemovals = removals.filter(({ kind }) => kind === 'entry');
+  return joinParts(
+    [
+      formatGroup(listRemovals, count => `${count} lists`),
+      formatGroup(entryRemovals, formatPlaceCount),
+    ],
+    ' and ',
+  );
+}
