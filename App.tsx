@@ -5,7 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ErrorBoundary } from './src/components/Startup/ErrorBoundary';
 import { StoreProvider } from './src/components/Startup/StoreProvider';
-import { ToastHost } from './src/components/UI/Toast';
+import { useToastAnnouncements } from './src/hooks/useToastAnnouncements';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import type { Services } from './src/services/Services';
 import { ServicesContext } from './src/services/ServicesContext';
@@ -15,6 +15,8 @@ interface AppProps {
 }
 
 export function App({ services }: AppProps): ReactElement {
+  useToastAnnouncements(services.announceMessage);
+
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
@@ -25,7 +27,6 @@ export function App({ services }: AppProps): ReactElement {
                 <AppNavigator />
               </ErrorBoundary>
             </StoreProvider>
-            <ToastHost />
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

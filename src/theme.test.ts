@@ -4,11 +4,11 @@ const SURFACES = ['background', 'card', 'field', 'selectedCard'];
 
 const BACKGROUNDS_BY_TEXT_COLOR = {
   text: SURFACES,
-  mutedText: SURFACES,
+  mutedText: [...SURFACES, 'border'],
   linkText: SURFACES,
-  success: SURFACES,
+  success: [...SURFACES, 'successBackground'],
   warning: [...SURFACES, 'warningBackground'],
-  badge: ['badgeBackground'],
+  badge: ['badgeBackground', 'tile'],
   accent: ['secondary'],
   onAccent: ['accent'],
   onPrimary: ['primary', 'primaryGradientEnd'],

@@ -13,11 +13,13 @@ const LIGHT_COLORS = {
   card: '#FFFFFF',
   selectedCard: '#F6F1FD',
   field: '#F7F5F9',
+  tile: '#F7F5F9',
   border: '#ECE9F0',
   inactive: '#CFC9D8',
   text: '#1B1720',
   mutedText: '#635E6C',
   success: '#17753A',
+  successBackground: '#E5F4EA',
   warning: '#8A5200',
   warningBackground: '#FFF4D9',
   badge: '#3F1569',
@@ -41,11 +43,13 @@ const DARK_COLORS: ColorPalette = {
   card: '#211C28',
   selectedCard: '#322348',
   field: '#211C28',
+  tile: '#2C2635',
   border: '#352E3F',
   inactive: '#564D63',
   text: '#F5F2F8',
   mutedText: '#ABA4B6',
   success: '#5FD68A',
+  successBackground: '#15301F',
   warning: '#FFCB5C',
   warningBackground: '#3A2E10',
   badge: '#DCC6FA',
@@ -54,6 +58,15 @@ const DARK_COLORS: ColorPalette = {
 };
 
 export const PALETTES = { light: LIGHT_COLORS, dark: DARK_COLORS };
+
+/** The text and background colors of a badge or a notice. */
+export const TONE_COLORS = {
+  brand: { color: 'badge', backgroundColor: 'badgeBackground' },
+  success: { color: 'success', backgroundColor: 'successBackground' },
+  warning: { color: 'warning', backgroundColor: 'warningBackground' },
+} as const;
+
+export type Tone = keyof typeof TONE_COLORS;
 
 export interface SegmentColors {
   fill: string;

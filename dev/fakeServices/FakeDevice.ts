@@ -1,3 +1,5 @@
+import type { Coordinates } from '@noshwheel/contract';
+
 import type {
   FileSaveOutcome,
   LocationPermission,
@@ -6,13 +8,16 @@ import type {
 
 const BEVERLY_HILLS = { latitude: 34.0736204, longitude: -118.4003563 };
 
+/** Without a `timestamp`, the fix is from the time of each request. */
+export type FakePosition = PositionResult | { status: 'success'; coordinates: Coordinates };
+
 /** The state behind the fake services. Set a field to arrange a case; read one to assert on it. */
 export class FakeDevice {
   permission: LocationPermission = 'precise';
   /** What the user selects when the system prompts for a `denied` permission. */
   promptResponse: LocationPermission = 'denied';
   promptCount = 0;
-  position: PositionResult = { status: 'success', coordinates: BEVERLY_HILLS };
+  position: FakePosition = { status: 'success', coordinates: BEVERLY_HILLS };
   hasMap = true;
   canOpenUrls = true;
   /** Null cancels the picker, and a null `content` cannot be read. */

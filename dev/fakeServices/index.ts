@@ -46,7 +46,7 @@ export function createFakeServices(device: FakeDevice, apiBaseUrl: string): Serv
     location: {
       checkPermission: async () => device.permission,
       requestPermission: async () => device.requestPermission(),
-      getCurrentPosition: async () => device.position,
+      getCurrentPosition: async () => ({ timestamp: Date.now(), ...device.position }),
       async openPermissionSettings() {
         device.openedSettings.push('permission');
       },

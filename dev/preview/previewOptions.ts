@@ -1,9 +1,9 @@
 import { coordinatesSchema } from '@noshwheel/contract';
 import { z } from 'zod';
 
-import type { PositionResult } from '../../src/services/Services';
+import type { FakePosition } from '../fakeServices/FakeDevice';
 
-const positionSchema = z.string().transform((text): PositionResult => {
+const positionSchema = z.string().transform((text): FakePosition => {
   if (text === 'timeout') {
     return { status: 'timeout' };
   }

@@ -85,11 +85,11 @@ export function EntryFormScreen({ navigation, route }: RouteProps<'EntryForm'>):
     <Screen overlay={discardPrompt ? <DiscardDialog {...discardPrompt} /> : categorySheet}>
       <ScreenHeader
         title={editedEntry ? 'Edit place' : 'Add my own'}
-        action={
+        actions={[
           editedEntry
             ? { label: 'Delete', onPress: () => deleteEntry(editedEntry) }
-            : { label: 'Add several', onPress: () => navigation.replace('PasteEntries') }
-        }
+            : { label: 'Add several', onPress: () => navigation.replace('PasteEntries') },
+        ]}
       />
       <FormLayout
         submitButton={<Button label="Save" isLarge onPress={form.handleSubmit(saveEntry)} />}

@@ -67,9 +67,7 @@ export function EntryListScreen(): ReactElement {
     <Screen overlay={overlay}>
       <ScreenHeader
         title={list.name}
-        action={
-          isEmpty ? undefined : { label: 'Clear all', onPress: () => setIsConfirmingClear(true) }
-        }
+        actions={isEmpty ? [] : [{ label: 'Clear all', onPress: () => setIsConfirmingClear(true) }]}
       />
       <ScrollView
         testID="entry-list"

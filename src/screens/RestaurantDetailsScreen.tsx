@@ -40,11 +40,13 @@ export function RestaurantDetailsScreen({
     <Screen>
       <ScreenHeader
         title="Details"
-        action={{
-          label: 'Share',
-          icon: Share,
-          onPress: () => shareText(formatRestaurantShareText(restaurant)),
-        }}
+        actions={[
+          {
+            label: 'Share',
+            icon: Share,
+            onPress: () => shareText(formatRestaurantShareText(restaurant)),
+          },
+        ]}
       />
       <ScrollView contentContainerStyle={styles.content}>
         {refreshFailure && <RefreshNotice failure={refreshFailure} onRetry={retryRefresh} />}

@@ -42,7 +42,7 @@ export function ReviewPageScreen({ route }: RouteProps<'ReviewPage'>): ReactElem
 
   return (
     <Screen>
-      <ScreenHeader title={title} action={browserAction} />
+      <ScreenHeader title={title} actions={[browserAction]} />
       <View style={[styles.page, { marginBottom: insets.bottom }]}>
         {hasFailed ? (
           <ScrollView contentContainerStyle={styles.message}>

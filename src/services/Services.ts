@@ -13,8 +13,9 @@ export type LocationPermission = 'precise' | 'approximate' | 'denied' | 'blocked
 
 export type PositionFailure = 'denied' | 'servicesOff' | 'timeout';
 
+/** `timestamp` is the time of the fix in epoch milliseconds, which can be minutes ago. */
 export type PositionResult =
-  { status: 'success'; coordinates: Coordinates } | { status: PositionFailure };
+  { status: 'success'; coordinates: Coordinates; timestamp: number } | { status: PositionFailure };
 
 export interface LocationService {
   /** Never shows a prompt. */

@@ -1,5 +1,4 @@
 import { Keyboard } from 'react-native';
-import ToastMessage, { type ToastPosition, type ToastShowParams } from 'react-native-toast-message';
 
 const VISIBLE_MS = 4_000;
 const VISIBLE_WITH_ACTION_MS = 8_000;
@@ -9,34 +8,48 @@ export interface ToastAction {
   onPress: () => void;
 }
 
-interface ToastOptions {
+export interface Toast {
+  message: string;
   action?: ToastAction;
-  position?: ToastPosition;
 }
 
-let visibleToast: ToastShowParams | null = null;
+/** At most one without an action, followed by at most one with an action. */
+let toasts: Toast[] = [];
+const listeners = new Set<() => void>();
 
-export function showToast(
-  message: string,
-  { action, position = 'bottom' }: ToastOptions = {},
-): void {
-  // On Android, the keyboard would cover the toast.
+function setToasts(nextToasts: Toast[]): void {
+  toasts = nextToasts;
+  listeners.forEach(listener => listener());
+}
+
+export function getToasts(): Toast[] {
+  return toasts;
+}
+
+export function subscribeToToasts(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** Replaces only the toast of the same kind, so a plain message never displaces an Undo. */
+export function showToast(message: string, { action }: { action?: ToastAction } = {}): void {
+  const toast = { message, action };
+  // The keyboard would cover the toast.
   Keyboard.dismiss();
-  visibleToast = {
-    text1: message,
-    props: { action },
-    position,
-    visibilityTime: action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS,
-  };
-  ToastMessage.show(visibleToast);
+  setToasts(
+    action
+      ? [...toasts.filter(other => !other.action), toast]
+      : [toast, ...toasts.filter(other => other.action)],
+  );
+  setTimeout(() => hideToast(toast), action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS);
 }
 
-export function moveToastToTop(): void {
-  if (visibleToast) {
-    ToastMessage.show({ ...visibleToast, position: 'top' });
+export function hideToast(toast: Toast): void {
+  if (toasts.includes(toast)) {
+    setToasts(toasts.filter(other => other !== toast));
   }
 }
 
-export function clearVisibleToast(): void {
-  visibleToast = null;
+export function hideAllToasts(): void {
+  setToasts([]);
 }

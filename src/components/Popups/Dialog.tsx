@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { RADII, SPACING } from '../../theme';
@@ -29,13 +28,12 @@ export function Dialog({
   cancelLabel = 'Cancel',
   onCancel,
 }: DialogProps): ReactElement {
-  const marginTop = useSafeAreaInsets().top + SPACING.md;
   const marginBottom = useBottomPadding();
 
   return (
     <Overlay label={title} onClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Card backgroundColor="background" style={[styles.card, { marginTop, marginBottom }]}>
+        <Card backgroundColor="background" style={[styles.card, { marginBottom }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading" isCentered>
               {title}

@@ -4,7 +4,6 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useColors } from '../../hooks/useColors';
@@ -13,54 +12,73 @@ import { AppText } from '../UI/AppText';
 import { Button, type ButtonAction } from '../UI/Button';
 import { Overlay } from '../UI/Overlay';
 
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
 interface SheetProps {
   title: string;
   headerAction?: ButtonAction;
+  /** For a sheet that starts with a text field, which then stays above the keyboard. */
+  isFullHeight?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** Open while mounted. Pass it as the `overlay` of a `Screen`. */
-export function Sheet({ title, headerAction, onClose, children }: SheetProps): ReactElement {
-  const insets = useSafeAreaInsets();
+export function Sheet({
+  title,
+  headerAction,
+  isFullHeight = false,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const paddingBottom = useBottomPadding();
 
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    if (!isFullHeight) {
+      Keyboard.dismiss();
+    }
+  }, [isFullHeight]);
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <BottomSheet
-        // By default, the sheet is one accessibility element, which hides its controls.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        topInset={insets.top + MIN_TOUCH_TARGET}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        enablePanDownToClose
-        onClose={onClose}
-      >
-        <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            {headerAction && <Button variant="text" {...headerAction} />}
-          </View>
-          {children}
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <View style={styles.container}>
+        <BottomSheet
+          // By default, the sheet is one accessibility element, which hides its controls.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enableDynamicSizing={!isFullHeight}
+          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          enablePanDownToClose
+          onClose={onClose}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+          >
+            <View style={styles.header}>
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              {headerAction && <Button variant="text" {...headerAction} />}
+            </View>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
     </Overlay>
   );
 }
 
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const colors = useColors();
   const colorStyle = { backgroundColor: colors.background, borderColor: colors.border };
   return <View style={[style, styles.background, colorStyle]} />;
 }
 
-function SheetHandle(): ReactElement {
+export function SheetHandle(): ReactElement {
   const colors = useColors();
   return (
     <View style={styles.handle}>
@@ -70,6 +88,7 @@ function SheetHandle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1, pointerEvents: 'box-none' },
   background: {
     borderTopWidth: 1,
     borderTopLeftRadius: RADII.sheet,

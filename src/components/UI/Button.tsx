@@ -6,9 +6,9 @@ import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { TouchTarget } from './TouchTarget';
 import { useColors } from '../../hooks/useColors';
-import { type ColorToken, RADII, SPACING, type TextVariant } from '../../theme';
+import { type ColorToken, MIN_TOUCH_TARGET, RADII, SPACING, type TextVariant } from '../../theme';
 
-type ButtonVariant = 'primary' | 'outline' | 'accent' | 'text';
+type ButtonVariant = 'primary' | 'outline' | 'accent' | 'secondary' | 'text' | 'quiet';
 
 interface ButtonProps {
   label: string;
@@ -31,6 +31,8 @@ const LABEL_STYLES: Record<ButtonVariant, { color: ColorToken; textVariant: Text
   primary: { color: 'onPrimary', textVariant: 'bodyStrong' },
   outline: { color: 'linkText', textVariant: 'bodyStrong' },
   accent: { color: 'onAccent', textVariant: 'bodyStrong' },
+  secondary: { color: 'onSecondary', textVariant: 'bodyMedium' },
+  quiet: { color: 'mutedText', textVariant: 'bodyMedium' },
   text: { color: 'linkText', textVariant: 'bodyMedium' },
 };
 
@@ -45,29 +47,33 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const { color, textVariant } = LABEL_STYLES[variant];
+  const isBoxed = variant !== 'text' && variant !== 'quiet';
+  const isGrayed = isDisabled && variant === 'primary';
+  const color = isGrayed ? 'mutedText' : LABEL_STYLES[variant].color;
 
   return (
     <TouchTarget
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled}
-      onPress={isLoading ? undefined : () => onPress()}
+      onPress={isLoading ? undefined : onPress}
       style={[
         styles.button,
-        variant !== 'text' && styles.boxed,
+        isBoxed && styles.boxed,
         variant === 'outline' && [styles.outline, { borderColor: colors.linkText }],
         variant === 'accent' && { backgroundColor: colors.accent },
         variant === 'primary' && { backgroundColor: colors.primary },
+        variant === 'secondary' && [styles.pill, { backgroundColor: colors.selectedChip }],
+        isGrayed && [styles.opaque, { backgroundColor: colors.border }],
         isLarge && styles.large,
         style,
       ]}
     >
-      {variant === 'primary' && <PrimaryGradient />}
+      {variant === 'primary' && !isGrayed && <PrimaryGradient />}
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isLoading && icon && <Icon icon={icon} color={color} />}
       <AppText
-        variant={isLarge ? 'subheading' : textVariant}
+        variant={isLarge ? 'subheading' : LABEL_STYLES[variant].textVariant}
         color={color}
         isCentered
         style={styles.label}
@@ -101,6 +107,8 @@ const styles = StyleSheet.create({
   boxed: { minHeight: 48, padding: SPACING.sm, borderRadius: RADII.control, overflow: 'hidden' },
   large: { minHeight: 56 },
   outline: { borderWidth: 1 },
+  pill: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: SPACING.lg, borderRadius: RADII.pill },
+  opaque: { opacity: 1 },
   label: { flexShrink: 1 },
   gradient: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -9,11 +9,11 @@ import { useColors } from '../../hooks/useColors';
 import { RADII, SPACING } from '../../theme';
 
 interface CheckboxProps {
-  label: string;
+  label?: string;
   accessibilityLabel: string;
   isChecked: boolean;
   /** Puts the label beside the box, not below it. */
-  isInline: boolean;
+  isInline?: boolean;
   onToggle: () => void;
 }
 
@@ -21,10 +21,9 @@ export function Checkbox({
   label,
   accessibilityLabel,
   isChecked,
-  isInline,
+  isInline = false,
   onToggle,
 }: CheckboxProps): ReactElement {
-  const colors = useColors();
   return (
     <TouchTarget
       role="checkbox"
@@ -33,19 +32,29 @@ export function Checkbox({
       onPress={onToggle}
       style={[styles.control, isInline && styles.inline]}
     >
-      <View
-        style={[
-          styles.box,
-          { borderColor: colors.mutedText },
-          isChecked && { borderColor: colors.primary, backgroundColor: colors.primary },
-        ]}
-      >
-        {isChecked && <Icon icon={Check} color="onPrimary" />}
-      </View>
-      <AppText variant="caption" color="mutedText">
-        {label}
-      </AppText>
+      <CheckboxMark isChecked={isChecked} />
+      {label !== undefined && (
+        <AppText variant="caption" color="mutedText">
+          {label}
+        </AppText>
+      )}
     </TouchTarget>
+  );
+}
+
+/** The box alone, for a row that is itself the checkbox. */
+export function CheckboxMark({ isChecked }: { isChecked: boolean }): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        styles.box,
+        { borderColor: colors.mutedText },
+        isChecked && { borderColor: colors.primary, backgroundColor: colors.primary },
+      ]}
+    >
+      {isChecked && <Icon icon={Check} color="onPrimary" />}
+    </View>
   );
 }
 

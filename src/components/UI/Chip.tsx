@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconComponent } from './Icon';
 import { TouchTarget } from './TouchTarget';
 import { useColors } from '../../hooks/useColors';
 import { type ColorToken, RADII, SPACING } from '../../theme';
@@ -17,6 +17,7 @@ interface PillProps {
 interface ChipProps {
   label: string;
   accessibilityLabel?: string;
+  icon?: IconComponent;
   /** A `button` chip opens a sheet and shows a chevron. */
   role: 'button' | 'checkbox' | 'radio';
   isSelected: boolean;
@@ -42,6 +43,7 @@ export function Pill({
 export function Chip({
   label,
   accessibilityLabel = label,
+  icon,
   role,
   isSelected,
   onPress,
@@ -54,13 +56,14 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      style={style}
+      style={[styles.chip, style]}
     >
       <Pill
         backgroundColor={isSelected ? 'selectedChip' : 'background'}
         borderColor={isSelected ? 'selectedChip' : 'border'}
       >
-        <AppText variant="captionMedium" color={color}>
+        {icon && <Icon icon={icon} color={color} size="small" />}
+        <AppText variant="captionMedium" color={color} style={styles.label}>
           {label}
         </AppText>
         {role === 'button' && <Icon icon={ChevronDown} color={color} size="small" />}
@@ -85,5 +88,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.sheet,
   },
+  chip: { maxWidth: '100%' },
+  label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

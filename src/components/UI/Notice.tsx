@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,18 +10,25 @@ import { TouchTarget } from './TouchTarget';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { MIN_TOUCH_TARGET, RADII, SPACING } from '../../theme';
+import { MIN_TOUCH_TARGET, RADII, SPACING, type Tone, TONE_COLORS } from '../../theme';
 
 interface NoticeProps {
   message: string;
   icon?: IconComponent;
+  tone?: Tone;
   action?: ButtonAction;
 }
 
-/** An inline warning about the content around it. */
-export function Notice({ message, icon = Info, action }: NoticeProps): ReactElement {
+/** An inline message about the content around it. */
+export function Notice({
+  message,
+  tone = 'warning',
+  icon = tone === 'success' ? Check : Info,
+  action,
+}: NoticeProps): ReactElement {
   const colors = useColors();
   const hasLargeText = useHasLargeText();
+  const { color, backgroundColor } = TONE_COLORS[tone];
   useAnnouncement(message);
 
   return (
@@ -28,18 +36,18 @@ export function Notice({ message, icon = Info, action }: NoticeProps): ReactElem
       style={[
         styles.notice,
         !hasLargeText && styles.row,
-        { backgroundColor: colors.warningBackground },
+        { backgroundColor: colors[backgroundColor] },
       ]}
     >
       <View style={[styles.row, styles.content]}>
-        <Icon icon={icon} color="warning" />
-        <AppText variant="caption" color="warning" style={styles.message}>
+        <Icon icon={icon} color={color} />
+        <AppText variant="caption" color={color} style={styles.message}>
           {message}
         </AppText>
       </View>
       {action && (
         <TouchTarget aria-label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText variant="captionStrong" color="warning" isCentered>
+          <AppText variant="captionStrong" color={color} isCentered>
             {action.label}
           </AppText>
         </TouchTarget>

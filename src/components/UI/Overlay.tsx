@@ -1,12 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TOAST_LIST_HEIGHT, ToastList } from './ToastList';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { moveToastToTop } from '../../services/toast';
 
 const FADE_DURATION_MS = 150;
 
@@ -23,10 +25,10 @@ interface OverlayProps {
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
   const colors = useColors();
   const navigation = useContext(NavigationContext);
+  const marginTop = useSafeAreaInsets().top;
+  const acceptPress = useDoubleTapGuard(label);
   useHardwareBack(onClose);
   useAnnouncement(label);
-  // A toast is drawn above every screen, and at the bottom it would cover the overlay's controls.
-  useEffect(moveToastToTop, []);
 
   // The iOS back swipe would close the screen under the overlay.
   useEffect(() => {
@@ -48,11 +50,14 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
       <Pressable
         role="button"
         aria-label="Close"
-        onPress={onClose}
+        onPress={event => acceptPress(event) && onClose()}
         // Without it, VoiceOver taps the center of the backdrop, which the content covers.
         onAccessibilityTap={onClose}
         style={styles.fill}
       />
+      <View style={[styles.toasts, { marginTop }]}>
+        <ToastList />
+      </View>
       {children}
     </Animated.View>
   );
@@ -60,4 +65,6 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
 
 const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0 },
+  // The room is always reserved, so that a toast does not move the content.
+  toasts: { minHeight: TOAST_LIST_HEIGHT, pointerEvents: 'box-none' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ToastArea } from './Toast';
 import { useColors } from '../../hooks/useColors';
 
 interface ScreenProps {
@@ -27,7 +28,7 @@ export function Screen({
         collapsable={false}
         style={[styles.fill, { paddingTop: insets.top }]}
       >
-        {children}
+        <ToastArea hasOverlay={Boolean(overlay)}>{children}</ToastArea>
       </View>
       {overlay}
     </View>

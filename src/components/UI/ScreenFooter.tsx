@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ToastSlot } from './Toast';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useColors } from '../../hooks/useColors';
 import { SPACING } from '../../theme';
@@ -13,7 +14,10 @@ export function ScreenFooter({ children }: ScreenFooterProps): ReactElement {
   const colors = useColors();
   const paddingBottom = useBottomPadding();
   return (
-    <View style={[styles.footer, { borderColor: colors.border, paddingBottom }]}>{children}</View>
+    <>
+      <ToastSlot />
+      <View style={[styles.footer, { borderColor: colors.border, paddingBottom }]}>{children}</View>
+    </>
   );
 }
 

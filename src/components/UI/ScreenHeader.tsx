@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
-import type { IconComponent } from './Icon';
+import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { TouchTarget } from './TouchTarget';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
@@ -14,17 +14,22 @@ interface HeaderBarProps {
   children: ReactNode;
 }
 
+export interface HeaderAction extends ButtonAction {
+  icon?: IconComponent;
+  /** By default, only an action without an icon shows its label. */
+  isLabelShown?: boolean;
+}
+
 interface ScreenHeaderProps {
   title: string;
-  /** Shown as its icon if it has one, and as its label otherwise. */
-  action?: ButtonAction & { icon?: IconComponent };
+  actions?: HeaderAction[];
 }
 
 export function HeaderBar({ children }: HeaderBarProps): ReactElement {
   return <View style={styles.bar}>{children}</View>;
 }
 
-export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, actions = [] }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <HeaderBar>
@@ -38,15 +43,24 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement
       >
         {title}
       </AppText>
-      {action?.icon && <IconButton {...action} icon={action.icon} />}
-      {action && !action.icon && (
-        <TouchTarget aria-label={action.label} onPress={action.onPress} style={styles.textAction}>
-          <AppText variant="bodyMedium" color="linkText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {action.label}
-          </AppText>
-        </TouchTarget>
-      )}
+      {actions.map(action => (
+        <HeaderButton key={action.label} {...action} />
+      ))}
     </HeaderBar>
+  );
+}
+
+function HeaderButton({ label, icon, isLabelShown, onPress }: HeaderAction): ReactElement {
+  if (icon && !isLabelShown) {
+    return <IconButton icon={icon} label={label} onPress={onPress} />;
+  }
+  return (
+    <TouchTarget aria-label={label} onPress={onPress} style={styles.textAction}>
+      {icon && <Icon icon={icon} color="linkText" />}
+      <AppText variant="bodyMedium" color="linkText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {label}
+      </AppText>
+    </TouchTarget>
   );
 }
 
@@ -59,5 +73,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
   },
   title: { flex: 1 },
-  textAction: { paddingHorizontal: SPACING.md },
+  textAction: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 10,
+  },
 });

@@ -49,12 +49,12 @@ export function SegmentedControl<Value>({
               style={[
                 styles.segment,
                 { minWidth },
-                isSelected && { backgroundColor: colors.primary },
+                isSelected && { backgroundColor: colors.selectedChip },
               ]}
             >
               <AppText
                 variant="bodyMedium"
-                color={isSelected ? 'onPrimary' : 'text'}
+                color={isSelected ? 'onSecondary' : 'text'}
                 maxFontSizeMultiplier={maxFontSizeMultiplier}
               >
                 {option.label}

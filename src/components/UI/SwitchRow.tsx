@@ -2,22 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import type { IconComponent } from './Icon';
-import { ListRow } from './ListRow';
+import { ListRow, type ListRowContent } from './ListRow';
 import { useColors } from '../../hooks/useColors';
 import { RADII } from '../../theme';
 
 const THUMB_TRAVEL = 20;
 
-interface SwitchRowProps {
-  icon: IconComponent;
-  label: string;
+interface SwitchRowProps extends ListRowContent {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
 /** The whole row is the switch, which gives it a full-size target and one accessibility element. */
-export function SwitchRow({ icon, label, isOn, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactElement {
   const colors = useColors();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
@@ -25,13 +22,14 @@ export function SwitchRow({ icon, label, isOn, onChange }: SwitchRowProps): Reac
 
   return (
     <ListRow
-      icon={icon}
-      label={label}
+      {...content}
       role="switch"
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       accessory={
-        <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.inactive }]}>
+        <View
+          style={[styles.track, { backgroundColor: isOn ? colors.selectedChip : colors.inactive }]}
+        >
           <Animated.View
             style={[styles.thumb, { backgroundColor: colors.onPrimary }, thumbStyle]}
           />

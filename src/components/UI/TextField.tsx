@@ -1,23 +1,38 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  type TextStyle,
+  View,
+} from 'react-native';
 
 import { AppText } from './AppText';
+import { Icon, type IconComponent } from './Icon';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
 import { RADII, SPACING, TEXT_STYLES } from '../../theme';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
+  /** Leaves `label` to screen readers. */
+  isLabelHidden?: boolean;
+  icon?: IconComponent;
   errorMessage?: string;
   /** A control inside the field, after the text. */
   accessory?: ReactNode;
+  inputStyle?: StyleProp<TextStyle>;
   ref?: Ref<TextInput>;
 }
 
 export function TextField({
   label,
+  isLabelHidden = false,
+  icon,
   errorMessage,
   accessory,
+  inputStyle,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
@@ -26,24 +41,34 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <AppText variant="captionMedium" aria-hidden>
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText variant="captionMedium" aria-hidden>
+          {label}
+        </AppText>
+      )}
       <View
         style={[
           styles.box,
+          icon && styles.boxWithIcon,
           { backgroundColor: colors.field, borderColor: colors.border },
-          isFocused && { borderColor: colors.mutedText },
+          isFocused && { borderColor: colors.badge },
           errorMessage !== undefined && { borderColor: colors.linkText },
         ]}
       >
+        {icon && <Icon icon={icon} color="mutedText" />}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.mutedText}
           cursorColor={colors.linkText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[
+            styles.input,
+            icon && styles.inputAfterIcon,
+            inputProps.multiline && styles.multiline,
+            { color: colors.text },
+            inputStyle,
+          ]}
           {...inputProps}
         />
         {accessory}
@@ -70,5 +95,7 @@ const styles = StyleSheet.create({
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,
   },
+  boxWithIcon: { paddingLeft: SPACING.lg },
+  inputAfterIcon: { paddingLeft: SPACING.md },
   multiline: { minHeight: 112, maxHeight: 200, textAlignVertical: 'top' },
 });

@@ -7,22 +7,28 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { MIN_TOUCH_TARGET } from '../../theme';
 
 interface TouchTargetProps extends PressableProps {
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a role, a minimum size, and pressed and disabled appearances. */
-export function TouchTarget({ style, ...pressableProps }: TouchTargetProps): ReactElement {
+/** The base of every control: a role, a minimum size, its states' look, and the double-tap guard. */
+export function TouchTarget({ onPress, style, ...pressableProps }: TouchTargetProps): ReactElement {
+  const { 'aria-label': label, 'aria-checked': isChecked, disabled } = pressableProps;
+  const acceptPress = useDoubleTapGuard(`${label} ${isChecked}`);
+
   return (
     <Pressable
       role="button"
+      onPress={event => acceptPress(event) && onPress?.()}
       style={({ pressed }) => [
         styles.target,
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
       ]}
       {...pressableProps}
     />

@@ -34,8 +34,11 @@ function getCurrentPosition(): Promise<PositionResult> {
       resolve(result);
     }
 
-    function handlePosition({ coords: { latitude, longitude } }: GeolocationResponse): void {
-      resolveResult({ status: 'success', coordinates: { latitude, longitude } });
+    function handlePosition({
+      coords: { latitude, longitude },
+      timestamp,
+    }: GeolocationResponse): void {
+      resolveResult({ status: 'success', coordinates: { latitude, longitude }, timestamp });
     }
 
     // At low accuracy, Android asks only the network provider, which may never have a position.
