@@ -11,6 +11,11 @@ export function createTestInterval(opensAt, closesAt) {
   return { opensAt: `2027-01-${opensAt}:00-08:00`, closesAt: `2027-01-${closesAt}:00-08:00` };
 }
 
+export function createTestPeriod(startTime, endTime) {
+  const { opensAt, closesAt } = createTestInterval(startTime, endTime);
+  return { startsAt: opensAt, endsAt: closesAt };
+}
+
 /** Open until 11 PM at `START_TIME`. */
 export function createTestSearchResult(overrides = {}) {
   return {

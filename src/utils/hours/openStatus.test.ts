@@ -1,12 +1,19 @@
-import { getOpenStatus } from './openStatus';
-import { createTestInterval } from '../../../__tests__/support/fixtures';
+import { getOpenStatus, getVisitOpenStatus } from './openStatus';
+import { createTestInterval, createTestPeriod } from '../../../__tests__/support/fixtures';
 
 // January 8 is a Friday. The intervals cover the time until January 16 at 12:00.
 const FETCHED_AT = '2027-01-08T12:00:00-08:00';
 
+function createTimestamp(time) {
+  return `2027-01-${time}:00-08:00`;
+}
+
+function createHours(openIntervals, unknownPeriods = []) {
+  return { openIntervals, unknownPeriods, fetchedAt: FETCHED_AT };
+}
+
 function getLabel(openIntervals, time) {
-  const now = Date.parse(`2027-01-${time}:00-08:00`);
-  return getOpenStatus({ openIntervals, fetchedAt: FETCHED_AT }, now).label;
+  return getOpenStatus(createHours(openIntervals), Date.parse(createTimestamp(time))).label;
 }
 
 it.each([
@@ -53,4 +60,60 @@ it("shows the time at the restaurant's UTC offset", () => {
   };
 
   expect(getLabel([tokyoHours], '08T21:40')).toBe('Open until 9 PM');
+});
+
+describe('with hours that are not definite from Saturday 18:00 to midnight', () => {
+  const unknownPeriods = [createTestPeriod('09T18:00', '10T00:00')];
+  const lunch = createTestInterval('09T11:00', '09T14:00');
+  const afternoon = createTestInterval('09T11:00', '09T18:00');
+  const monday = createTestInterval('11T11:00', '11T22:00');
+
+  function getStatus(openIntervals, time) {
+    const hours = createHours(openIntervals, unknownPeriods);
+    return getOpenStatus(hours, Date.parse(createTimestamp(time)));
+  }
+
+  it.each([
+    ['before a later interval', [monday]],
+    ['without any interval', []],
+  ])('does not know the status in that period %s', (_title, openIntervals) => {
+    expect(getStatus(openIntervals, '09T19:00')).toEqual({
+      kind: 'unknown',
+      label: 'Hours unclear now',
+    });
+  });
+
+  it('is closed only until the period starts', () => {
+    expect(getStatus([lunch, monday], '09T15:00')).toEqual({
+      kind: 'closed',
+      label: 'Closed · may open 6 PM',
+      opensAt: createTimestamp('09T18:00'),
+    });
+  });
+
+  it('names an opening that precedes the period', () => {
+    expect(getStatus([lunch], '09T09:00').label).toBe('Closed · opens 11 AM');
+  });
+
+  it('does not treat the start of the period as a closing time', () => {
+    expect(getStatus([afternoon], '09T17:50')).toEqual({
+      kind: 'open',
+      label: 'Open until at least 6 PM',
+    });
+  });
+});
+
+describe('at a planned time', () => {
+  it.each([
+    ['09T11:00', '09T22:00', '09T12:30', 'Open until 10 PM'],
+    ['09T11:00', '09T22:00', '09T21:40', 'Closes at 10 PM'],
+    ['09T17:00', '09T22:00', '09T12:30', 'Closed then · opens 5 PM'],
+    ['08T11:00', '08T22:00', '09T12:30', 'Closed then'],
+    ['15T18:00', '16T12:00', '15T19:00', 'Open then'],
+  ])('labels %s to %s at %s as "%s"', (opensAt, closesAt, time, expectedLabel) => {
+    const hours = createHours([createTestInterval(opensAt, closesAt)]);
+    const visitTime = { now: Date.parse(FETCHED_AT), plannedTime: createTimestamp(time) };
+
+    expect(getVisitOpenStatus(hours, visitTime).label).toBe(expectedLabel);
+  });
 });

@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const distanceUnitSchema = z.enum(['mi', 'km']);
 export type DistanceUnit = z.infer<typeof distanceUnitSchema>;
 
-const METERS_PER_UNIT: Record<DistanceUnit, number> = { mi: 1609.34, km: 1000 };
+export const METERS_PER_UNIT: Record<DistanceUnit, number> = { mi: 1609.34, km: 1000 };
 const UNIT_NAMES: Record<DistanceUnit, string> = { mi: 'miles', km: 'kilometers' };
 const MIN_DISPLAYED_DISTANCE = 0.1;
 

@@ -1,4 +1,5 @@
 import {
+  type Coordinates,
   latitudeSchema,
   longitudeSchema,
   type Restaurant,
@@ -42,6 +43,10 @@ export type CustomSnapshot = z.infer<typeof customSnapshotSchema>;
 
 /** What the device knows about a restaurant, whether or not it is on a list. */
 export type RestaurantSnapshot = FoundSnapshot | CustomSnapshot;
+
+export function getCoordinates({ latitude, longitude }: RestaurantSnapshot): Coordinates | null {
+  return latitude === null || longitude === null ? null : { latitude, longitude };
+}
 
 function copyRecordFields(restaurant: Restaurant): z.infer<typeof recordFieldsSchema> {
   const name = truncateText(normalizeLine(restaurant.name), MAX_NAME_LENGTH) || 'Unnamed place';
