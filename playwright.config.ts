@@ -29,13 +29,19 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'tests', testMatch: 'e2e/*.spec.ts' },
+    {
+      name: 'screens',
+      testMatch: 'e2e/screens/*.spec.ts',
+      // Spins and sheets then reach their final state sooner.
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
     { name: 'screenshots', testMatch: 'readmeScreenshots.ts', use: { deviceScaleFactor: 1.5 } },
   ],
   webServer: {
     command: `npm run serve:preview -- --port ${PREVIEW_PORT}`,
     // Responds once the bundle is built.
-    url: `${PREVIEW_URL}/dev/preview/index.bundle?platform=web`,
+    url: `${PREVIEW_URL}/dev/preview/index.bundle?platform=web&dev=false`,
     timeout: 600_000,
     reuseExistingServer: !process.env.CI,
   },

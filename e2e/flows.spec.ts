@@ -34,8 +34,8 @@ test('the wheel survives a reload', async ({ app, page }) => {
 });
 
 test('a swipe reveals Delete', async ({ app, page }) => {
-  await app.openApp();
-  await app.addCustomEntries(['Deli', 'Diner']);
+  await app.openAppWithNames(['Deli', 'Diner']);
+  await app.pressButton('My list');
 
   await app.dragElement(page.getByTestId('entry-row').first(), -140, 0);
   await app.pressButton('Delete');
@@ -61,7 +61,7 @@ test("a tapped pin brings its restaurant's card into view", async ({ app, page }
   const farthestPin = app.getButton(/^Pin for/).last();
   const name = (await farthestPin.getAttribute('aria-label')).replace('Pin for ', '');
 
-  await farthestPin.click();
+  await app.tapElement(farthestPin);
 
   await expect(page.getByTestId('result-card').filter({ hasText: name })).toBeInViewport();
 });

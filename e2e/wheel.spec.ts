@@ -31,9 +31,7 @@ function findOverflowingLabels() {
 }
 
 async function openWheel(app, names = ['Deli', 'Diner', 'Bistro']) {
-  await app.openApp();
-  await app.addCustomEntries(names);
-  await app.pressButton('Back');
+  await app.openAppWithNames(names);
 }
 
 /** Starts a spin with the clock stopped, so that `clock.runFor` selects the frame. */
@@ -78,7 +76,7 @@ test('30 names of 60 characters stay inside their segments', async ({ app, page 
 test('a tap on the wheel starts a spin', async ({ app, page }) => {
   await openWheel(app);
 
-  await page.getByRole('img', { name: 'Wheel with' }).click();
+  await app.tapElement(page.getByRole('img', { name: 'Wheel with' }));
 
   await expect(page.getByText('The wheel says')).toBeVisible();
 });

@@ -49,6 +49,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script src="/dev/preview/index.bundle?platform=web"></script>
+    <script src="/dev/preview/index.bundle?platform=web&dev=%DEV%"></script>
   </body>
 </html>

@@ -7,11 +7,13 @@ const projectRoot = path.resolve(__dirname, '../..');
 
 function addIndexPage(metroMiddleware) {
   return (request, response, next) => {
-    if (request.url.split('?')[0] !== '/') {
+    const { pathname, searchParams } = new URL(request.url, 'http://localhost');
+    if (pathname !== '/') {
       return metroMiddleware(request, response, next);
     }
+    const page = readFileSync(path.join(__dirname, 'index.html'), 'utf8');
     response.setHeader('Content-Type', 'text/html');
-    response.end(readFileSync(path.join(__dirname, 'index.html')));
+    response.end(page.replace('%DEV%', searchParams.get('dev') !== 'false'));
   };
 }
 

@@ -1,9 +1,16 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import {
+  createTestCustomEntry,
+  createTestList,
+  serializeLists,
+} from '../../__tests__/support/fixtures';
 import type { FakeBackend } from '../../dev/fakeBackend';
 
 /** A Friday at 9:40 PM at the preview's position. */
 export const START_TIME = new Date('2027-01-08T21:40:00-08:00');
+
+const TAP_INTERVAL_MS = 400;
 
 export class AppDriver {
   /** Preview options that apply to every `openApp`. */
@@ -21,8 +28,24 @@ export class AppDriver {
   }
 
   async openApp(options = {}) {
-    const query = { apiUrl: this.backend.url, ...this.defaultOptions, ...options };
+    const query = { apiUrl: this.backend.url, dev: false, ...this.defaultOptions, ...options };
     await this.page.goto(`/?${new URLSearchParams(query)}`);
+  }
+
+  /** Opens the app with `lists` in its storage. The first list is active. */
+  async openAppWithLists(lists, options = {}) {
+    await this.page.addInitScript(text => {
+      localStorage['persist:wheel'] ??= text;
+    }, serializeLists(lists));
+    await this.openApp(options);
+  }
+
+  async openAppWithEntries(entries, options = {}) {
+    await this.openAppWithLists([createTestList('My list', entries)], options);
+  }
+
+  async openAppWithNames(names: string[]) {
+    await this.openAppWithEntries(names.map(name => createTestCustomEntry(name)));
   }
 
   /** Changes only what the app is told, so the preview's own server stays reachable. */
@@ -34,12 +57,18 @@ export class AppDriver {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  /** Use this, not `click`: the app takes two immediate clicks on one point for a double tap. */
+  async tapElement(element: Locator) {
+    await this.page.clock.fastForward(TAP_INTERVAL_MS);
+    await element.click();
+  }
+
   async pressButton(name: string | RegExp) {
-    await this.getButton(name).click();
+    await this.tapElement(this.getButton(name));
   }
 
   async selectOption(name: string) {
-    await this.page.getByRole('radio', { name }).click();
+    await this.tapElement(this.page.getByRole('radio', { name }));
   }
 
   async fillField(name: string, text: string) {
@@ -67,7 +96,7 @@ export class AppDriver {
     const names = [];
     for (let index = 0; index < count; index++) {
       const checkbox = this.page.getByRole('checkbox', { name: 'On wheel' }).nth(index);
-      await checkbox.click();
+      await this.tapElement(checkbox);
       names.push((await checkbox.getAttribute('aria-label')).replace('On wheel: ', ''));
     }
     return names;
@@ -78,18 +107,6 @@ export class AppDriver {
     const names = await this.checkSearchResults(count);
     await this.pressButton('Back');
     return names;
-  }
-
-  async pasteNames(names: string[]) {
-    await this.pressButton('My list');
-    await this.pressButton('Add several');
-    await this.fillField('Names', names.join('\n'));
-  }
-
-  /** Goes from the wheel to My list. */
-  async addCustomEntries(names: string[]) {
-    await this.pasteNames(names);
-    await this.pressButton(/^Add \d+ place/);
   }
 
   async spinWheel() {

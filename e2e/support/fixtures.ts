@@ -5,6 +5,8 @@ import { startFakeBackend } from '../../dev/fakeBackend';
 
 export { expect } from '@playwright/test';
 
+export const LONG_NAME = 'The Original Pancake and Waffle House of Westwood Village';
+
 /** Gives each test its own fake backend, and a clock that starts at `START_TIME`. */
 export const test = base.extend<{ app: AppDriver }>({
   async app({ page, context }, provideFixture) {

@@ -48,6 +48,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
       style={[styles.fill, { backgroundColor: colors.backdrop }]}
     >
       <Pressable
+        testID="backdrop"
         role="button"
         aria-label="Close"
         onPress={event => acceptPress(event) && onClose()}

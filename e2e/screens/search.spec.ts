@@ -1,3 +1,5 @@
+import { testScreenStates } from '../support/testScreenStates';
+
 async function openFailedSearch(app, scenario, expectedText) {
   app.backend.setScenario(scenario);
   await app.openSearch();
@@ -10,14 +12,7 @@ async function openZipCodeSearch(app, text) {
   await app.fillField('Zip code', text);
 }
 
-async function openDetails(app) {
-  await app.openSearch();
-  await app.page.getByTestId('result-card').first().click();
-  await app.waitForText('Details');
-}
-
-/** Each function drives a fresh install to one state of Search or Details. */
-export const SEARCH_STATES = {
+testScreenStates({
   async 'search-results'(app) {
     await app.openSearch();
     await app.checkSearchResults(3);
@@ -25,8 +20,8 @@ export const SEARCH_STATES = {
   async 'search-filters'(app) {
     await app.openSearch();
     await app.pressButton('Food: any');
-    await app.page.getByRole('checkbox', { name: 'Pizza' }).click();
-    await app.page.getByRole('checkbox', { name: 'Thai' }).click();
+    await app.tapElement(app.page.getByRole('checkbox', { name: 'Pizza' }));
+    await app.tapElement(app.page.getByRole('checkbox', { name: 'Thai' }));
   },
   async 'search-loading'(app) {
     app.backend.setScenario('timeout');
@@ -94,24 +89,4 @@ export const SEARCH_STATES = {
     await openZipCodeSearch(app, '90210');
     await app.waitForText('from 90210');
   },
-  details: openDetails,
-  async 'details-hours-offline'(app) {
-    await openDetails(app);
-    await app.pressButton('Add to wheel');
-    await app.setOffline();
-    await app.page
-      .getByRole('button', { expanded: false, name: /^(Open|Closes)/ })
-      .first()
-      .click();
-  },
-  async 'review-page'(app) {
-    await openDetails(app);
-    await app.pressButton(/^Open (review page|website)/);
-  },
-  async 'review-page-failed'(app) {
-    await openDetails(app);
-    await app.setOffline();
-    await app.pressButton(/^Open (review page|website)/);
-    await app.waitForText("couldn't be loaded");
-  },
-};
+});
