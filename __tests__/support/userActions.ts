@@ -113,7 +113,7 @@ export function getHeadingText() {
 
 export function getWheelNames() {
   const [, names] = screen.getByRole('img').props['aria-label'].split(': ');
-  return names?.split(', ') ?? [];
+  return names?.replaceAll(/ \((closed|no longer listed)\)/g, '').split(', ') ?? [];
 }
 
 export function getEntryNames() {

@@ -12,12 +12,12 @@ import { Screen } from '../components/UI/Screen';
 import { ScreenFooter } from '../components/UI/ScreenFooter';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { StatusMessage } from '../components/UI/StatusMessage';
-import { useEntryRefresh } from '../hooks/lists/useEntryRefresh';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useEligibility } from '../hooks/wheel/useEligibility';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectActiveList } from '../store/slices/listsSlice';
+import { refreshAllEntries } from '../store/thunks/refreshEntries';
 import { removeEntriesWithUndo } from '../store/thunks/removals';
 import { SPACING } from '../theme';
 import type { WheelEntry } from '../utils/lists/wheelEntry';
@@ -34,7 +34,7 @@ export function EntryListScreen(): ReactElement {
   const { entryStates, eligibleEntries } = useEligibility(now);
   const isEmpty = list.entries.length === 0;
 
-  const { refreshControl } = useRefreshControl(useEntryRefresh());
+  const { refreshControl } = useRefreshControl(() => dispatch(refreshAllEntries()));
 
   function getSegmentColor(entry: WheelEntry): string | undefined {
     const index = eligibleEntries.indexOf(entry);
@@ -74,7 +74,7 @@ export function EntryListScreen(): ReactElement {
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       >
-        <EntryListToolbar list={list} now={now} />
+        <EntryListToolbar list={list} />
         {entryStates.map(({ entry, skip }) => (
           <EntryRow
             key={entry.id}

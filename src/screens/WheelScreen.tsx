@@ -1,47 +1,43 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
 
 import { ListManager } from '../components/Lists/ListManager';
 import { QuickSpinFailureSheet } from '../components/Sheets/QuickSpinFailureSheet';
+import { Button } from '../components/UI/Button';
 import { Screen } from '../components/UI/Screen';
 import { Wheel } from '../components/Wheel/Wheel';
 import { WheelActions } from '../components/Wheel/WheelActions';
 import { WheelHeader } from '../components/Wheel/WheelHeader';
+import { WheelLayout } from '../components/Wheel/WheelLayout';
 import { WheelNotices } from '../components/Wheel/WheelNotices';
-import { useCurrentTime } from '../hooks/useCurrentTime';
-import { useEligibility } from '../hooks/wheel/useEligibility';
+import { useAutomaticRefresh } from '../hooks/lists/useAutomaticRefresh';
 import { useQuickSpin } from '../hooks/wheel/useQuickSpin';
 import { useSpinNavigation } from '../hooks/wheel/useSpinNavigation';
+import { useWheelContent } from '../hooks/wheel/useWheelContent';
 import { useWheelSpin } from '../hooks/wheel/useWheelSpin';
-import { useAppSelector } from '../store/hooks';
-import { selectActiveList } from '../store/slices/listsSlice';
 import { type EntryList, hasEnoughToSpin } from '../utils/lists/entryList';
 import { formatPlaceCount } from '../utils/text/countText';
 
 function formatListLabel({ name, entries }: EntryList, eligibleCount: number): string {
-  const eligiblePrefix = eligibleCount < entries.length ? `${eligibleCount} of ` : '';
-  return `${name} · ${eligiblePrefix}${formatPlaceCount(entries.length)}`;
+  return eligibleCount < entries.length
+    ? `${name} · ${eligibleCount} of ${entries.length}`
+    : `${name} · ${formatPlaceCount(entries.length)}`;
 }
 
 export function WheelScreen(): ReactElement {
   const { spin, motion } = useWheelSpin();
   const { spinWheel } = useSpinNavigation();
   const isSpinning = spin !== null;
-  const now = useCurrentTime({ isPaused: isSpinning && !spin.hasEnded });
-  const activeList = useAppSelector(selectActiveList);
-  const { eligibleEntries } = useEligibility(now);
+  const content = useWheelContent({ isPaused: isSpinning && !spin.hasEnded });
+  const { list, eligibility, visitTime } = content;
+  const { canSpin, eligibleStates } = eligibility;
+  const isQuickSpinFirst = !hasEnoughToSpin(list.entries);
   const quickSpin = useQuickSpin();
   const [isManagingLists, setIsManagingLists] = useState(false);
-  const scrollView = useRef<ScrollView>(null);
-  const canSpin = hasEnoughToSpin(eligibleEntries);
 
-  // With large text, Spin is reached by scrolling the wheel out of view.
-  useEffect(() => {
-    scrollView.current?.scrollTo({ y: 0 });
-  }, [isSpinning]);
+  useAutomaticRefresh(list.id, visitTime.plannedTime);
 
   function spinActiveList(): void {
-    if (canSpin) {
+    if (canSpin && !isSpinning) {
       quickSpin.cancelSearch();
       spinWheel('saved');
     }
@@ -66,37 +62,45 @@ export function WheelScreen(): ReactElement {
     )
   );
 
+  const actions = (
+    <WheelActions
+      quickSpinButton={
+        <Button
+          label="Pick something open near me"
+          variant={isQuickSpinFirst ? 'accent' : 'text'}
+          isDisabled={isSpinning}
+          isLoading={quickSpin.isSearching}
+          onPress={quickSpin.startSearch}
+        />
+      }
+      isQuickSpinFirst={isQuickSpinFirst}
+      canSpin={canSpin}
+      isSpinning={isSpinning}
+      onSpin={spinActiveList}
+    />
+  );
+
   return (
     <Screen backgroundColor="secondary" overlay={overlay}>
-      <ScrollView ref={scrollView} bounces={false} contentContainerStyle={styles.content}>
+      <WheelLayout isSpinning={isSpinning} actions={actions}>
         <WheelHeader
           listLabel={
             spin?.wheelKind === 'temporary'
-              ? `Open near you · ${formatPlaceCount(spin.entries.length)}`
-              : formatListLabel(activeList, eligibleEntries.length)
+              ? `Open near you · ${formatPlaceCount(spin.entryStates.length)}`
+              : formatListLabel(list, eligibleStates.length)
           }
           isDisabled={isSpinning}
           onListPress={showLists}
         />
         <Wheel
-          names={(spin?.entries ?? eligibleEntries).map(entry => entry.name)}
+          entryStates={spin?.entryStates ?? eligibleStates}
+          canSpin={canSpin || isSpinning}
           selectedIndex={spin?.selectedIndex}
           motion={motion}
           onSpinGesture={spinActiveList}
         />
-        <WheelNotices now={now} isHidden={isSpinning} />
-        <WheelActions
-          canSpin={canSpin}
-          isSpinning={isSpinning}
-          isSearching={quickSpin.isSearching}
-          onSpin={spinActiveList}
-          onQuickSpin={quickSpin.startSearch}
-        />
-      </ScrollView>
+        <WheelNotices {...content} isHidden={isSpinning} />
+      </WheelLayout>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

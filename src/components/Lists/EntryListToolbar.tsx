@@ -2,7 +2,6 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ExpiredHoursNotice } from './ExpiredHoursNotice';
 import { useLinking } from '../../hooks/useLinking';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme';
@@ -13,10 +12,9 @@ import { Button } from '../UI/Button';
 
 interface EntryListToolbarProps {
   list: EntryList;
-  now: number;
 }
 
-export function EntryListToolbar({ list, now }: EntryListToolbarProps): ReactElement {
+export function EntryListToolbar({ list }: EntryListToolbarProps): ReactElement {
   const navigation = useAppNavigation();
   const { shareText } = useLinking();
 
@@ -40,7 +38,6 @@ export function EntryListToolbar({ list, now }: EntryListToolbarProps): ReactEle
           />
         )}
       </View>
-      <ExpiredHoursNotice now={now} />
     </View>
   );
 }

@@ -40,7 +40,7 @@ function getEntryStatus(
   now: number,
 ): { label: string; color: ColorToken } | null {
   if (skip) {
-    return { label: formatSkip(skip), color: 'mutedText' };
+    return { label: formatSkip(skip, now), color: 'mutedText' };
   }
   if (entry.source === 'custom') {
     return null;

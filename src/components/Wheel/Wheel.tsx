@@ -1,23 +1,31 @@
 import Utensils from 'lucide-react-native/icons/utensils';
-import { type ReactElement, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { SegmentHighlight } from './SegmentHighlight';
+import { SEGMENT_MARKS } from './segmentMarks';
 import { WheelFace } from './WheelFace';
+import { CanScrollContext } from './WheelLayout';
 import { WheelPointer } from './WheelPointer';
 import { useColors } from '../../hooks/useColors';
 import type { WheelMotion } from '../../hooks/wheel/useWheelAnimation';
+import { useWheelSize } from '../../hooks/wheel/useWheelSize';
 import { RADII, SPACING } from '../../theme';
 import { formatPlaceCount } from '../../utils/text/countText';
+import type { EntryState } from '../../utils/wheel/eligibility';
 import { HUB_RADIUS, WHEEL_RADIUS } from '../../utils/wheel/wheelGeometry';
 
 /** Points per second. */
 const MIN_FLICK_VELOCITY = 300;
+/** Points. A touch that moves farther is a drag. */
+const MAX_TAP_DISTANCE = 10;
 
 interface WheelProps {
-  names: string[];
+  /** One for each segment. */
+  entryStates: EntryState[];
+  canSpin: boolean;
   /** The segment that `motion.highlightOpacity` reveals. */
   selectedIndex: number | undefined;
   motion: WheelMotion;
@@ -25,9 +33,16 @@ interface WheelProps {
   onSpinGesture: () => void;
 }
 
-export function Wheel({ names, selectedIndex, motion, onSpinGesture }: WheelProps): ReactElement {
+export function Wheel({
+  entryStates,
+  canSpin,
+  selectedIndex,
+  motion,
+  onSpinGesture,
+}: WheelProps): ReactElement {
   const colors = useColors();
-  const [diameter, setDiameter] = useState(useWindowDimensions().width - 2 * SPACING.lg);
+  const canScroll = useContext(CanScrollContext);
+  const { diameter, areaHeight } = useWheelSize();
   const hubDiameter = (diameter * HUB_RADIUS) / WHEEL_RADIUS;
   const { rotationAngle, pointerAngle, highlightOpacity } = motion;
 
@@ -37,9 +52,12 @@ export function Wheel({ names, selectedIndex, motion, onSpinGesture }: WheelProp
   const highlightStyle = useAnimatedStyle(() => ({ opacity: highlightOpacity.get() }));
 
   const tap = Gesture.Tap()
+    .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
     .onStart(() => onSpinGesture());
+  // On a screen that scrolls, a drag over the wheel scrolls it.
   const flick = Gesture.Pan()
+    .enabled(!canScroll)
     .runOnJS(true)
     .onEnd(({ velocityX, velocityY }, isCompleted) => {
       if (isCompleted && Math.hypot(velocityX, velocityY) >= MIN_FLICK_VELOCITY) {
@@ -47,26 +65,27 @@ export function Wheel({ names, selectedIndex, motion, onSpinGesture }: WheelProp
       }
     });
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setDiameter(Math.min(layout.width, layout.height));
-  }
-
   return (
-    <View onLayout={handleLayout} style={styles.area}>
-      <GestureDetector gesture={Gesture.Race(flick, tap)}>
+    <View style={[styles.area, { height: areaHeight }]}>
+      <GestureDetector gesture={Gesture.Race(flick, tap)} touchAction="pan-y">
         <View
           accessible
           role="img"
-          aria-label={describeWheel(names)}
+          aria-label={describeWheel(entryStates)}
           style={[styles.wheel, { width: diameter, height: diameter }]}
         >
           <Animated.View testID="wheel-face" style={[styles.layer, rotationStyle]}>
-            <WheelFace names={names} diameter={diameter} />
+            <WheelFace
+              entryStates={entryStates}
+              canSpin={canSpin}
+              diameter={diameter}
+              rotationAngle={rotationAngle}
+            />
             <Animated.View style={[styles.layer, styles.passThrough, highlightStyle]}>
               {selectedIndex !== undefined && (
                 <SegmentHighlight
                   index={selectedIndex}
-                  segmentCount={names.length}
+                  segmentCount={entryStates.length}
                   diameter={diameter}
                 />
               )}
@@ -80,14 +99,18 @@ export function Wheel({ names, selectedIndex, motion, onSpinGesture }: WheelProp
           >
             <Utensils color={colors.primary} size={hubDiameter / 2} />
           </View>
-          <WheelPointer angle={pointerAngle} size={hubDiameter * 0.8} />
+          <WheelPointer angle={pointerAngle} size={hubDiameter * 0.72} />
         </View>
       </GestureDetector>
     </View>
   );
 }
 
-function describeWheel(names: string[]): string {
+function describeWheel(entryStates: EntryState[]): string {
+  const names = entryStates.map(({ entry, availability }) => {
+    const mark = SEGMENT_MARKS[availability];
+    return mark ? `${entry.name} (${mark.description})` : entry.name;
+  });
   return names.length === 0
     ? 'Empty wheel'
     : `Wheel with ${formatPlaceCount(names.length)}: ${names.join(', ')}`;
@@ -95,17 +118,13 @@ function describeWheel(names: string[]): string {
 
 const styles = StyleSheet.create({
   area: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 160,
-    marginHorizontal: SPACING.lg,
-    marginTop: SPACING.lg,
+    marginTop: SPACING.md,
     marginBottom: SPACING.sm,
   },
-  // Out of the flow, so the wheel's size follows the area and never enlarges it.
-  wheel: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  layer: { position: 'absolute', inset: 0 },
+  wheel: { alignItems: 'center', justifyContent: 'center' },
+  layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   passThrough: { pointerEvents: 'none' },
   hub: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
 });

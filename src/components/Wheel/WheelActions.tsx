@@ -1,43 +1,46 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useColors } from '../../hooks/useColors';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { RADII, SPACING } from '../../theme';
 import { AddEntryButtons } from '../Lists/AddEntryButtons';
 import { Button } from '../UI/Button';
 
 interface WheelActionsProps {
+  quickSpinButton: ReactNode;
+  /** Swaps the quick spin, which is otherwise last, with Spin. */
+  isQuickSpinFirst: boolean;
   canSpin: boolean;
   isSpinning: boolean;
-  isSearching: boolean;
   onSpin: () => void;
-  onQuickSpin: () => void;
 }
 
 export function WheelActions({
+  quickSpinButton,
+  isQuickSpinFirst,
   canSpin,
   isSpinning,
-  isSearching,
   onSpin,
-  onQuickSpin,
 }: WheelActionsProps): ReactElement {
-  const colors = useColors();
+  const { background: backgroundColor } = useColors();
   const paddingBottom = useBottomPadding();
+  const isCompact = useIsWindowShort();
 
+  const spinButton = (
+    <Button
+      label="Spin"
+      isLarge={!isQuickSpinFirst && !isCompact}
+      isDisabled={!canSpin || isSpinning}
+      onPress={onSpin}
+    />
+  );
   return (
-    <View style={[styles.panel, { backgroundColor: colors.background, paddingBottom }]}>
-      <Button label="Spin" isLarge isDisabled={!canSpin || isSpinning} onPress={onSpin} />
+    <View style={[styles.panel, isCompact && styles.compact, { backgroundColor, paddingBottom }]}>
+      {isQuickSpinFirst ? quickSpinButton : spinButton}
       <AddEntryButtons customEntryVariant="outline" isDisabled={isSpinning} />
-      <Button
-        label="Pick something open near me"
-        icon={Sparkles}
-        variant={canSpin ? 'text' : 'accent'}
-        isDisabled={isSpinning}
-        isLoading={isSearching}
-        onPress={onQuickSpin}
-      />
+      {isQuickSpinFirst ? spinButton : quickSpinButton}
     </View>
   );
 }
@@ -50,4 +53,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
+  compact: { gap: SPACING.sm, paddingTop: SPACING.md },
 });

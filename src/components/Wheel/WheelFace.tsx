@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, Text, View } from 'react-native';
-import { Circle, Path, Text as SvgText } from 'react-native-svg';
+import type { SharedValue } from 'react-native-reanimated';
+import { Circle, Path } from 'react-native-svg';
 
+import { SegmentLabel } from './SegmentLabel';
 import { WheelCanvas } from './WheelCanvas';
 import { useColors } from '../../hooks/useColors';
-import { EMPTY_SEGMENT_FILLS, FONTS } from '../../theme';
-import { hasEnoughToSpin } from '../../utils/lists/entryList';
+import { EMPTY_SEGMENT_FILLS } from '../../theme';
+import type { EntryState } from '../../utils/wheel/eligibility';
+import { createLabelLayout } from '../../utils/wheel/labelLayout';
 import { getSegmentColors } from '../../utils/wheel/segmentColors';
 import {
   createSectorPath,
@@ -14,58 +16,46 @@ import {
   SEGMENT_RADIUS,
   WHEEL_RADIUS,
 } from '../../utils/wheel/wheelGeometry';
-import {
-  createWheelLabel,
-  LABEL_INNER_RADIUS,
-  LABEL_OUTER_RADIUS,
-  type WheelLabel,
-} from '../../utils/wheel/wheelLabel';
 
-/** A wheel with too few entries to spin is filled up to this count with blank segments. */
+/** A wheel that cannot spin is filled up to this count with blank segments. */
 const PLACEHOLDER_SEGMENT_COUNT = 8;
 const RIM_DOT_COUNT = 24;
 const RIM_DOTS = Array.from({ length: RIM_DOT_COUNT }, (_, index) =>
   getPointAtAngle((index + 0.5) * (360 / RIM_DOT_COUNT), (SEGMENT_RADIUS + WHEEL_RADIUS) / 2),
 );
-/** Moves the baseline so that capital letters are centered on the segment's center line. */
-const BASELINE_OFFSET_EM = 0.35;
 
 interface WheelFaceProps {
-  names: string[];
+  entryStates: EntryState[];
+  canSpin: boolean;
   diameter: number;
+  rotationAngle: SharedValue<number>;
 }
 
-interface PositionedLabel extends WheelLabel {
-  color: string;
-  /** Degrees from the 3 o'clock direction, in which unrotated text runs. */
-  rotationAngle: number;
-}
-
-export function WheelFace({ names, diameter }: WheelFaceProps): ReactElement {
+/** Its parent must center it, since the labels are positioned from the center. */
+export function WheelFace({
+  entryStates,
+  canSpin,
+  diameter,
+  rotationAngle,
+}: WheelFaceProps): ReactElement {
   const colors = useColors();
-  const canSpin = hasEnoughToSpin(names);
-  const segmentCount = canSpin ? names.length : PLACEHOLDER_SEGMENT_COUNT;
+  const segmentCount = canSpin ? entryStates.length : PLACEHOLDER_SEGMENT_COUNT;
   const segmentAngle = getSegmentAngle(segmentCount);
-  const labels = names.map((name, index): PositionedLabel => ({
-    ...createWheelLabel(name, segmentCount),
-    color: getSegmentColors(index, segmentCount).label,
-    rotationAngle: index * segmentAngle - 90,
-  }));
+  const labelLayout = createLabelLayout(segmentCount, diameter);
 
   function getSegmentFill(index: number): string {
-    if (index < names.length) {
+    if (index < entryStates.length) {
       return getSegmentColors(index, segmentCount).fill;
     }
     return index % 2 === 0 ? EMPTY_SEGMENT_FILLS.even : EMPTY_SEGMENT_FILLS.odd;
   }
 
-  const dotFill = canSpin ? colors.accent : EMPTY_SEGMENT_FILLS.even;
   return (
     <>
       <WheelCanvas diameter={diameter}>
         <Circle r={WHEEL_RADIUS} fill={colors.wheelRim} />
         {RIM_DOTS.map(({ x, y }, index) => (
-          <Circle key={index} cx={x} cy={y} r={2.5} fill={dotFill} />
+          <Circle key={index} cx={x} cy={y} r={2.5} fill={colors.accent} />
         ))}
         {Array.from({ length: segmentCount }, (_, index) => (
           <Path
@@ -75,62 +65,17 @@ export function WheelFace({ names, diameter }: WheelFaceProps): ReactElement {
             fill={getSegmentFill(index)}
           />
         ))}
-        {labels.map((label, index) => !label.isRightToLeft && <SvgLabel key={index} {...label} />)}
       </WheelCanvas>
-      {labels.map(
-        (label, index) =>
-          label.isRightToLeft && <RightToLeftLabel key={index} {...label} diameter={diameter} />,
-      )}
+      {entryStates.map((entryState, index) => (
+        <SegmentLabel
+          key={index}
+          entryState={entryState}
+          centerAngle={index * segmentAngle}
+          color={getSegmentColors(index, segmentCount).label}
+          layout={labelLayout}
+          rotationAngle={rotationAngle}
+        />
+      ))}
     </>
   );
 }
-
-function SvgLabel({ text, fontSize, color, rotationAngle }: PositionedLabel): ReactElement {
-  return (
-    <SvgText
-      x={LABEL_OUTER_RADIUS}
-      y={fontSize * BASELINE_OFFSET_EM}
-      transform={`rotate(${rotationAngle})`}
-      textAnchor="end"
-      fontFamily={FONTS.semiBold}
-      // On iOS, SVG text selects a font of the family by weight, and the default is Regular.
-      fontWeight={Platform.select({ ios: '600' })}
-      fontSize={fontSize}
-      fill={color}
-    >
-      {text}
-    </SvgText>
-  );
-}
-
-/** Android's SVG text does not join Arabic letters, so these labels are native text. */
-function RightToLeftLabel({
-  text,
-  fontSize,
-  color,
-  rotationAngle,
-  diameter,
-}: PositionedLabel & { diameter: number }): ReactElement {
-  const scale = diameter / (2 * WHEEL_RADIUS);
-  const positionStyle = {
-    paddingLeft: (WHEEL_RADIUS + LABEL_INNER_RADIUS) * scale,
-    paddingRight: (WHEEL_RADIUS - LABEL_OUTER_RADIUS) * scale,
-    transform: [{ rotate: `${rotationAngle}deg` }],
-  };
-  return (
-    <View style={[styles.labelLayer, positionStyle]}>
-      <Text
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={[styles.label, { color, fontSize: fontSize * scale }]}
-      >
-        {text}
-      </Text>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  labelLayer: { position: 'absolute', inset: 0, alignItems: 'flex-end', justifyContent: 'center' },
-  label: { fontFamily: FONTS.semiBold },
-});

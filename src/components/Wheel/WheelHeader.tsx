@@ -1,30 +1,32 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import List from 'lucide-react-native/icons/list';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { HeaderChip } from './HeaderChip';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppNavigation } from '../../navigation/routes';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
 import { AppText } from '../UI/AppText';
-import { Pill } from '../UI/Chip';
-import { Icon } from '../UI/Icon';
 import { IconButton } from '../UI/IconButton';
 import { HeaderBar } from '../UI/ScreenHeader';
-import { TouchTarget } from '../UI/TouchTarget';
 
 interface WheelHeaderProps {
   listLabel: string;
   isDisabled: boolean;
   onListPress: () => void;
+  /** Chips that follow the list's. */
+  children?: ReactNode;
 }
 
 export function WheelHeader({
   listLabel,
   isDisabled,
   onListPress,
+  children,
 }: WheelHeaderProps): ReactElement {
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <HeaderBar>
@@ -55,26 +57,29 @@ export function WheelHeader({
           onPress={() => navigation.navigate('Settings')}
         />
       </HeaderBar>
-      <TouchTarget
-        aria-label={listLabel}
-        accessibilityHint="Shows your lists"
-        disabled={isDisabled}
-        onPress={onListPress}
-        style={styles.listButton}
-      >
-        <Pill backgroundColor="secondaryRaised">
-          <AppText variant="captionMedium" color="onSecondary" isCentered style={styles.listLabel}>
-            {listLabel}
-          </AppText>
-          <Icon icon={ChevronDown} color="onSecondary" size="small" />
-        </Pill>
-      </TouchTarget>
+      <View style={[styles.chips, hasLargeText && styles.wrappedChips]}>
+        <View style={styles.listChip}>
+          <HeaderChip
+            label={listLabel}
+            accessibilityHint="Shows your lists"
+            isDisabled={isDisabled}
+            onPress={onListPress}
+          />
+        </View>
+        {children}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   logo: { flex: 1, marginLeft: 10 },
-  listButton: { alignSelf: 'center', maxWidth: '100%', paddingHorizontal: SPACING.lg },
-  listLabel: { flexShrink: 1 },
+  chips: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  wrappedChips: { flexWrap: 'wrap' },
+  listChip: { flexShrink: 1 },
 });

@@ -16,7 +16,7 @@ import {
 } from '../../store/slices/spinsSlice';
 import { hasEnoughToSpin } from '../../utils/lists/entryList';
 import type { WheelEntry } from '../../utils/lists/wheelEntry';
-import type { WheelKind } from '../../utils/wheel/eligibility';
+import type { EntryState, WheelKind } from '../../utils/wheel/eligibility';
 import { createId } from '../../utils/wheel/random';
 import { createSpinPlan } from '../../utils/wheel/spinPlan';
 import { normalizeAngle } from '../../utils/wheel/wheelGeometry';
@@ -24,7 +24,7 @@ import { normalizeAngle } from '../../utils/wheel/wheelGeometry';
 export interface Spin {
   wheelKind: WheelKind;
   /** Frozen at the start, so a change to the list cannot alter the spin. */
-  entries: WheelEntry[];
+  entryStates: EntryState[];
   selectedIndex: number;
   hasEnded: boolean;
 }
@@ -79,12 +79,20 @@ export function useWheelSpin(): WheelSpin {
 
   const startSpin = useEffectEvent((wheelKind: WheelKind) => {
     dispatch(clearSpinRequest());
-    const entries = selectEligibility(getState(), { wheelKind, now: Date.now() }).eligibleEntries;
-    if (isSpinning.current || !hasEnoughToSpin(entries)) {
+    const entryStates = selectEligibility(getState(), {
+      wheelKind,
+      now: Date.now(),
+    }).eligibleStates;
+    if (isSpinning.current || !hasEnoughToSpin(entryStates)) {
       return;
     }
-    const plan = createSpinPlan(entries, restingAngle, getRandomBytes);
-    const startedSpin = { wheelKind, entries, selectedIndex: plan.selectedIndex, hasEnded: false };
+    const plan = createSpinPlan(entryStates, restingAngle, getRandomBytes);
+    const startedSpin = {
+      wheelKind,
+      entryStates,
+      selectedIndex: plan.selectedIndex,
+      hasEnded: false,
+    };
 
     isSpinning.current = true;
     setSpin(startedSpin);
@@ -92,8 +100,8 @@ export function useWheelSpin(): WheelSpin {
     if (settings.sound && !isMotionReduced) {
       stopSound.current = sound.playSpinSound();
     }
-    animateSpin(plan.finalAngle, entries.length, () =>
-      endSpin(startedSpin, plan.selectedEntry, plan.finalAngle),
+    animateSpin(plan.finalAngle, entryStates.length, () =>
+      endSpin(startedSpin, plan.selectedItem.entry, plan.finalAngle),
     );
   });
 

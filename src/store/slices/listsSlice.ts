@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { getRestaurant, getRestaurants } from '../../api/restaurantApi';
+import { getOpenStatus } from '../../utils/hours/openStatus';
 import {
   appendEntries,
   createEntryList,
@@ -12,7 +13,7 @@ import {
   MAX_LIST_COUNT,
 } from '../../utils/lists/entryList';
 import type { EntryRemoval } from '../../utils/lists/removal';
-import type { Skip } from '../../utils/lists/skip';
+import { createClosedSkip, type Skip } from '../../utils/lists/skip';
 import { clearTurns, commitTurn } from '../../utils/lists/turns';
 import {
   type CustomEntryInput,
@@ -47,8 +48,9 @@ function applyRefresh(state: ListsState, { results, unlistedIds }: PlacesRespons
     const restaurant = results.find(({ providerId }) => providerId === entry.providerId);
     if (restaurant) {
       Object.assign(entry, updateSnapshot(entry, restaurant));
-      if (entry.skip?.reason === 'closed') {
-        entry.skip.endsAt ??= restaurant.openIntervals?.[0]?.opensAt ?? null;
+      if (entry.skip?.reason === 'closed' && entry.skip.endsAt === null) {
+        const openStatus = getOpenStatus(entry, Date.parse(entry.fetchedAt));
+        entry.skip = openStatus.kind === 'closed' ? createClosedSkip(openStatus.opensAt) : null;
       }
     } else if (unlistedIds.includes(entry.providerId)) {
       entry.isUnlisted = true;

@@ -1,10 +1,8 @@
 import type { EntryList } from './entryList';
+import { shortenName } from './shortName';
 import type { WheelEntry } from './wheelEntry';
 import { formatPlaceCount } from '../text/countText';
-import { joinParts, truncateText } from '../text/text';
-
-/** Keeps a toast to one line on most phones. */
-const MAX_SHOWN_NAME_LENGTH = 22;
+import { joinParts } from '../text/text';
 
 export interface EntryRemoval {
   kind: 'entry';
@@ -31,9 +29,7 @@ function formatGroup(removals: Removal[], formatCount: (count: number) => string
   if (firstRemoval === undefined) {
     return null;
   }
-  return removals.length === 1
-    ? truncateText(firstRemoval.item.name, MAX_SHOWN_NAME_LENGTH)
-    : formatCount(removals.length);
+  return removals.length === 1 ? shortenName(firstRemoval.item.name) : formatCount(removals.length);
 }
 
 /** Returns text such as "Slice House", "2 places" or "Work lunch and 2 places". */

@@ -2,6 +2,8 @@ import { timestampSchema } from '@noshwheel/contract';
 import dayjs from 'dayjs';
 import { z } from 'zod';
 
+import { formatRelativeDay } from './relativeDay';
+
 /** A late dinner still counts as the day before. */
 const DAY_END_HOUR = 4;
 
@@ -20,8 +22,21 @@ export function createUserSkip(instant: number): Skip {
   return { reason: 'user', endsAt };
 }
 
-export function formatSkip({ reason }: Skip): string {
-  return { user: 'Skipped today', closed: 'Skipped until it opens', hadTurn: 'Had its turn' }[
-    reason
-  ];
+export function createClosedSkip(opensAt: string | null): Skip {
+  return { reason: 'closed', endsAt: opensAt };
+}
+
+export function formatSkip(skip: Skip, now: number): string {
+  switch (skip.reason) {
+    case 'user': {
+      const lastDay = dayjs(skip.endsAt).subtract(1, 'day');
+      return lastDay.isAfter(now, 'day')
+        ? `Skipped through ${formatRelativeDay(lastDay, now)}`
+        : 'Skipped today';
+    }
+    case 'closed':
+      return 'Skipped until it opens';
+    case 'hadTurn':
+      return `Had its turn ${formatRelativeDay(skip.pickedAt, now, 'on ')}`;
+  }
 }

@@ -1,7 +1,7 @@
 import type { EntryList } from './entryList';
 import type { WheelEntry } from './wheelEntry';
 
-function hasHadTurn(entry: WheelEntry): boolean {
+export function hasHadTurn(entry: WheelEntry): boolean {
   return entry.skip?.reason === 'hadTurn';
 }
 

@@ -1,5 +1,6 @@
 import { getOpenStatus } from '../hours/openStatus';
 import { getVisitInstant, type VisitTime } from '../hours/visitTime';
+import { hasEnoughToSpin } from '../lists/entryList';
 import type { Skip } from '../lists/skip';
 import type { WheelEntry } from '../lists/wheelEntry';
 
@@ -22,10 +23,13 @@ export interface Eligibility {
   /** One for each entry, in the list's order. */
   entryStates: EntryState[];
   /** The entries that have a segment. */
+  eligibleStates: EntryState[];
   eligibleEntries: WheelEntry[];
   /** The entries that have a segment although they are closed or no longer listed. */
   unavailableStates: EntryState[];
   skippedStates: EntryState[];
+  /** Also true when skips leave one entry of several, which is then picked without a spin. */
+  canSpin: boolean;
 }
 
 export function isUnavailable({ availability }: EntryState): boolean {
@@ -96,8 +100,10 @@ export function getEligibility(entries: WheelEntry[], visitTime: VisitTime): Eli
   const eligibleStates = entryStates.filter(state => state.skip === null);
   return {
     entryStates,
+    eligibleStates,
     eligibleEntries: eligibleStates.map(state => state.entry),
     unavailableStates: eligibleStates.filter(isUnavailable),
     skippedStates: entryStates.filter(state => state.skip !== null),
+    canSpin: hasEnoughToSpin(entries) && eligibleStates.length > 0,
   };
 }

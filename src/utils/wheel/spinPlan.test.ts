@@ -26,8 +26,8 @@ function checkPlans(segmentCount, assertPlan) {
 }
 
 it.each(SEGMENT_COUNTS)('stops with the selected one of %i segments under the pointer', count => {
-  checkPlans(count, ({ index, selectedEntry, finalAngle }) => {
-    expect([selectedEntry, getSegmentIndexAtAngle(finalAngle, count)]).toEqual([index, index]);
+  checkPlans(count, ({ index, selectedItem, finalAngle }) => {
+    expect([selectedItem, getSegmentIndexAtAngle(finalAngle, count)]).toEqual([index, index]);
   });
 });
 

@@ -33,12 +33,13 @@ export function getPointAtAngle(angle: number, radius: number): Point {
   return { x: radius * Math.sin(radians), y: -radius * Math.cos(radians) };
 }
 
-/** Returns the SVG path of a sector that spans less than 360 degrees. */
+/** Returns the SVG path of a sector. It has two arcs, since one cannot span 360 degrees. */
 export function createSectorPath(centerAngle: number, spanAngle: number): string {
-  const start = formatPoint(getPointAtAngle(centerAngle - spanAngle / 2, SEGMENT_RADIUS));
-  const end = formatPoint(getPointAtAngle(centerAngle + spanAngle / 2, SEGMENT_RADIUS));
-  const largeArcFlag = spanAngle > 180 ? 1 : 0;
-  return `M 0 0 L ${start} A ${SEGMENT_RADIUS} ${SEGMENT_RADIUS} 0 ${largeArcFlag} 1 ${end} Z`;
+  const [start, middle, end] = [-0.5, 0, 0.5].map(fraction =>
+    formatPoint(getPointAtAngle(centerAngle + fraction * spanAngle, SEGMENT_RADIUS)),
+  );
+  const arcCommand = `A ${SEGMENT_RADIUS} ${SEGMENT_RADIUS} 0 0 1`;
+  return `M 0 0 L ${start} ${arcCommand} ${middle} ${arcCommand} ${end} Z`;
 }
 
 function formatPoint({ x, y }: Point): string {

@@ -1,63 +1,62 @@
-import { RADIANS_PER_DEGREE } from '@noshwheel/contract';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
-
-import { getSegmentAngle, HUB_RADIUS, SEGMENT_RADIUS } from './wheelGeometry';
+import { HALF_GLYPH_HEIGHT_EM, type LabelLayout, LINE_HEIGHT_EM } from './labelLayout';
+import { estimateWidthEm } from './textWidth';
 import { truncateText } from '../text/text';
 
-/** A label runs along its segment's center line, between these two radii, and ends at the outer. */
-export const LABEL_OUTER_RADIUS = SEGMENT_RADIUS - 12;
-export const LABEL_INNER_RADIUS = HUB_RADIUS + 6;
-
 const MAX_LABEL_LENGTH = 18;
-const MAX_FONT_SIZE = 15;
-const HALF_LINE_HEIGHT_EM = 0.65;
+const MAX_LINE_COUNT = 3;
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
-
-/** Upper bounds of advance widths in Poppins SemiBold. SVG text cannot be measured before layout. */
-const GLYPH_WIDTHS = [
-  { pattern: /^[ijlI .,:'’]/, widthEm: 0.3 },
-  { pattern: /^[frt1!]/, widthEm: 0.42 },
-  { pattern: /^[mwMW…]/, widthEm: 1.06 },
-  { pattern: /^[a-z0-9]/, widthEm: 0.68 },
-  { pattern: /^[A-Z&-]/, widthEm: 0.8 },
-  { pattern: /^[\u0590-\u06FF\u0E00-\u0E7F]/, widthEm: 0.7 }, // Hebrew, Arabic, Thai
-  { pattern: /^[α-ωа-я]/, widthEm: 0.8 },
-  { pattern: /^[Α-ΩА-Я]/, widthEm: 1.06 },
-];
-/** Covers emoji, CJK and the other scripts that a system font draws. */
-const DEFAULT_GLYPH_WIDTH_EM = 1.4;
+/** A line can end after a space, a hyphen, a slash, or a Chinese or Japanese character. */
+const LINE_END_CHARACTERS = /[ \-/\u3040-\u9FFF](?![ …]|$)/g;
+/** What truncation leaves of a word when that is too little to read, as in "Taco Town & C…". */
+const WORD_FRAGMENT = /( &)?( [\w&-]{1,2})?…$/;
 
 export interface WheelLabel {
-  text: string;
-  fontSize: number;
+  lines: string[];
   isRightToLeft: boolean;
 }
 
-function estimateWidthEm(text: string): number {
-  let widthEm = 0;
-  for (const grapheme of splitGraphemes(text.normalize('NFD'))) {
-    const glyphWidth = GLYPH_WIDTHS.find(({ pattern }) => pattern.test(grapheme));
-    widthEm += glyphWidth?.widthEm ?? DEFAULT_GLYPH_WIDTH_EM;
-  }
-  return widthEm;
+/** Returns every way to break `text` into at most `maxLineCount` lines. */
+function listWrappings(text: string, maxLineCount: number): string[][] {
+  const lineEnds = maxLineCount > 1 ? [...text.matchAll(LINE_END_CHARACTERS)] : [];
+  const wrappings = lineEnds.flatMap(({ index }) => {
+    const firstLine = text.slice(0, index + 1).trimEnd();
+    const remainder = text.slice(index + 1);
+    return listWrappings(remainder, maxLineCount - 1).map(lines => [firstLine, ...lines]);
+  });
+  return [[text], ...wrappings];
 }
 
-export function createWheelLabel(name: string, segmentCount: number): WheelLabel {
-  const text = truncateText(name, MAX_LABEL_LENGTH);
-  const widthEm = estimateWidthEm(text);
-  const lengthLimit = (LABEL_OUTER_RADIUS - LABEL_INNER_RADIUS) / widthEm;
+/** Returns the diameter of the circle around centered `lines`, and the mark above them. */
+function measureUprightEm(lines: string[], hasMark: boolean): number {
+  const rowWidths = [...(hasMark ? [LINE_HEIGHT_EM] : []), ...lines.map(estimateWidthEm)];
+  const diameters = rowWidths.map((width, index) => {
+    const rowOffset = Math.abs(index - (rowWidths.length - 1) / 2) * LINE_HEIGHT_EM;
+    return Math.hypot(width, 2 * (rowOffset + HALF_GLYPH_HEIGHT_EM));
+  });
+  return Math.max(...diameters);
+}
 
-  // The segment is narrowest at the label's inner end, where half a line must fit on each side:
-  // fontSize * HALF_LINE_HEIGHT_EM <= (LABEL_OUTER_RADIUS - fontSize * widthEm) * boundarySlope
-  const boundarySlope = Math.tan(
-    Math.min(getSegmentAngle(segmentCount) / 2, 45) * RADIANS_PER_DEGREE,
-  );
-  const heightLimit =
-    (LABEL_OUTER_RADIUS * boundarySlope) / (HALF_LINE_HEIGHT_EM + widthEm * boundarySlope);
+/** Returns the most compact lines of `text`, or undefined when they do not fit. */
+function fitText(text: string, hasMark: boolean, layout: LabelLayout): string[] | undefined {
+  const maxWidthEm = layout.width / layout.fontSize;
+  if (!layout.isUpright) {
+    const widthEm = estimateWidthEm(text) + (hasMark ? LINE_HEIGHT_EM : 0);
+    return widthEm <= maxWidthEm ? [text] : undefined;
+  }
+  return listWrappings(text, MAX_LINE_COUNT)
+    .map(lines => ({ lines, diameterEm: measureUprightEm(lines, hasMark) }))
+    .filter(({ diameterEm }) => diameterEm <= maxWidthEm)
+    .sort((a, b) => a.diameterEm - b.diameterEm)[0]?.lines;
+}
 
-  return {
-    text,
-    fontSize: Math.min(MAX_FONT_SIZE, lengthLimit, heightLimit),
-    isRightToLeft: RIGHT_TO_LEFT_CHARACTER.test(text),
-  };
+/** Shortens `name` until it fits. A mark takes one line's height, or as much width when radial. */
+export function createWheelLabel(name: string, hasMark: boolean, layout: LabelLayout): WheelLabel {
+  for (let length = MAX_LABEL_LENGTH; length > 1; length--) {
+    const text = truncateText(name, length).replace(WORD_FRAGMENT, '…');
+    const lines = fitText(text, hasMark, layout);
+    if (lines) {
+      return { lines, isRightToLeft: RIGHT_TO_LEFT_CHARACTER.test(text) };
+    }
+  }
+  return { lines: ['…'], isRightToLeft: false };
 }

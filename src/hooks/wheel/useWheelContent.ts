@@ -1,0 +1,31 @@
+import { useAppSelector } from '../../store/hooks';
+import { selectEligibility, selectVisitTime } from '../../store/selectors/eligibility';
+import { selectActiveList } from '../../store/slices/listsSlice';
+import type { VisitTime } from '../../utils/hours/visitTime';
+import type { EntryList } from '../../utils/lists/entryList';
+import type { Eligibility } from '../../utils/wheel/eligibility';
+import { useCurrentTime } from '../useCurrentTime';
+
+export interface WheelContent {
+  list: EntryList;
+  eligibility: Eligibility;
+  visitTime: VisitTime;
+}
+
+/** While `isPaused`, neither the clock nor a refresh of the list causes a render. */
+export function useWheelContent({ isPaused }: { isPaused: boolean }): WheelContent {
+  const now = useCurrentTime({ isPaused });
+
+  function isEqual(previous: unknown, next: unknown): boolean {
+    return isPaused || previous === next;
+  }
+
+  return {
+    list: useAppSelector(selectActiveList, isEqual),
+    eligibility: useAppSelector(
+      state => selectEligibility(state, { wheelKind: 'saved', now }),
+      isEqual,
+    ),
+    visitTime: useAppSelector(state => selectVisitTime(state, now)),
+  };
+}

@@ -1,0 +1,26 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '../../theme';
+import { useBottomPadding } from '../useBottomPadding';
+import { useIsWindowShort } from '../useIsWindowShort';
+
+/** Points for the rest of the Wheel screen: the header, a notice, the last pick and the buttons. */
+const RESERVED_HEIGHTS = { regular: 390, short: 354 };
+/** The screen scrolls when less than this is left. */
+const MIN_DIAMETER = 212;
+
+interface WheelSize {
+  diameter: number;
+  /** The height in which the wheel is centered. */
+  areaHeight: number;
+}
+
+/** Depends only on the window, so no notice or toast resizes or moves the wheel. */
+export function useWheelSize(): WheelSize {
+  const { width, height } = useWindowDimensions();
+  const insetHeight = useSafeAreaInsets().top + useBottomPadding();
+  const reservedHeight = RESERVED_HEIGHTS[useIsWindowShort() ? 'short' : 'regular'];
+  const areaHeight = Math.max(height - insetHeight - reservedHeight, MIN_DIAMETER);
+  return { diameter: Math.min(areaHeight, width - 2 * SPACING.lg), areaHeight };
+}
