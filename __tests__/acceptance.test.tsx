@@ -89,7 +89,7 @@ describe.each(PLATFORMS)('on $os', platform => {
     await fillField('Zip code', '90210');
 
     expect(screen.getByText('Nearest first, from 90210')).toBeVisible();
-    expect(screen.getAllByTestId('result-card')[0]).toHaveTextContent(/\d\.\d mi/);
+    expect(screen.getAllByTestId('restaurant-row')[0]).toHaveTextContent(/\d\.\d mi/);
   });
 
   it('5. moves the pins and the list to the center of the panned map', async () => {

@@ -52,7 +52,7 @@ test('"Search this area" searches where the map was panned to', async ({ app, pa
 
   const { center, results } = await (await searchResponse).json();
   expect(center.longitude).toBeGreaterThan(-118.39);
-  await expect(page.getByTestId('result-card').first()).toContainText(results[0].name);
+  await expect(page.getByTestId('restaurant-row').first()).toContainText(results[0].name);
   await expect(app.getButton(`Pin for ${results[0].name}`)).toBeInViewport();
 });
 
@@ -63,7 +63,7 @@ test("a tapped pin brings its restaurant's card into view", async ({ app, page }
 
   await app.tapElement(farthestPin);
 
-  await expect(page.getByTestId('result-card').filter({ hasText: name })).toBeInViewport();
+  await expect(page.getByTestId('restaurant-row').filter({ hasText: name })).toBeInViewport();
 });
 
 test('dragging a sheet down closes it', async ({ app, page }) => {

@@ -30,6 +30,10 @@ const LIGHT_COLORS = {
   shadow: '#1B172014',
   wheelRim: '#2A0C48',
   wheelHub: '#FFFFFF',
+  redTint: '#D21A3C',
+  tealTint: '#0B7A75',
+  purpleTint: '#7A3FC4',
+  orangeTint: '#C2540A',
 };
 
 export type ColorToken = keyof typeof LIGHT_COLORS;
@@ -55,6 +59,10 @@ const DARK_COLORS: ColorPalette = {
   badge: '#DCC6FA',
   badgeBackground: '#3A2559',
   toast: '#3D3548',
+  redTint: '#FF8599',
+  tealTint: '#5ED3CB',
+  purpleTint: '#C9A6F7',
+  orangeTint: '#FFAB70',
 };
 
 export const PALETTES = { light: LIGHT_COLORS, dark: DARK_COLORS };
@@ -83,14 +91,6 @@ export const SEGMENT_COLORS = [
 ] as const satisfies SegmentColors[];
 
 export const EMPTY_SEGMENT_FILLS = { even: '#5A2A8F', odd: '#4E2080' };
-
-/** Icon colors of a restaurant without a photo. */
-export const CATEGORY_TINTS = {
-  red: '#D21A3C',
-  teal: '#0B7A75',
-  purple: '#7A3FC4',
-  orange: '#FF8A3D',
-};
 
 /** The user's position on a map, as the system's maps draw it. */
 export const USER_DOT_STYLE = {

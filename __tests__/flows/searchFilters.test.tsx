@@ -89,7 +89,7 @@ it('lists a restaurant with no hours only when the switch is on', async () => {
   await toggleSwitch('Include places with no listed hours');
   await pressButton('Show places');
 
-  expect(screen.getAllByTestId('result-card')[0]).toHaveTextContent(/Hours not listed/);
+  expect(screen.getAllByTestId('restaurant-row')[0]).toHaveTextContent(/Hours not listed/);
 });
 
 it('ignores a slow response to earlier filters', async () => {

@@ -95,7 +95,7 @@ it("describes a card's rating and price in words", async () => {
   backend.overrideRestaurant(getListedResults()[0].providerId, { rating: 4.3, priceLevel: 2 });
   await pullToRefresh('result-list');
 
-  expect(screen.getAllByTestId('result-card')[0]).toHaveAccessibleName(
+  expect(screen.getAllByTestId('restaurant-row')[0]).toHaveAccessibleName(
     /Rated 4.3 out of 5, [\d,]+ reviews, Moderately priced, .* miles away/,
   );
 });

@@ -44,7 +44,7 @@ it('shows distances in kilometers', async () => {
   await pressButton('Find restaurants');
 
   expect(getButton('Distance: 8 km')).toBeVisible();
-  expect(screen.getAllByTestId('result-card')[0]).toHaveTextContent(/\d\.\d km/);
+  expect(screen.getAllByTestId('restaurant-row')[0]).toHaveTextContent(/\d\.\d km/);
 });
 
 it('clears the cached searches and nothing else', async () => {

@@ -78,7 +78,7 @@ export function getListedResults() {
 }
 
 export async function checkSearchResults(count) {
-  for (const checkbox of screen.getAllByRole('checkbox').slice(0, count)) {
+  for (const checkbox of screen.getAllByRole('checkbox', { name: /^On wheel/ }).slice(0, count)) {
     await pressElement(checkbox);
   }
   return getListedResults().slice(0, count);
@@ -94,7 +94,7 @@ export async function renderAppWithResults(count) {
 
 export async function openFirstResult() {
   const [result] = getListedResults();
-  await pressElement(screen.getAllByTestId('result-card')[0]);
+  await pressElement(screen.getAllByTestId('restaurant-row')[0]);
   return result;
 }
 

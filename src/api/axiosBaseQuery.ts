@@ -9,6 +9,12 @@ const REQUEST_TIMEOUT_MS = 10_000;
 
 type ApiRequest = Pick<AxiosRequestConfig, 'url' | 'method' | 'params' | 'data'>;
 
+/** `Retry-After` is a number of seconds or an HTTP date. */
+function parseRetryAfterMs(header: string): number {
+  const delayMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
+  return delayMs > 0 ? delayMs : 0;
+}
+
 function classifyError(error: unknown): ApiFailure {
   const response = axios.isAxiosError(error) ? error.response : undefined;
   if (response === undefined) {
@@ -16,7 +22,7 @@ function classifyError(error: unknown): ApiFailure {
   }
   // A proxy in front of the API can send a 429 with a body of its own.
   if (response.status === 429) {
-    return 'rateLimited';
+    return { retryAfterMs: parseRetryAfterMs(String(response.headers['retry-after'])) };
   }
   switch (errorResponseSchema.safeParse(response.data).data?.error.code) {
     case 'zip_not_found':

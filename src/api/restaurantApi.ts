@@ -26,7 +26,7 @@ import {
   lenientSourceInfoSchema,
   lenientSuggestionsResponseSchema,
 } from './responseSchemas';
-import { createFilterParameters, type SearchRequest } from '../utils/search/searchRequest';
+import { createSearchParameters, type SearchRequest } from '../utils/search/searchRequest';
 import { getNextPageCursor, type PageCursor, type ResultSet } from '../utils/search/searchResults';
 
 const REUSE_RESPONSE_SECONDS = 60;
@@ -37,9 +37,9 @@ export const restaurantApi = createApi({
   refetchOnMountOrArgChange: REUSE_RESPONSE_SECONDS,
   endpoints: builder => ({
     searchRestaurants: builder.infiniteQuery<ResultSet, SearchRequest, PageCursor>({
-      query: ({ queryArg: { area, filters }, pageParam: cursor }) => ({
+      query: ({ queryArg: request, pageParam: cursor }) => ({
         url: '/search',
-        params: { ...area, ...createFilterParameters(filters), ...cursor, limit: PAGE_SIZE },
+        params: { ...createSearchParameters(request), ...cursor, limit: PAGE_SIZE },
       }),
       rawResponseSchema: lenientSearchResponseSchema,
       transformResponse: (response: SearchResponse) => ({ ...response, receivedAt: Date.now() }),
@@ -50,9 +50,9 @@ export const restaurantApi = createApi({
       },
     }),
     getCandidates: builder.query<CandidatesResponse, SearchRequest & { openAt?: string }>({
-      query: ({ area, filters, openAt }) => ({
+      query: ({ openAt, ...request }) => ({
         url: '/candidates',
-        params: { ...area, ...createFilterParameters(filters), openAt },
+        params: { ...createSearchParameters(request), openAt },
       }),
       rawResponseSchema: lenientCandidatesResponseSchema,
     }),
@@ -83,8 +83,19 @@ export const restaurantApi = createApi({
   }),
 });
 
-export const { searchRestaurants, getRestaurant, getRestaurants, getSourceInfo } =
-  restaurantApi.endpoints;
+export const {
+  searchRestaurants,
+  getCandidates,
+  matchNames,
+  getRestaurant,
+  getRestaurants,
+  getSourceInfo,
+} = restaurantApi.endpoints;
 
-export const { useSearchRestaurantsInfiniteQuery, useGetRestaurantQuery, useGetSourceInfoQuery } =
-  restaurantApi;
+export const {
+  useSearchRestaurantsInfiniteQuery,
+  useGetSuggestionsQuery,
+  useGetRestaurantQuery,
+  useGetLocalitiesQuery,
+  useGetSourceInfoQuery,
+} = restaurantApi;

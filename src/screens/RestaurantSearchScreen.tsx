@@ -12,7 +12,6 @@ import { FilterSheet } from '../components/Sheets/FilterSheet';
 import { Screen } from '../components/UI/Screen';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { SegmentedControl, type SegmentOption } from '../components/UI/SegmentedControl';
-import { useSourceInfo } from '../hooks/search/useSourceInfo';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectActiveFilters } from '../store/selectors/activeFilters';
 import { applyFilters, selectSearchMode, setSearchMode } from '../store/slices/searchSlice';
@@ -33,7 +32,6 @@ const MODE_COMPONENTS: Record<SearchMode, ComponentType<SearchModeProps>> = {
 export function RestaurantSearchScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const searchMode = useAppSelector(selectSearchMode);
-  const sourceInfo = useSourceInfo();
   const filters = useAppSelector(selectActiveFilters);
   const [isEditingFilters, setIsEditingFilters] = useState(false);
   const ModeSearch = MODE_COMPONENTS[searchMode];
@@ -57,7 +55,6 @@ export function RestaurantSearchScreen(): ReactElement {
         isEditingFilters && (
           <FilterSheet
             initialFilters={filters}
-            sourceInfo={sourceInfo}
             onClose={closeFilterSheet}
           />
         )
@@ -73,7 +70,7 @@ export function RestaurantSearchScreen(): ReactElement {
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         />
       </View>
-      <FilterBar filters={filters} sourceInfo={sourceInfo} onEditFilters={editFilters} />
+      <FilterBar filters={filters} onChange={nextFilters => dispatch(applyFilters(nextFilters))} onEditFilters={editFilters} />
       <ModeSearch filters={filters} onEditFilters={editFilters} onSelectMode={selectMode} />
       <SearchFooter />
     </Screen>

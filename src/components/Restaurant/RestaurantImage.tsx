@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { getCategoryIcon } from './categoryIcons';
+import { getRestaurantIcon } from './restaurantIcons';
+import { useColors } from '../../hooks/useColors';
 import { useServices } from '../../services/ServicesContext';
 import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 
@@ -11,21 +12,22 @@ interface RestaurantImageProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** Shows the category's icon, which the photo covers once it loads. */
+/** Shows the cuisine's icon, which the photo covers once it loads. */
 export function RestaurantImage({
   restaurant,
   iconSize,
   style,
 }: RestaurantImageProps): ReactElement {
   const { Photo } = useServices().components;
+  const colors = useColors();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  const { icon: CategoryGlyph, tint } = getCategoryIcon(restaurant.categoryAliases);
+  const { icon: Glyph, tint } = getRestaurantIcon(restaurant);
   const imageUrl = restaurant.source === 'found' ? restaurant.imageUrl : null;
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <View style={[styles.layer, styles.tint, { backgroundColor: tint }]} />
-      <CategoryGlyph color={tint} size={iconSize} />
+      <View style={[styles.layer, styles.tint, { backgroundColor: colors[tint] }]} />
+      <Glyph color={colors[tint]} size={iconSize} />
       {imageUrl !== null && imageUrl !== failedUrl && (
         <View style={styles.layer}>
           <Photo url={imageUrl} onError={() => setFailedUrl(imageUrl)} />

@@ -1,26 +1,29 @@
-import {
-  DEFAULT_FILTERS,
-  getCategoryLabel,
-  type SearchFilters,
-  type SourceInfo,
-} from '@noshwheel/contract';
+import { type FilterName, getActiveFilterNames, type SearchFilters } from '@noshwheel/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useSourceInfo } from '../../hooks/search/useSourceInfo';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnit } from '../../store/slices/settingsSlice';
 import { SPACING } from '../../theme';
-import { formatRadius } from '../../utils/restaurant/distance';
-import { describePrice, formatPrice } from '../../utils/restaurant/restaurantText';
-import { isFilterSupported } from '../../utils/search/searchFilters';
+import { FILTER_DEFINITIONS } from '../../utils/search/filterDefinitions';
+import {
+  getControlRole,
+  getFilterOptions,
+  getSupportedFilterNames,
+} from '../../utils/search/searchFilters';
 import { AppText } from '../UI/AppText';
-import { Chip, Pill } from '../UI/Chip';
+import { Chip } from '../UI/Chip';
 import { Icon } from '../UI/Icon';
+
+/** As many as fit on one line. Any other filter has a chip only while it is active. */
+const PERMANENT_CHIP_COUNT = 3;
 
 interface FilterBarProps {
   filters: SearchFilters;
-  sourceInfo: SourceInfo | null;
+  onChange: (filters: SearchFilters) => void;
   onEditFilters: () => void;
 }
 
@@ -29,53 +32,64 @@ function abbreviateLabels([firstLabel, ...otherLabels]: string[]): string | unde
   return otherLabels.length > 0 ? `${firstLabel} +${otherLabels.length}` : firstLabel;
 }
 
-export function FilterBar({ filters, sourceInfo, onEditFilters }: FilterBarProps): ReactElement {
-  const categoryLabels = filters.categories.map(getCategoryLabel);
-  const radiusLabel = formatRadius(filters.radiusMeters, useAppSelector(selectUnit));
+export function FilterBar({ filters, onChange, onEditFilters }: FilterBarProps): ReactElement {
+  const unit = useAppSelector(selectUnit);
+  const permanentNames = getSupportedFilterNames(useSourceInfo()).slice(0, PERMANENT_CHIP_COUNT);
+  const activeNames = getActiveFilterNames(filters);
+  // Wrapped chips of large text would fill the screen, so they scroll, with the active ones first.
+  const isScrollable = useHasLargeText();
+  const names = new Set(
+    isScrollable ? [...activeNames, ...permanentNames] : [...permanentNames, ...activeNames],
+  );
+
+  function renderSwitchChips(name: FilterName): ReactElement[] {
+    return getFilterOptions(name, filters, unit).map(({ nextFilters, ...option }) => (
+      <Chip key={name} role="checkbox" {...option} onPress={() => onChange(nextFilters)} />
+    ));
+  }
+
+  function renderSheetChip(name: FilterName): ReactElement {
+    const { title } = FILTER_DEFINITIONS[name];
+    const options = getFilterOptions(name, filters, unit).filter(option => option.isSelected);
+    const description = options.map(option => option.accessibilityLabel).join(', ') || 'any';
+    return (
+      <Chip
+        key={name}
+        role="button"
+        label={abbreviateLabels(options.map(option => option.label)) ?? title}
+        accessibilityLabel={`${title}: ${description}`}
+        isSelected={activeNames.includes(name)}
+        onPress={onEditFilters}
+      />
+    );
+  }
 
   return (
     <ScrollView
       testID="filter-bar"
-      horizontal
+      horizontal={isScrollable}
+      scrollEnabled={isScrollable}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, !isScrollable && styles.wrapped]}
     >
-      <Pill backgroundColor="field">
+      <View style={styles.openNow}>
         <Icon icon={Clock} color="success" size="small" />
         <AppText variant="captionMedium" color="success">
           Open now
         </AppText>
-      </Pill>
-      <Chip
-        role="button"
-        label={abbreviateLabels(categoryLabels) ?? 'Food'}
-        accessibilityLabel={`Food: ${categoryLabels.join(', ') || 'any'}`}
-        isSelected={categoryLabels.length > 0}
-        onPress={onEditFilters}
-      />
-      {isFilterSupported(sourceInfo, 'priceLevels') && (
-        <Chip
-          role="button"
-          label={filters.priceLevels.map(formatPrice).join(', ') || 'Price'}
-          accessibilityLabel={`Price: ${filters.priceLevels.map(describePrice).join(', ') || 'any'}`}
-          isSelected={filters.priceLevels.length > 0}
-          onPress={onEditFilters}
-        />
+      </View>
+      {[...names].flatMap(name =>
+        getControlRole(name) === 'switch' ? renderSwitchChips(name) : renderSheetChip(name),
       )}
-      <Chip
-        role="button"
-        label={radiusLabel}
-        accessibilityLabel={`Distance: ${radiusLabel}`}
-        isSelected={filters.radiusMeters !== DEFAULT_FILTERS.radiusMeters}
-        onPress={onEditFilters}
-      />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 6 },
+  chips: { columnGap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
+  openNow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -1,4 +1,3 @@
-import type { SearchMode } from '@noshwheel/contract';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 
@@ -12,7 +11,7 @@ import { StatusMessage } from '../UI/StatusMessage';
 const FAILURE_TEXT: Record<LocationFailure, { title: string; description: string }> = {
   denied: {
     title: 'Location access is off',
-    description: 'Noshwheel uses your location only to find open places near you.',
+    description: 'Noshwheel uses your location only to find places near you.',
   },
   blocked: {
     title: 'Location access is blocked',
@@ -36,7 +35,8 @@ interface RecoveryProps {
 }
 
 interface LocationFailureMessageProps extends RecoveryProps {
-  onSelectMode: (mode: SearchMode) => void;
+  /** The ways forward that need no position. */
+  alternativeActions: ButtonAction[];
 }
 
 function useRecoveryAction({ failure, onRetry, onOpenSettings }: RecoveryProps): ButtonAction {
@@ -55,7 +55,7 @@ function useRecoveryAction({ failure, onRetry, onOpenSettings }: RecoveryProps):
 }
 
 export function LocationFailureMessage({
-  onSelectMode,
+  alternativeActions,
   ...recoveryProps
 }: LocationFailureMessageProps): ReactElement {
   const recoveryAction = useRecoveryAction(recoveryProps);
@@ -63,11 +63,7 @@ export function LocationFailureMessage({
     <StatusMessage
       icon={LocateOff}
       {...FAILURE_TEXT[recoveryProps.failure]}
-      actions={[
-        recoveryAction,
-        { label: 'Use the map', onPress: () => onSelectMode('map') },
-        { label: 'Use a zip code', onPress: () => onSelectMode('zip') },
-      ]}
+      actions={[recoveryAction, ...alternativeActions]}
     />
   );
 }

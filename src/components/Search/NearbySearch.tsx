@@ -3,58 +3,52 @@ import { type ReactElement, useEffect } from 'react';
 import { LocationFailureMessage, LocationFallbackNotice } from './LocationFailureViews';
 import type { SearchModeProps } from './SearchModeProps';
 import { SearchResultList } from './SearchResultList';
-import { useDeviceLocation } from '../../hooks/search/useDeviceLocation';
+import { useResolvedArea } from '../../hooks/search/useResolvedArea';
 import { useRestaurantSearch } from '../../hooks/search/useRestaurantSearch';
-import { useAppForeground } from '../../hooks/useAppForeground';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsOffline } from '../../store/slices/deviceSlice';
+import { selectIsOffline, selectLatestFix } from '../../store/slices/deviceSlice';
 import { selectLastPosition } from '../../store/slices/settingsSlice';
-import type { LocationResult } from '../../store/thunks/locateDevice';
-
-function getOriginLabel(location: LocationResult | null): string {
-  if (location?.status !== 'success') {
-    return 'your last known location';
-  }
-  return location.isApproximate ? 'your approximate location' : 'your location';
-}
+import { NEAR_ME } from '../../utils/search/areaChoice';
+import type { CenteredArea } from '../../utils/search/searchRequest';
 
 export function NearbySearch({
   filters,
   onEditFilters,
   onSelectMode,
 }: SearchModeProps): ReactElement {
-  const { location, requestLocation, checkLocation } = useDeviceLocation();
+  const { area, locationFailure, requestLocation, checkLocation } = useResolvedArea(NEAR_ME);
   const isOffline = useAppSelector(selectIsOffline);
-  // Each fix is saved as the last position, so this is the current one unless `location` failed.
   const lastPosition = useAppSelector(selectLastPosition);
+  const fixLabel = useAppSelector(selectLatestFix)?.isApproximate
+    ? 'your approximate location'
+    : 'you';
   // Offline, the cached results do not wait for a fix.
-  const center = location !== null || isOffline ? lastPosition : null;
-  const search = useRestaurantSearch(center && { mode: 'near', ...center }, filters);
-  const failure = location?.status === 'success' ? undefined : location?.status;
+  const offlineArea: CenteredArea | null =
+    isOffline && lastPosition ? { mode: 'near', ...lastPosition } : null;
+  const search = useRestaurantSearch(area ?? offlineArea, filters);
 
-  useEffect(() => {
-    requestLocation();
-  }, [requestLocation]);
-
-  // The permission and position can change between searches, and while the app is in the background.
+  // The permission and position can change between searches.
   useEffect(() => {
     checkLocation();
   }, [checkLocation, filters]);
-  useAppForeground(checkLocation);
 
   return (
     <SearchResultList
       search={search}
-      originLabel={getOriginLabel(location)}
+      originLabel={area && !locationFailure ? fixLabel : 'your last known location'}
       header={
-        failure && center && <LocationFallbackNotice failure={failure} onRetry={requestLocation} />
+        locationFailure &&
+        area && <LocationFallbackNotice failure={locationFailure} onRetry={requestLocation} />
       }
       placeholder={
-        failure && !center ? (
+        locationFailure && !area ? (
           <LocationFailureMessage
-            failure={failure}
+            failure={locationFailure}
             onRetry={requestLocation}
-            onSelectMode={onSelectMode}
+            alternativeActions={[
+              { label: 'Use the map', onPress: () => onSelectMode('map') },
+              { label: 'Use a zip code', onPress: () => onSelectMode('zip') },
+            ]}
           />
         ) : undefined
       }

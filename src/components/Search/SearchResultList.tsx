@@ -13,14 +13,11 @@ import { SearchResultListFooter } from './SearchResultListFooter';
 import { SearchResultListHeader } from './SearchResultListHeader';
 import { SearchResultRow } from './SearchResultRow';
 import { SearchResultSkeletons } from './SearchResultSkeletons';
-import { API_FAILURE_CONTENT, NO_RESULTS_CONTENT } from './searchStatusContent';
+import { getFailureContent, NO_RESULTS_CONTENT } from './searchStatusContent';
 import type { RestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAppSelector } from '../../store/hooks';
-import { selectEntries } from '../../store/slices/listsSlice';
 import { SPACING } from '../../theme';
-import { findEntry } from '../../utils/lists/entryList';
 import { StatusMessage } from '../UI/StatusMessage';
 
 /** The time for the list to render the cards around an estimated offset. */
@@ -53,7 +50,6 @@ export function SearchResultList({
   ref,
 }: SearchResultListProps): ReactElement {
   const navigation = useAppNavigation();
-  const entries = useAppSelector(selectEntries);
   const list = useRef<FlatList<SearchResult>>(null);
   const [selectedId, setSelectedId] = useState<string>();
   const { refreshControl, startRefresh } = useRefreshControl(() =>
@@ -75,13 +71,13 @@ export function SearchResultList({
 
   function renderEmptyState(): ReactElement {
     if (search.failure === 'zipNotFound') {
-      return <StatusMessage {...API_FAILURE_CONTENT.zipNotFound} />;
+      return <StatusMessage {...getFailureContent('zipNotFound')} />;
     }
     if (search.failure) {
       const retryAction = { label: 'Retry', onPress: search.refreshResults };
       const backAction = { label: 'Back to the wheel', onPress: () => navigation.popTo('Wheel') };
       const actions = search.canRetry ? [retryAction, backAction] : [backAction];
-      return <StatusMessage {...API_FAILURE_CONTENT[search.failure]} actions={actions} />;
+      return <StatusMessage {...getFailureContent(search.failure)} actions={actions} />;
     }
     if (search.resultSet) {
       const actions = [{ label: 'Change filters', onPress: onEditFilters }];
@@ -98,10 +94,11 @@ export function SearchResultList({
       keyExtractor={result => result.providerId}
       renderItem={({ item: result }) => (
         <SearchResultRow
-          result={result}
+          searchResult={result}
+          originName={search.originName}
+          searchedCategories={search.filters.categories}
           now={search.now}
-          isOnWheel={findEntry(entries, result) !== undefined}
-          isSelected={result.providerId === selectedId}
+          isHighlighted={result.providerId === selectedId}
         />
       )}
       ListHeaderComponent={

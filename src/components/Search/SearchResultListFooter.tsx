@@ -2,7 +2,7 @@ import { MAX_RESULT_COUNT } from '@noshwheel/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { API_FAILURE_CONTENT } from './searchStatusContent';
+import { getFailureContent } from './searchStatusContent';
 import type { RestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { SPACING } from '../../theme';
 import { AppText } from '../UI/AppText';
@@ -14,7 +14,7 @@ interface SearchResultListFooterProps {
 }
 
 export function SearchResultListFooter({ search }: SearchResultListFooterProps): ReactElement {
-  const failureContent = search.nextPageFailure && API_FAILURE_CONTENT[search.nextPageFailure];
+  const failureContent = search.nextPageFailure && getFailureContent(search.nextPageFailure);
   return (
     <View style={styles.footer}>
       {failureContent && <Notice icon={failureContent.icon} message={failureContent.title} />}

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { API_FAILURE_CONTENT } from './searchStatusContent';
+import { getFailureContent } from './searchStatusContent';
 import type { RestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme';
@@ -37,8 +37,8 @@ export function SearchResultListHeader({
     <>
       {failure && (
         <Notice
-          icon={API_FAILURE_CONTENT[failure].icon}
-          message={API_FAILURE_CONTENT[failure].title}
+          icon={getFailureContent(failure).icon}
+          message={getFailureContent(failure).title}
           action={canRetry ? { label: 'Retry', onPress: onRefresh } : undefined}
         />
       )}

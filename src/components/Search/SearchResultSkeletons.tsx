@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { THUMBNAIL_SIZE } from './SearchResultRow';
+import { THUMBNAIL_SIZE } from './RestaurantRow';
 import { useColors } from '../../hooks/useColors';
 import { useServices } from '../../services/ServicesContext';
 import { RADII, SPACING } from '../../theme';

@@ -5,7 +5,7 @@ import { useOpenSearch } from '../../hooks/search/useOpenSearch';
 import { useAppNavigation } from '../../navigation/routes';
 import type { QuickSpinFailure } from '../../store/thunks/createQuickSpin';
 import { LocationFailureMessage } from '../Search/LocationFailureViews';
-import { API_FAILURE_CONTENT, NO_RESULTS_CONTENT } from '../Search/searchStatusContent';
+import { getFailureContent, NO_RESULTS_CONTENT } from '../Search/searchStatusContent';
 import { StatusMessage } from '../UI/StatusMessage';
 
 interface QuickSpinFailureSheetProps {
@@ -35,13 +35,16 @@ export function QuickSpinFailureSheet({
         <LocationFailureMessage
           failure={result.failure}
           onRetry={onRetry}
-          onSelectMode={openSearch}
+          alternativeActions={[
+            { label: 'Use the map', onPress: () => openSearch('map') },
+            { label: 'Use a zip code', onPress: () => openSearch('zip') },
+          ]}
           onOpenSettings={onClose}
         />
       )}
       {result.status === 'searchFailed' && (
         <StatusMessage
-          {...API_FAILURE_CONTENT[result.failure]}
+          {...getFailureContent(result.failure)}
           actions={[{ label: 'Retry', onPress: onRetry }, alternativeAction]}
         />
       )}

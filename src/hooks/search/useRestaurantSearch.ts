@@ -8,7 +8,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/deviceSlice';
 import { selectCachedSearches } from '../../store/slices/searchCacheSlice';
 import { findCachedSearch } from '../../utils/search/searchCache';
-import type { SearchArea } from '../../utils/search/searchRequest';
+import { getOriginName, type SearchArea } from '../../utils/search/searchRequest';
 import {
   isStale,
   mergePages,
@@ -24,6 +24,9 @@ export interface RestaurantSearch {
   resultSet: ResultSet | undefined;
   /** The results of `resultSet` that are not closed at `now`. */
   results: SearchResult[];
+  /** What the distances are measured from. */
+  originName: string | null;
+  filters: SearchFilters;
   now: number;
   failure: ApiFailure | null;
   /** False while the device has no connection. The search then resumes by itself. */
@@ -74,6 +77,8 @@ export function useRestaurantSearch(
   return {
     resultSet,
     results: useMemo(() => removeClosedResults(resultSet?.results ?? [], now), [resultSet, now]),
+    originName: area && getOriginName(area),
+    filters,
     now,
     failure,
     canRetry: !isOffline,

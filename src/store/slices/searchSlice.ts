@@ -10,6 +10,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { searchRestaurants } from '../../api/restaurantApi';
+import type { FoundSnapshot } from '../../utils/restaurant/restaurantSnapshot';
+import { type CenterChoice, centerChoiceSchema, NEAR_ME } from '../../utils/search/areaChoice';
 import { roundCoordinates } from '../../utils/search/coordinates';
 
 export const searchStateSchema = z.object({
@@ -19,14 +21,22 @@ export const searchStateSchema = z.object({
   lastZipCode: z.string().nullable(),
   /** The center of the last search in any mode. The map opens here. */
   lastSearchCenter: coordinatesSchema.nullable(),
+  /** Where restaurants are looked up by name. */
+  nameSearchCenter: centerChoiceSchema.default(NEAR_ME),
 });
-type SearchState = z.infer<typeof searchStateSchema>;
+
+interface SearchState extends z.infer<typeof searchStateSchema> {
+  /** The row last opened in Details. A listed row can outlast its response in every cache. */
+  openedSnapshot: FoundSnapshot | null;
+}
 
 const initialState: SearchState = {
   searchMode: 'near',
   filters: DEFAULT_FILTERS,
   lastZipCode: null,
   lastSearchCenter: null,
+  nameSearchCenter: NEAR_ME,
+  openedSnapshot: null,
 };
 
 export const searchSlice = createSlice({
@@ -42,6 +52,12 @@ export const searchSlice = createSlice({
     submitZipCode(state, { payload: zipCode }: PayloadAction<string>) {
       state.lastZipCode = zipCode;
     },
+    chooseNameSearchCenter(state, { payload: choice }: PayloadAction<CenterChoice>) {
+      state.nameSearchCenter = choice;
+    },
+    openSearchResult(state, { payload: snapshot }: PayloadAction<FoundSnapshot>) {
+      state.openedSnapshot = snapshot;
+    },
   },
   extraReducers: builder => {
     builder.addMatcher(searchRestaurants.matchFulfilled, (state, { payload }) => {
@@ -56,9 +72,23 @@ export const searchSlice = createSlice({
     selectSavedFilters: state => state.filters,
     selectLastZipCode: state => state.lastZipCode,
     selectLastSearchCenter: state => state.lastSearchCenter,
+    selectNameSearchCenter: state => state.nameSearchCenter,
+    selectOpenedSnapshot: state => state.openedSnapshot,
   },
 });
 
-export const { setSearchMode, applyFilters, submitZipCode } = searchSlice.actions;
-export const { selectSearchMode, selectSavedFilters, selectLastZipCode, selectLastSearchCenter } =
-  searchSlice.selectors;
+export const {
+  setSearchMode,
+  applyFilters,
+  submitZipCode,
+  chooseNameSearchCenter,
+  openSearchResult,
+} = searchSlice.actions;
+export const {
+  selectSearchMode,
+  selectSavedFilters,
+  selectLastZipCode,
+  selectLastSearchCenter,
+  selectNameSearchCenter,
+  selectOpenedSnapshot,
+} = searchSlice.selectors;

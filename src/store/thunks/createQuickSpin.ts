@@ -65,7 +65,7 @@ export function createQuickSpin(): AppThunk<Promise<QuickSpinResult>> {
     };
     const request: SearchRequest = { area: { mode: 'near', ...location.coordinates }, filters };
     const results = await fetchNearestResults(dispatch, request);
-    if (typeof results === 'string') {
+    if (!Array.isArray(results)) {
       return { status: 'searchFailed', failure: results };
     }
 

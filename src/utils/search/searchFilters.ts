@@ -1,20 +1,30 @@
 import {
   DEFAULT_FILTERS,
-  getCategoryLabel,
+  type FilterName,
+  getActiveFilterNames,
   getUnsupportedFilterNames,
-  type OptionalFilter,
+  optionalFilterSchema,
   type SearchFilters,
   type SourceInfo,
 } from '@noshwheel/contract';
 
-import { type DistanceUnit, formatRadius, getRadiusMeters } from '../restaurant/distance';
-import { formatPrice } from '../restaurant/restaurantText';
-import { joinParts } from '../text/text';
+import { FILTER_DEFINITIONS, FILTER_NAMES, type FilterDefinition } from './filterDefinitions';
+import type { DistanceUnit } from '../restaurant/distance';
 
-export const RADIUS_OPTIONS_METERS = [1, 2, 5, 10, 25].map(getRadiusMeters);
+export interface FilterOption {
+  label: string;
+  accessibilityLabel: string;
+  isSelected: boolean;
+  /** The filters after a tap on this option. */
+  nextFilters: SearchFilters;
+}
 
-export function isFilterSupported(sourceInfo: SourceInfo | null, filter: OptionalFilter): boolean {
-  return sourceInfo?.supportedFilters.includes(filter) ?? false;
+/** Leaves out every optional filter until `sourceInfo` is known. */
+export function getSupportedFilterNames(sourceInfo: SourceInfo | null): FilterName[] {
+  const unsupportedNames: FilterName[] = optionalFilterSchema.options.filter(
+    name => !sourceInfo?.supportedFilters.includes(name),
+  );
+  return FILTER_NAMES.filter(name => !unsupportedNames.includes(name));
 }
 
 /** Resets the filters that the source is known not to support. */
@@ -26,22 +36,54 @@ export function restrictFilters(
   return { ...filters, ...Object.fromEntries(names.map(name => [name, DEFAULT_FILTERS[name]])) };
 }
 
-/** The result is sorted, so equal selections give equal requests. */
-export function toggleValue<Value>(values: Value[], value: Value): Value[] {
-  return values.includes(value)
-    ? values.filter(candidate => candidate !== value)
-    : [...values, value].sort();
+export function getControlRole(name: FilterName): 'checkbox' | 'radio' | 'switch' {
+  const defaultValue = DEFAULT_FILTERS[name];
+  if (typeof defaultValue === 'boolean') {
+    return 'switch';
+  }
+  return Array.isArray(defaultValue) ? 'checkbox' : 'radio';
 }
 
-/** Lists the filters that differ from the defaults, such as "Pizza, Thai · $ · within 2 mi". */
+function getValueAfterTap(filterValue: unknown, optionValue: unknown): unknown {
+  if (!Array.isArray(filterValue)) {
+    return typeof filterValue === 'boolean' ? !filterValue : optionValue;
+  }
+  // Sorted, so equal selections give equal requests.
+  return filterValue.includes(optionValue)
+    ? filterValue.filter(value => value !== optionValue)
+    : [...filterValue, optionValue].sort();
+}
+
+export function getFilterOptions(
+  name: FilterName,
+  filters: SearchFilters,
+  unit: DistanceUnit,
+): FilterOption[] {
+  const definition: FilterDefinition<unknown> = FILTER_DEFINITIONS[name];
+  const selectedValues: unknown[] = [filters[name]].flat();
+  return definition.values.map(value => {
+    const label = definition.formatValue(value, unit);
+    return {
+      label,
+      accessibilityLabel: definition.describeValue?.(value) ?? label,
+      isSelected: selectedValues.includes(value),
+      nextFilters: { ...filters, [name]: getValueAfterTap(filters[name], value) },
+    };
+  });
+}
+
+/** Lists one filter's selected options, such as "Pizza, Thai". Empty when there is none. */
+export function formatFilter(name: FilterName, filters: SearchFilters, unit: DistanceUnit): string {
+  return getFilterOptions(name, filters, unit)
+    .filter(option => option.isSelected)
+    .map(option => option.label)
+    .join(', ');
+}
+
+/** Lists the active filters and the distance, such as "A meal · No chains · within 5 mi". */
 export function formatActiveFilters(filters: SearchFilters, unit: DistanceUnit): string {
-  const hasDefaultRadius = filters.radiusMeters === DEFAULT_FILTERS.radiusMeters;
-  return joinParts(
-    [
-      filters.categories.map(getCategoryLabel).join(', '),
-      filters.priceLevels.map(formatPrice).join(', '),
-      !hasDefaultRadius && `within ${formatRadius(filters.radiusMeters, unit)}`,
-    ],
-    ' · ',
-  );
+  const labels = getActiveFilterNames(filters)
+    .filter(name => name !== 'radiusMeters')
+    .map(name => formatFilter(name, filters, unit));
+  return [...labels, `within ${formatFilter('radiusMeters', filters, unit)}`].join(' · ');
 }

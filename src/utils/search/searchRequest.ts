@@ -6,8 +6,15 @@ import {
 } from '@noshwheel/contract';
 import { z } from 'zod';
 
+const centeredAreaSchema = coordinatesSchema.extend({
+  mode: z.enum(['near', 'map']),
+  /** The city or neighborhood at these coordinates. It is not sent to the server. */
+  localityName: z.string().optional(),
+});
+export type CenteredArea = z.infer<typeof centeredAreaSchema>;
+
 const searchAreaSchema = z.discriminatedUnion('mode', [
-  coordinatesSchema.extend({ mode: z.enum(['near', 'map']) }),
+  centeredAreaSchema,
   z.object({ mode: z.literal('zip'), zip: z.string() }),
 ]);
 export type SearchArea = z.infer<typeof searchAreaSchema>;
@@ -24,7 +31,15 @@ export function createFilterParameters(filters: SearchFilters): Record<string, s
   return Object.fromEntries(names.map(name => [name, String(filters[name])]));
 }
 
-/** The name of the point that the distances of a search in `area` are measured from. */
+export function createSearchParameters({ area, filters }: SearchRequest): object {
+  const location =
+    area.mode === 'zip'
+      ? { zip: area.zip }
+      : { latitude: area.latitude, longitude: area.longitude };
+  return { mode: area.mode, ...location, ...createFilterParameters(filters) };
+}
+
+/** Names the point that distances in `area` are measured from. Null for an unnamed position. */
 export function getOriginName(area: SearchArea): string | null {
-  return area.mode === 'zip' ? area.zip : null;
+  return area.mode === 'zip' ? area.zip : (area.localityName ?? null);
 }
