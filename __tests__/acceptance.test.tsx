@@ -88,7 +88,7 @@ describe.each(PLATFORMS)('on $os', platform => {
 
     await fillField('Zip code', '90210');
 
-    expect(screen.getByText('Nearest first, from 90210')).toBeVisible();
+    expect(screen.getByText('Nearest to 90210')).toBeVisible();
     expect(screen.getAllByTestId('restaurant-row')[0]).toHaveTextContent(/\d\.\d mi/);
   });
 

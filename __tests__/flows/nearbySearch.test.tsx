@@ -28,7 +28,7 @@ it('asks for the location once when Search opens', async () => {
   await openSearch();
 
   expect(device.promptCount).toBe(1);
-  expect(screen.getByText('Nearest first, from your location')).toBeVisible();
+  expect(screen.getByText('Nearest to you')).toBeVisible();
 });
 
 it('sends the position rounded to 3 decimals', async () => {
@@ -48,7 +48,7 @@ it('searches with an approximate location', async () => {
 
   await openSearch();
 
-  expect(screen.getByText('Nearest first, from your approximate location')).toBeVisible();
+  expect(screen.getByText('Nearest to your approximate location')).toBeVisible();
 });
 
 it.each([

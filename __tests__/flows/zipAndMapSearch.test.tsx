@@ -46,7 +46,7 @@ describe('Zip code', () => {
     await restartApp();
     await pressButton('Find restaurants');
 
-    expect(screen.getByText('Nearest first, from 02108')).toBeVisible();
+    expect(screen.getByText('Nearest to 02108')).toBeVisible();
   });
 });
 

@@ -3,7 +3,7 @@ import { testScreenStates } from '../support/testScreenStates';
 
 async function openDetails(app) {
   await app.openSearch();
-  await app.tapElement(app.page.getByTestId('result-card').first());
+  await app.tapElement(app.page.getByTestId('restaurant-row').first());
   await app.waitForText('Details');
 }
 

@@ -60,9 +60,9 @@ testScreenStates({
   'location-timeout': app => app.openSearch({ position: 'timeout' }),
   async 'location-revoked'(app) {
     await app.openSearch();
-    await app.waitForText('Nearest first');
+    await app.waitForText('Nearest to');
     await app.openSearch({ permission: 'blocked' });
-    await app.waitForText('Nearest first');
+    await app.waitForText('Nearest to');
   },
   async 'map-initial'(app) {
     await app.openSearch({ permission: 'denied' });
@@ -87,6 +87,6 @@ testScreenStates({
   },
   async 'zip-results'(app) {
     await openZipCodeSearch(app, '90210');
-    await app.waitForText('from 90210');
+    await app.waitForText('Nearest to 90210');
   },
 });

@@ -86,9 +86,9 @@ export class AppDriver {
 
   async openMap() {
     await this.openSearch();
-    await this.waitForText('from your location');
+    await this.waitForText('Nearest to you');
     await this.selectOption('Map');
-    await this.waitForText('from this area');
+    await this.waitForText('Nearest to this area');
   }
 
   /** Ticks the first `count` results and returns their names. */

@@ -1,7 +1,10 @@
 import { useEffect, useState } from 'react';
 
 /** Returns `value` once it has not changed for `delayMs`. The initial value is returned at once. */
-export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
+export function useDebouncedValue<Value>(
+  value: Value,
+  delayMs: number,
+): [debouncedValue: Value, flushValue: () => void] {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
@@ -9,5 +12,5 @@ export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
     return () => clearTimeout(timer);
   }, [value, delayMs]);
 
-  return debouncedValue;
+  return [debouncedValue, () => setDebouncedValue(value)];
 }

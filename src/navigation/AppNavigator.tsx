@@ -7,6 +7,7 @@ import type { RouteParams } from './routes';
 import { useColors } from '../hooks/useColors';
 import { EntryFormScreen } from '../screens/EntryFormScreen';
 import { EntryListScreen } from '../screens/EntryListScreen';
+import { FindByNameScreen } from '../screens/FindByNameScreen';
 import { PasteEntriesScreen } from '../screens/PasteEntriesScreen';
 import { RestaurantDetailsScreen } from '../screens/RestaurantDetailsScreen';
 import { RestaurantSearchScreen } from '../screens/RestaurantSearchScreen';
@@ -33,6 +34,7 @@ export function AppNavigator(): ReactElement {
           options={{ animation: 'fade', statusBarStyle: 'light' }}
         />
         <Stack.Screen name="RestaurantSearch" component={RestaurantSearchScreen} />
+        <Stack.Screen name="FindByName" component={FindByNameScreen} />
         <Stack.Screen name="RestaurantDetails" component={RestaurantDetailsScreen} />
         <Stack.Screen name="ReviewPage" component={ReviewPageScreen} />
         <Stack.Screen name="EntryList" component={EntryListScreen} />

@@ -11,6 +11,7 @@ export type RouteParams = {
   /** An entry of the active list or of the temporary wheel. */
   SpinResult: { entryId: string };
   RestaurantSearch: undefined;
+  FindByName: { initialName?: string } | undefined;
   RestaurantDetails: RestaurantKey;
   ReviewPage: { title: string; url: string };
   EntryList: undefined;

@@ -1,4 +1,5 @@
 import type { SearchFilters, SearchMode } from '@noshwheel/contract';
+import Search from 'lucide-react-native/icons/search';
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +13,7 @@ import { FilterSheet } from '../components/Sheets/FilterSheet';
 import { Screen } from '../components/UI/Screen';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { SegmentedControl, type SegmentOption } from '../components/UI/SegmentedControl';
+import type { RouteProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectActiveFilters } from '../store/selectors/activeFilters';
 import { applyFilters, selectSearchMode, setSearchMode } from '../store/slices/searchSlice';
@@ -29,7 +31,9 @@ const MODE_COMPONENTS: Record<SearchMode, ComponentType<SearchModeProps>> = {
   zip: ZipCodeSearch,
 };
 
-export function RestaurantSearchScreen(): ReactElement {
+export function RestaurantSearchScreen({
+  navigation,
+}: RouteProps<'RestaurantSearch'>): ReactElement {
   const dispatch = useAppDispatch();
   const searchMode = useAppSelector(selectSearchMode);
   const filters = useAppSelector(selectActiveFilters);
@@ -52,15 +56,20 @@ export function RestaurantSearchScreen(): ReactElement {
   return (
     <Screen
       overlay={
-        isEditingFilters && (
-          <FilterSheet
-            initialFilters={filters}
-            onClose={closeFilterSheet}
-          />
-        )
+        isEditingFilters && <FilterSheet initialFilters={filters} onClose={closeFilterSheet} />
       }
     >
-      <ScreenHeader title="Find restaurants" />
+      <ScreenHeader
+        title="Find restaurants"
+        actions={[
+          {
+            label: 'By name',
+            icon: Search,
+            isLabelShown: true,
+            onPress: () => navigation.navigate('FindByName'),
+          },
+        ]}
+      />
       <View style={styles.modes}>
         <SegmentedControl
           label="Search mode"
@@ -70,7 +79,11 @@ export function RestaurantSearchScreen(): ReactElement {
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         />
       </View>
-      <FilterBar filters={filters} onChange={nextFilters => dispatch(applyFilters(nextFilters))} onEditFilters={editFilters} />
+      <FilterBar
+        filters={filters}
+        onChange={nextFilters => dispatch(applyFilters(nextFilters))}
+        onEditFilters={editFilters}
+      />
       <ModeSearch filters={filters} onEditFilters={editFilters} onSelectMode={selectMode} />
       <SearchFooter />
     </Screen>

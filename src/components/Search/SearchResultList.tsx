@@ -30,7 +30,7 @@ export interface SearchResultListHandle {
 
 interface SearchResultListProps {
   search: RestaurantSearch;
-  /** Completes "Nearest first, from …". */
+  /** Completes "Nearest to …". */
   originLabel: string;
   header?: ReactNode;
   /** Shown in place of the skeletons while there is no area to search. */

@@ -52,7 +52,7 @@ export function SearchResultListHeader({
       {hasResults && (
         <View style={styles.caption}>
           <AppText variant="caption" color="mutedText">
-            {`Nearest first, from ${originLabel}`}
+            {`Nearest to ${originLabel}`}
           </AppText>
           <SourceAttribution />
         </View>

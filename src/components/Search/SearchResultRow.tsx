@@ -7,10 +7,10 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectEntries } from '../../store/slices/listsSlice';
 import { openSearchResult } from '../../store/slices/searchSlice';
+import { toggleRestaurant } from '../../store/thunks/additions';
 import { findEntry } from '../../utils/lists/entryList';
 import { createFoundSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { Checkbox } from '../UI/Checkbox';
-import { toggleRestaurant } from '../../store/thunks/additions';
 
 interface SearchResultRowProps {
   searchResult: SearchResult;

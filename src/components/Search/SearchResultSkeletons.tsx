@@ -6,25 +6,22 @@ import { THUMBNAIL_SIZE } from './RestaurantRow';
 import { useColors } from '../../hooks/useColors';
 import { useServices } from '../../services/ServicesContext';
 import { RADII, SPACING } from '../../theme';
-import { Card } from '../UI/Card';
 
-const SKELETON_COUNT = 4;
+interface SearchResultSkeletonsProps {
+  rowCount?: number;
+}
 
-export function SearchResultSkeletons(): ReactElement {
+export function SearchResultSkeletons({ rowCount = 6 }: SearchResultSkeletonsProps): ReactElement {
   const { Skeleton } = useServices().components;
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
 
   return (
-    <View accessible role="progressbar" aria-label="Searching" style={styles.list}>
-      {Array.from({ length: SKELETON_COUNT }, (_, index) => (
-        <Card key={index} style={styles.card}>
-          <Skeleton
-            color={colors.border}
-            highlightColor={colors.field}
-            isAnimated={!isMotionReduced}
-          >
-            <View style={styles.row}>
+    <View accessible role="progressbar" aria-label="Searching">
+      <Skeleton color={colors.border} highlightColor={colors.field} isAnimated={!isMotionReduced}>
+        <View>
+          {Array.from({ length: rowCount }, (_, index) => (
+            <View key={index} style={styles.row}>
               <View style={styles.thumbnail} />
               <View style={styles.lines}>
                 <View style={styles.titleLine} />
@@ -32,20 +29,18 @@ export function SearchResultSkeletons(): ReactElement {
                 <View style={styles.shortLine} />
               </View>
             </View>
-          </Skeleton>
-        </Card>
-      ))}
+          ))}
+        </View>
+      </Skeleton>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.md, paddingTop: SPACING.sm },
-  card: { padding: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.control },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.card },
   lines: { flex: 1, gap: SPACING.sm },
   titleLine: { width: '55%', height: 16, borderRadius: RADII.control },
-  longLine: { width: '75%', height: 12, borderRadius: RADII.control },
-  shortLine: { width: '40%', height: 12, borderRadius: RADII.control },
+  longLine: { width: '75%', height: 10, borderRadius: RADII.control },
+  shortLine: { width: '40%', height: 10, borderRadius: RADII.control },
 });

@@ -18,7 +18,7 @@ interface LocalitySearch {
 
 /** Finds cities and neighborhoods while `name` is typed. A null `name` finds none. */
 export function useLocalities(name: string | null): LocalitySearch {
-  const debouncedName = useDebouncedValue(name, DEBOUNCE_MS);
+  const [debouncedName] = useDebouncedValue(name, DEBOUNCE_MS);
   const query = useGetLocalitiesQuery(name && debouncedName ? { name: debouncedName } : skipToken);
   useRetryOnReconnect(query.isError, query.refetch);
 

@@ -30,7 +30,7 @@ export function locateDevice(options: { canPrompt: boolean }): AppThunk<Promise<
       receiveFix({
         coordinates: position.coordinates,
         isApproximate: permission === 'approximate',
-        measuredAt: Date.now(),
+        measuredAt: position.timestamp,
       }),
     );
     const newPosition = roundCoordinates(position.coordinates);
