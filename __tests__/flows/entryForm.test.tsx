@@ -20,7 +20,7 @@ async function openForm(entries = []) {
 async function openEditForm() {
   await renderAppWithEntries([createTestCustomEntry('Home'), createTestCustomEntry('Diner')]);
   await pressButton('My list');
-  await pressButton('Options for Home');
+  await pressButton(/^Home, My own/);
   await pressButton('Edit');
 }
 

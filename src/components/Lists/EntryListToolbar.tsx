@@ -1,40 +1,51 @@
-import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLinking } from '../../hooks/useLinking';
-import { useAppNavigation } from '../../navigation/routes';
-import { SPACING } from '../../theme';
+import { useAppDispatch } from '../../store/hooks';
+import { setTakesTurns } from '../../store/slices/listsSlice';
+import { unskipEntries } from '../../store/thunks/skips';
+import { MIN_TOUCH_TARGET, SPACING } from '../../theme';
 import { type EntryList, MAX_ENTRY_COUNT } from '../../utils/lists/entryList';
-import { formatListShareText } from '../../utils/lists/shareText';
+import { joinParts } from '../../utils/text/text';
+import type { EntryState } from '../../utils/wheel/eligibility';
 import { AppText } from '../UI/AppText';
 import { Button } from '../UI/Button';
+import { SwitchRow } from '../UI/SwitchRow';
 
 interface EntryListToolbarProps {
   list: EntryList;
+  skippedStates: EntryState[];
 }
 
-export function EntryListToolbar({ list }: EntryListToolbarProps): ReactElement {
-  const navigation = useAppNavigation();
-  const { shareText } = useLinking();
+export function EntryListToolbar({ list, skippedStates }: EntryListToolbarProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const skippedIds = skippedStates.map(({ entry }) => entry.id);
+  const summary = joinParts(
+    [
+      `${list.entries.length} of ${MAX_ENTRY_COUNT} places`,
+      skippedIds.length > 0 && `${skippedIds.length} sitting out`,
+    ],
+    ' · ',
+  );
 
   return (
     <View style={styles.toolbar}>
+      <SwitchRow
+        isCard
+        label="Take turns"
+        description="No repeats until every place has won"
+        isOn={list.takesTurns}
+        onChange={isOn => dispatch(setTakesTurns(isOn))}
+      />
       <View style={styles.row}>
-        <AppText variant="caption" color="mutedText" style={styles.count}>
-          {`${list.entries.length} of ${MAX_ENTRY_COUNT} places`}
+        <AppText variant="caption" color="mutedText" style={styles.summary}>
+          {summary}
         </AppText>
-        <Button
-          label="Add several"
-          variant="text"
-          onPress={() => navigation.navigate('PasteEntries')}
-        />
-        {list.entries.length > 0 && (
+        {skippedIds.length > 0 && (
           <Button
-            label="Share"
-            icon={Share}
+            label="Bring back"
             variant="text"
-            onPress={() => shareText(formatListShareText(list))}
+            onPress={() => dispatch(unskipEntries(skippedIds))}
           />
         )}
       </View>
@@ -44,6 +55,7 @@ export function EntryListToolbar({ list }: EntryListToolbarProps): ReactElement 
 
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: SPACING.lg },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.lg },
-  count: { flexGrow: 1 },
+  // The height is constant, so no row moves under the finger when "Bring back" appears.
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_TARGET },
+  summary: { flex: 1 },
 });

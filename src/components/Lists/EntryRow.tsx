@@ -1,129 +1,162 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
+import { SOURCE_LABELS, SourceBadge } from './SourceBadge';
 import { SwipeToDelete } from './SwipeToDelete';
 import { useColors } from '../../hooks/useColors';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { removeEntriesWithUndo } from '../../store/thunks/removals';
+import { unskipEntries, vetoEntry } from '../../store/thunks/skips';
 import { type ColorToken, RADII, SPACING } from '../../theme';
-import { getOpenStatus } from '../../utils/hours/openStatus';
+import { getVisitOpenStatus } from '../../utils/hours/openStatus';
+import type { VisitTime } from '../../utils/hours/visitTime';
 import { getRestaurantKey } from '../../utils/lists/entryList';
-import { formatSkip, type Skip } from '../../utils/lists/skip';
-import type { WheelEntry } from '../../utils/lists/wheelEntry';
+import { formatSkip } from '../../utils/lists/skip';
 import { joinParts } from '../../utils/text/text';
+import type { EntryState } from '../../utils/wheel/eligibility';
 import { OPEN_STATUS_COLORS } from '../Restaurant/openStatusColors';
 import { AppText } from '../UI/AppText';
-import { Card } from '../UI/Card';
 import { IconButton } from '../UI/IconButton';
 import { TouchTarget } from '../UI/TouchTarget';
 
-const SOURCE_BADGES = {
-  found: { label: 'Found', color: 'badge', backgroundColor: 'badgeBackground' },
-  custom: { label: 'My own', color: 'warning', backgroundColor: 'warningBackground' },
-} as const;
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'edit', label: 'Edit' },
+  { name: 'delete', label: 'Delete' },
+];
 
 interface EntryRowProps {
-  entry: WheelEntry;
-  skip: Skip | null;
+  entryState: EntryState;
+  visitTime: VisitTime;
+  distanceText: string | null;
   /** Undefined for an entry that has no segment. */
   segmentColor: string | undefined;
-  now: number;
-  onShowOptions: () => void;
+  isNew: boolean;
 }
 
-function getEntryStatus(
-  entry: WheelEntry,
-  skip: Skip | null,
-  now: number,
-): { label: string; color: ColorToken } | null {
+interface StatusLine {
+  label: string;
+  color: ColorToken;
+}
+
+function getStatusLine(
+  { entry, availability, skip }: EntryState,
+  visitTime: VisitTime,
+): StatusLine | null {
+  if (availability === 'unlisted') {
+    return { label: skip ? 'Skipped · no longer listed' : 'No longer listed', color: 'warning' };
+  }
   if (skip) {
-    return { label: formatSkip(skip, now), color: 'mutedText' };
+    return { label: formatSkip(skip, visitTime.now), color: 'mutedText' };
   }
   if (entry.source === 'custom') {
     return null;
   }
-  if (entry.isUnlisted) {
-    return { label: 'No longer listed', color: 'warning' };
-  }
-  const { kind, label } = getOpenStatus(entry, now);
+  const { kind, label } = getVisitOpenStatus(entry, visitTime);
   return { label, color: OPEN_STATUS_COLORS[kind] };
 }
 
 export function EntryRow({
-  entry,
-  skip,
+  entryState,
+  visitTime,
+  distanceText,
   segmentColor,
-  now,
-  onShowOptions,
+  isNew,
 }: EntryRowProps): ReactElement {
+  const { entry, skip } = entryState;
   const colors = useColors();
   const navigation = useAppNavigation();
   const hasLargeText = useHasLargeText();
   const dispatch = useAppDispatch();
-  const badge = SOURCE_BADGES[entry.source];
-  const category = entry.categoryTitles[0] ?? null;
-  const status = getEntryStatus(entry, skip, now);
+  const statusLine = getStatusLine(entryState, visitTime);
+  const summary =
+    joinParts([entry.categoryTitles[0] ?? null, distanceText ?? entry.address], ' · ') ||
+    entry.notes;
+
+  function deleteEntry(): void {
+    dispatch(removeEntriesWithUndo([entry]));
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === 'edit') {
+      navigation.navigate('EntryForm', { entryId: entry.id });
+    } else if (nativeEvent.actionName === 'delete') {
+      deleteEntry();
+    }
+  }
 
   return (
-    <SwipeToDelete onDelete={() => dispatch(removeEntriesWithUndo([entry]))}>
-      <Card style={styles.card}>
+    <SwipeToDelete backgroundColor={isNew ? 'field' : 'background'} onDelete={deleteEntry}>
+      <View style={[styles.row, { borderColor: colors.border }]}>
         <TouchTarget
           testID="entry-row"
-          aria-label={joinParts([entry.name, badge.label, category, status && status.label], ', ')}
+          aria-label={joinParts(
+            [
+              entry.name,
+              SOURCE_LABELS[entry.source],
+              summary,
+              statusLine && statusLine.label,
+              isNew && 'Just added',
+            ],
+            ', ',
+          )}
           accessibilityHint="Shows details"
-          accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
-          onAccessibilityAction={({ nativeEvent }) => {
-            if (nativeEvent.actionName === 'delete') {
-              dispatch(removeEntriesWithUndo([entry]));
-            }
-          }}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={handleAccessibilityAction}
           onPress={() => navigation.navigate('RestaurantDetails', getRestaurantKey(entry))}
           style={styles.details}
         >
-          <View style={[styles.colorBar, { backgroundColor: segmentColor ?? colors.inactive }]} />
+          <View
+            style={[styles.dot, { backgroundColor: segmentColor, borderColor: colors.inactive }]}
+          />
           <View style={[styles.content, !hasLargeText && styles.contentRow]}>
             <View style={styles.text}>
-              <AppText variant="subheading" numberOfLines={2}>
+              <AppText variant="subheading" color={skip ? 'mutedText' : 'text'} numberOfLines={2}>
                 {entry.name}
               </AppText>
-              {(category || status) && (
-                <AppText variant="caption" color="mutedText">
-                  {category}
-                  {category && status && ' · '}
-                  <AppText variant="captionMedium" color={status?.color}>
-                    {status?.label}
-                  </AppText>
+              {summary !== null && (
+                <AppText variant="caption" color="mutedText" numberOfLines={hasLargeText ? 4 : 2}>
+                  {summary}
+                </AppText>
+              )}
+              {statusLine && (
+                <AppText variant="captionMedium" color={statusLine.color}>
+                  {statusLine.label}
                 </AppText>
               )}
             </View>
-            <View style={[styles.badge, { backgroundColor: colors[badge.backgroundColor] }]}>
-              <AppText variant="captionMedium" color={badge.color}>
-                {badge.label}
-              </AppText>
-            </View>
+            <SourceBadge source={entry.source} />
           </View>
         </TouchTarget>
-        <IconButton
-          icon={EllipsisVertical}
-          label={`Options for ${entry.name}`}
-          color="mutedText"
-          size="medium"
-          onPress={onShowOptions}
-        />
-      </Card>
+        <View style={styles.skipButton}>
+          <IconButton
+            icon={skip ? EyeOff : Eye}
+            label={`${skip ? 'Bring back' : 'Skip'} ${entry.name}`}
+            color={skip ? 'mutedText' : 'badge'}
+            onPress={() => dispatch(skip ? unskipEntries([entry.id]) : vetoEntry(entry.id))}
+          />
+        </View>
+      </View>
     </SwipeToDelete>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
-  details: { flex: 1, flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, paddingRight: 0 },
-  colorBar: { width: 6, borderRadius: RADII.pill },
-  content: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm, minHeight: 42 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, borderBottomWidth: 1 },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 60,
+    paddingVertical: 10,
+  },
+  dot: { width: 14, height: 14, borderWidth: 1, borderRadius: RADII.pill },
+  content: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm },
   contentRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   text: { flexShrink: 1, maxWidth: '100%' },
-  badge: { paddingHorizontal: SPACING.sm, paddingVertical: 2, borderRadius: RADII.control },
+  skipButton: { marginRight: -SPACING.xs },
 });

@@ -79,7 +79,7 @@ export function ListManager({ onClose }: ListManagerProps): ReactElement {
             label: 'Delete',
             onPress: () => {
               dispatch(deleteListWithUndo(step.list));
-              onClose();
+              showSheet();
             },
           }}
           onCancel={showSheet}

@@ -4,17 +4,22 @@ import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useColors } from '../../hooks/useColors';
-import { RADII, SPACING } from '../../theme';
+import { type ColorToken, SPACING } from '../../theme';
 import { AppText } from '../UI/AppText';
 import { Icon } from '../UI/Icon';
 import { TouchTarget } from '../UI/TouchTarget';
 
 interface SwipeToDeleteProps {
+  backgroundColor: ColorToken;
   onDelete: () => void;
   children: ReactNode;
 }
 
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  backgroundColor,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -41,7 +46,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       overshootRight={false}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
-      childrenContainerStyle={[styles.content, { backgroundColor: colors.background }]}
+      childrenContainerStyle={[styles.content, { backgroundColor: colors[backgroundColor] }]}
     >
       {children}
     </Swipeable>
@@ -49,13 +54,6 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingVertical: 6 },
-  button: {
-    alignItems: 'center',
-    minWidth: 80,
-    marginVertical: 6,
-    marginRight: SPACING.lg,
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.card,
-  },
+  content: { paddingHorizontal: SPACING.lg },
+  button: { alignItems: 'center', minWidth: 88, paddingHorizontal: SPACING.sm },
 });

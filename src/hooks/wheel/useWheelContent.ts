@@ -13,7 +13,7 @@ export interface WheelContent {
 }
 
 /** While `isPaused`, neither the clock nor a refresh of the list causes a render. */
-export function useWheelContent({ isPaused }: { isPaused: boolean }): WheelContent {
+export function useWheelContent({ isPaused = false }: { isPaused?: boolean } = {}): WheelContent {
   const now = useCurrentTime({ isPaused });
 
   function isEqual(previous: unknown, next: unknown): boolean {
