@@ -15,6 +15,9 @@ jest.mock('react-native-maps', () => {
   return 'MapView';
 });
 jest.mock('@d11/react-native-fast-image', () => 'FastImage');
+jest.mock('@dr.pogodin/react-native-fs', () => ({}));
+jest.mock('@react-native-clipboard/clipboard', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );

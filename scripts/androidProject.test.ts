@@ -4,6 +4,7 @@ import path from 'node:path';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import appConfig from '../app.json';
+import { listNativeLibraries } from './nativeLibraries';
 import { resolveProjectPath } from './projectRoot';
 
 const MAIN_DIRECTORY = resolveProjectPath('android/app/src/main');
@@ -13,7 +14,7 @@ const filePaths = readdirSync(MAIN_DIRECTORY, { recursive: true });
 const xmlPaths = filePaths.filter(filePath => filePath.endsWith('.xml'));
 
 function readText(filePath) {
-  return readFileSync(path.join(MAIN_DIRECTORY, filePath), 'utf8');
+  return readFileSync(path.resolve(MAIN_DIRECTORY, filePath), 'utf8');
 }
 
 function parseXml(filePath) {
@@ -35,6 +36,10 @@ function listResourceIds(filePath) {
   return Object.entries(parseXml(filePath).resources).flatMap(([valueType, elements]) =>
     [elements].flat().map(element => `@${valueType}/${element.name}`),
   );
+}
+
+function listPermissions(manifestPath) {
+  return [parseXml(manifestPath).manifest['uses-permission'] ?? []].flat();
 }
 
 it.each(xmlPaths)('%s is well-formed', xmlPath => {
@@ -72,11 +77,21 @@ describe('manifest', () => {
     },
   );
 
-  it('requests only network and foreground location access', () => {
-    expect(manifest['uses-permission'].map(permission => permission.name)).toEqual([
-      'android.permission.INTERNET',
+  it('requests only network, foreground location and vibration, with those of its libraries', () => {
+    const libraryManifestPaths = listNativeLibraries()
+      .map(name => resolveProjectPath('node_modules', name, 'android/src/main/AndroidManifest.xml'))
+      .filter(existsSync);
+    const permissions = ['AndroidManifest.xml', ...libraryManifestPaths].flatMap(listPermissions);
+    const names = new Set(permissions.map(({ name }) => name));
+    permissions.filter(({ node }) => node === 'remove').forEach(({ name }) => names.delete(name));
+
+    expect([...names].sort()).toEqual([
       'android.permission.ACCESS_COARSE_LOCATION',
       'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.INTERNET',
+      'android.permission.VIBRATE',
     ]);
   });
 

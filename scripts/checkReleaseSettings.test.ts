@@ -1,7 +1,8 @@
 import { spawnSync } from 'node:child_process';
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { resolveProjectPath } from './projectRoot';
 import { runInTemporaryDirectory } from './toolchain';
 
 function checkSettingsFile(settingsPath) {
@@ -37,6 +38,29 @@ it.each(['API_URL=', 'API_URL=http://api.example.com', '# API_URL=https://api.ex
     expect(await checkSettings(settingsText)).toMatchObject(EXPECTED_FAILURE);
   },
 );
+
+it.each([
+  'API_URL=https://a.example # prod',
+  'API_URL="https://a.example" # prod',
+  'API_URL=https://a.example ',
+  'API_URL="https://a.example',
+  'GOOGLE_MAPS_API_KEY= # none yet',
+  'SENTRY_DSN',
+])('fails and names the line for %j', async line => {
+  const { status, stderr } = await checkSettings(`API_URL=https://a.example\n\n${line}\n`);
+
+  expect(status).toBe(1);
+  expect(stderr).toMatch(/^error: line 3 of /);
+  expect(stderr).toContain(JSON.stringify(line));
+});
+
+it('succeeds for .env.example with an API_URL', async () => {
+  const exampleText = await readFile(resolveProjectPath('.env.example'), 'utf8');
+
+  const result = await checkSettings(exampleText.replace('API_URL=', 'API_URL=https://a.example'));
+
+  expect(result).toMatchObject({ status: 0 });
+});
 
 it('fails when the settings file does not exist', () => {
   expect(checkSettingsFile('.env.missing')).toMatchObject(EXPECTED_FAILURE);

@@ -112,6 +112,14 @@ describe('Info.plist', () => {
     },
   );
 
+  it('has the photo purpose that the App Store requires, since react-native-fs links Photos', () => {
+    expect(infoPlist.NSPhotoLibraryUsageDescription).toContain('photos');
+  });
+
+  it('lets the app ask whether the device can call', () => {
+    expect(infoPlist.LSApplicationQueriesSchemes).toEqual(['tel']);
+  });
+
   it('lets the navigation stack set the status bar style', () => {
     expect(infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
   });

@@ -9,7 +9,7 @@ import {
   runReactNativeCli,
 } from './toolchain';
 
-export const BYTECODE_TARGET_BYTES = 6_500_000;
+export const BYTECODE_TARGET_BYTES = 7_000_000;
 
 const FORBIDDEN_MODULE_PATTERNS = [/^dev\//, /^server\//, /(^|\/)node_modules\/react-native-web\//];
 

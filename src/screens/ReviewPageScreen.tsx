@@ -23,34 +23,35 @@ export function ReviewPageScreen({ route }: RouteProps<'ReviewPage'>): ReactElem
   const { openUrl } = useLinking();
   const page = useRef<WebPageHandle>(null);
   const [isLoading, setIsLoading] = useState(true);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const [canGoBack, setCanGoBack] = useState(false);
+  const hasFailed = failedUrl !== null;
 
   useHardwareBack(() => page.current?.goBack(), canGoBack && !hasFailed);
 
   const browserAction = {
     label: 'Open in browser',
     icon: ExternalLink,
-    onPress: () => openUrl(url, "Couldn't open a browser"),
+    onPress: () => openUrl(failedUrl ?? url, "Couldn't open a browser"),
   };
 
   function reloadPage(): void {
     setIsLoading(true);
-    setHasFailed(false);
+    setFailedUrl(null);
     setCanGoBack(false);
   }
 
   return (
     <Screen>
-      <ScreenHeader title={title} actions={[browserAction]} />
+      <ScreenHeader title={title} actions={hasFailed ? [] : [browserAction]} />
       <View style={[styles.page, { marginBottom: insets.bottom }]}>
         {hasFailed ? (
           <ScrollView contentContainerStyle={styles.message}>
             <StatusMessage
               icon={CloudOff}
               title="This page couldn't be loaded"
-              description="Check your connection and try again."
-              actions={[{ label: 'Retry', onPress: reloadPage }]}
+              description="Check your connection, or open the page in your browser."
+              actions={[{ label: 'Retry', onPress: reloadPage }, browserAction]}
             />
           </ScrollView>
         ) : (
@@ -58,17 +59,15 @@ export function ReviewPageScreen({ route }: RouteProps<'ReviewPage'>): ReactElem
             ref={page}
             url={url}
             onLoadEnd={() => setIsLoading(false)}
-            onError={() => setHasFailed(true)}
+            onError={(httpUrl = url) => setFailedUrl(httpUrl)}
             onCanGoBackChange={setCanGoBack}
           />
         )}
         {isLoading && !hasFailed && (
-          <ActivityIndicator
-            aria-label="Loading page"
-            size="large"
-            color={colors.primary}
-            style={styles.indicator}
-          />
+          // On iOS, the label of an ActivityIndicator does not reach its native view.
+          <View accessible role="progressbar" aria-label="Loading page" style={styles.indicator}>
+            <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+          </View>
         )}
       </View>
     </Screen>
@@ -78,5 +77,5 @@ export function ReviewPageScreen({ route }: RouteProps<'ReviewPage'>): ReactElem
 const styles = StyleSheet.create({
   page: { flex: 1 },
   message: { flexGrow: 1, paddingHorizontal: SPACING.lg },
-  indicator: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  indicator: { position: 'absolute', inset: 0, justifyContent: 'center', pointerEvents: 'none' },
 });

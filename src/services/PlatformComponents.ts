@@ -38,8 +38,8 @@ export interface WebPageProps {
   /** Only HTTPS pages load; any other initial URL calls `onError`. */
   url: string;
   onLoadEnd: () => void;
-  /** Called when the page fails to load or its render process terminates. */
-  onError: () => void;
+  /** Called when the page fails to load, its render process terminates, or it goes to `httpUrl`. */
+  onError: (httpUrl?: string) => void;
   onCanGoBackChange: (canGoBack: boolean) => void;
   ref?: Ref<WebPageHandle>;
 }

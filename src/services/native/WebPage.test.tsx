@@ -1,3 +1,5 @@
+import { runInNewContext } from 'node:vm';
+
 import { render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
@@ -13,6 +15,14 @@ const BLOCKED_URLS = [
   'data:text/html,https://example.com',
 ];
 
+const PAGE_STATE = { title: '', loading: true, canGoBack: false, canGoForward: false };
+
+/** As RNCWebViewClient.java and RNCWebViewImpl.m emit them, without `url`. */
+const LOAD_REQUESTS = {
+  android: { ...PAGE_STATE, lockIdentifier: 1, target: 12 },
+  ios: { ...PAGE_STATE, lockIdentifier: 1, navigationType: 'other', isTopFrame: true },
+};
+
 function renderWebPage(url = 'https://example.com/r1') {
   const props = {
     onLoadEnd: jest.fn(),
@@ -25,8 +35,8 @@ function renderWebPage(url = 'https://example.com/r1') {
   return { ...props, webView };
 }
 
-function requestLoad(request) {
-  return screen.root.props.onShouldStartLoadWithRequest(request);
+function requestLoad(fields, platform = 'android') {
+  return screen.root.props.onShouldStartLoadWithRequest({ ...LOAD_REQUESTS[platform], ...fields });
 }
 
 describe('URL filter', () => {
@@ -63,42 +73,58 @@ describe('onError', () => {
     eventName => {
       const { onError } = renderWebPage();
 
-      screen.root.props[eventName]();
+      screen.root.props[eventName]({ nativeEvent: PAGE_STATE });
 
-      expect(onError).toHaveBeenCalledTimes(1);
+      expect(onError.mock.calls).toEqual([[]]);
     },
   );
 
-  it('is called when the initial URL redirects to HTTP', () => {
+  it.each(['android', 'ios'])('receives the URL of a redirect to HTTP on %s', platform => {
     const { onError } = renderWebPage();
 
-    requestLoad({ url: 'http://example.com/', isTopFrame: true });
+    requestLoad({ url: 'http://example.com/' }, platform);
 
-    expect(onError).toHaveBeenCalledTimes(1);
+    expect(onError).toHaveBeenCalledWith('http://example.com/');
   });
 
   it('is not called for a blocked inline frame', () => {
     const { onError } = renderWebPage();
 
-    requestLoad({ url: 'http://example.com/', isTopFrame: false });
+    requestLoad({ url: 'http://example.com/', isTopFrame: false }, 'ios');
 
     expect(onError).not.toHaveBeenCalled();
   });
 
-  it('is not called for a blocked link on a loaded page', () => {
+  it("is not called when a page tries to open its site's app", () => {
     const { onError } = renderWebPage();
-    screen.root.props.onLoadEnd();
 
-    requestLoad({ url: 'http://example.com/', isTopFrame: true });
+    requestLoad({ url: 'yelp:///biz/slice-house' });
 
     expect(onError).not.toHaveBeenCalled();
   });
 });
 
-it('loads the page in incognito mode', () => {
-  renderWebPage();
+describe('privacy', () => {
+  it.each([
+    ['incognito', true],
+    ['geolocationEnabled', false],
+    ['domStorageEnabled', false],
+    ['thirdPartyCookiesEnabled', false],
+    ['mediaCapturePermissionGrantType', 'deny'],
+  ])('passes %s as %p, and does not rely on its default', (propName, expectedValue) => {
+    renderWebPage();
 
-  expect(screen.root).toHaveProp('incognito', true);
+    expect(screen.root).toHaveProp(propName, expectedValue);
+  });
+
+  it('removes the geolocation API before a page loads', () => {
+    const Navigator = { prototype: { geolocation: {} } };
+    renderWebPage();
+
+    runInNewContext(screen.root.props.injectedJavaScriptBeforeContentLoaded, { Navigator });
+
+    expect(Navigator.prototype).toEqual({});
+  });
 });
 
 it('reports the end of a load', () => {

@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
 import { WebView, type WebViewNavigation } from 'react-native-webview';
 
+import { isHttpsUrl } from '../isHttpsUrl';
 import type { WebPageProps } from '../PlatformComponents';
-import { isHttpsUrl } from './isHttpsUrl';
 
 interface LoadRequest extends WebViewNavigation {
-  isTopFrame: boolean;
+  /** Missing on Android, which reports HTTP and HTTPS navigations only for the top frame. */
+  isTopFrame?: boolean;
 }
 
 /** The library opens a URL outside this list in another app, without asking `shouldStartLoad`. */
@@ -13,6 +14,9 @@ const ALL_ORIGINS = ['*'];
 
 /** The documents of inline frames, which load nothing from the network. */
 const INLINE_FRAME_URLS = ['about:blank', 'about:srcdoc'];
+
+/** iOS has no `geolocationEnabled`, and would let a page prompt for the position. */
+const REMOVE_GEOLOCATION_SCRIPT = 'delete Navigator.prototype.geolocation;';
 
 export function WebPage({
   url,
@@ -22,7 +26,6 @@ export function WebPage({
   ref,
 }: WebPageProps): ReactElement | null {
   const webViewRef = useRef<WebView>(null);
-  const hasLoadedRef = useRef(false);
   // Android does not pass the initial URL to `shouldStartLoad`.
   const isInitialUrlAllowed = isHttpsUrl(url);
 
@@ -35,17 +38,11 @@ export function WebPage({
   }, [isInitialUrlAllowed, onError]);
 
   function shouldStartLoad(request: LoadRequest): boolean {
-    // Blocking a redirect of the initial URL leaves a blank page and emits no error event.
-    const isInitialNavigation = !hasLoadedRef.current && request.isTopFrame;
-    if (isInitialNavigation && request.url.startsWith('http:')) {
-      onError();
+    // Blocking a redirect leaves a blank page and emits no error event.
+    if (request.isTopFrame !== false && request.url.startsWith('http:')) {
+      onError(request.url);
     }
     return isHttpsUrl(request.url) || INLINE_FRAME_URLS.includes(request.url);
-  }
-
-  function handleLoadEnd(): void {
-    hasLoadedRef.current = true;
-    onLoadEnd();
   }
 
   if (!isInitialUrlAllowed) {
@@ -57,6 +54,12 @@ export function WebPage({
       ref={webViewRef}
       source={{ uri: url }}
       incognito
+      // On Android, `incognito` leaves DOM storage on disk.
+      domStorageEnabled={false}
+      // The documented default is never applied, and Android would grant the app's own permission.
+      geolocationEnabled={false}
+      injectedJavaScriptBeforeContentLoaded={REMOVE_GEOLOCATION_SCRIPT}
+      injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
       thirdPartyCookiesEnabled={false}
       mediaCapturePermissionGrantType="deny"
       originWhitelist={ALL_ORIGINS}
@@ -65,10 +68,10 @@ export function WebPage({
       allowsBackForwardNavigationGestures
       onShouldStartLoadWithRequest={shouldStartLoad}
       onNavigationStateChange={({ canGoBack }) => onCanGoBackChange(canGoBack)}
-      onLoadEnd={handleLoadEnd}
-      onError={onError}
-      onRenderProcessGone={onError}
-      onContentProcessDidTerminate={onError}
+      onLoadEnd={onLoadEnd}
+      onError={() => onError()}
+      onRenderProcessGone={() => onError()}
+      onContentProcessDidTerminate={() => onError()}
     />
   );
 }

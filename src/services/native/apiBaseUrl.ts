@@ -1,7 +1,7 @@
 import { NativeModules } from 'react-native';
 import { Config } from 'react-native-config';
 
-import { isHttpsUrl } from './isHttpsUrl';
+import { isHttpsUrl } from '../isHttpsUrl';
 
 const DEV_API_PORT = 3000;
 

@@ -2,16 +2,48 @@ import Geolocation from '@react-native-community/geolocation';
 import { Linking, Platform } from 'react-native';
 
 import { createLocationService } from './location';
+import { checkPermission } from './locationPermission';
 
-jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('./locationPermission', () => ({ checkPermission: jest.fn() }));
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn(),
+  watchPosition: jest.fn(() => 1000),
+  clearWatch: jest.fn(),
 }));
 
 const ERROR_CODES = { PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3 };
+const COORDINATES = { latitude: 42.3601, longitude: -71.0589 };
 
 jest.useFakeTimers();
+
+/** As RNCGeolocation.mm and BaseLocationManager.java emit it. */
+function createFix(ageMinutes) {
+  return {
+    coords: { ...COORDINATES, altitude: 12, accuracy: 65, heading: 0, speed: 0 },
+    timestamp: Date.now() - ageMinutes * 60_000,
+    mocked: false,
+  };
+}
+
+function createSuccess({ timestamp }) {
+  return { status: 'success', coordinates: COORDINATES, timestamp };
+}
+
+/** Android applies `maximumAge` to the system's last fix, and iOS does not. */
+function setLastFix(fix) {
+  Geolocation.getCurrentPosition.mockImplementationOnce((onSuccess, _onError, { maximumAge }) => {
+    if (Platform.OS === 'ios' || Date.now() - fix.timestamp < maximumAge) {
+      onSuccess(fix);
+    }
+  });
+}
+
+function getPosition(platform, permission = 'precise') {
+  jest.replaceProperty(Platform, 'OS', platform);
+  checkPermission.mockResolvedValue(permission);
+  return createLocationService().getCurrentPosition();
+}
 
 afterEach(() => {
   jest.clearAllMocks();
@@ -27,22 +59,51 @@ it('disables the permission prompts of the geolocation library', () => {
 });
 
 describe('getCurrentPosition', () => {
-  it('returns only the coordinates of a position', async () => {
-    Geolocation.getCurrentPosition.mockImplementationOnce(onSuccess =>
-      onSuccess({ coords: { latitude: 42.3601, longitude: -71.0589, altitude: 12 } }),
-    );
+  it.each([
+    ['android', 'precise', 0],
+    ['android', 'approximate', 5],
+    ['android', 'approximate', 10],
+    ['ios', 'precise', 0],
+    ['ios', 'approximate', 20],
+  ])(
+    'on %s under a %s grant returns a fix that is %i minutes old',
+    async (platform, permission, ageMinutes) => {
+      const fix = createFix(ageMinutes);
+      setLastFix(fix);
 
-    expect(await createLocationService().getCurrentPosition()).toEqual({
-      status: 'success',
-      coordinates: { latitude: 42.3601, longitude: -71.0589 },
-    });
+      expect(await getPosition(platform, permission)).toEqual(createSuccess(fix));
+    },
+  );
+
+  it.each(['android', 'ios'])(
+    'on %s times out after 10 s when the only fix is old',
+    async platform => {
+      setLastFix(createFix(5));
+      const result = getPosition(platform);
+
+      await jest.advanceTimersByTimeAsync(10_000);
+
+      expect(await result).toEqual({ status: 'timeout' });
+    },
+  );
+
+  it('on iOS returns the fix that follows an old one', async () => {
+    setLastFix(createFix(90));
+    const result = getPosition('ios');
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    const [onPosition] = Geolocation.watchPosition.mock.lastCall;
+    onPosition(createFix(0));
+
+    expect(await result).toEqual(createSuccess(createFix(0)));
   });
 
-  it('requests a recent position at an accuracy that an approximate grant allows', () => {
-    createLocationService().getCurrentPosition();
+  it('on iOS stops watching at the timeout', async () => {
+    getPosition('ios');
 
-    const [, , options] = Geolocation.getCurrentPosition.mock.lastCall;
-    expect(options).toEqual({ timeout: 10_000, maximumAge: 60_000, enableHighAccuracy: false });
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(Geolocation.clearWatch).toHaveBeenCalledWith(1000);
   });
 
   it.each([
@@ -53,33 +114,22 @@ describe('getCurrentPosition', () => {
     ['ios', 'POSITION_UNAVAILABLE', 'timeout'],
     ['ios', 'TIMEOUT', 'timeout'],
   ])('on %s reports %s as %s', async (platform, errorName, expectedStatus) => {
-    jest.replaceProperty(Platform, 'OS', platform);
     Geolocation.getCurrentPosition.mockImplementationOnce((_onSuccess, onError) =>
       onError({ ...ERROR_CODES, code: ERROR_CODES[errorName] }),
     );
 
-    expect(await createLocationService().getCurrentPosition()).toEqual({ status: expectedStatus });
+    expect(await getPosition(platform)).toEqual({ status: expectedStatus });
   });
 
   it('uses GPS on Android when the network provider has no position after 2 s', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    const coordinates = { latitude: 42.3601, longitude: -71.0589 };
-    const result = createLocationService().getCurrentPosition();
+    const result = getPosition('android');
+    await jest.advanceTimersByTimeAsync(2_000);
 
-    jest.advanceTimersByTime(2_000);
     const [onSuccess, , options] = Geolocation.getCurrentPosition.mock.lastCall;
-    onSuccess({ coords: coordinates });
+    onSuccess(createFix(0));
 
     expect(options.enableHighAccuracy).toBe(true);
-    expect(await result).toEqual({ status: 'success', coordinates });
-  });
-
-  it('times out after 10 s when the library calls neither callback', async () => {
-    const result = createLocationService().getCurrentPosition();
-
-    jest.advanceTimersByTime(10_000);
-
-    expect(await result).toEqual({ status: 'timeout' });
+    expect(await result).toEqual(createSuccess(createFix(0)));
   });
 });
 

@@ -6,10 +6,11 @@ import { Linking, Platform } from 'react-native';
 
 import type { LocationService, PositionFailure, PositionResult } from '../Services';
 import { checkPermission, requestPermission } from './locationPermission';
+import { MINUTE_MS } from '../../utils/hours/duration';
 
 const POSITION_TIMEOUT_MS = 10_000;
-const POSITION_OPTIONS = { timeout: POSITION_TIMEOUT_MS, maximumAge: 60_000 };
 const GPS_REQUEST_DELAY_MS = 2_000;
+const WATCH_DELAY_MS = 500;
 
 function convertPositionError(error: GeolocationError): PositionFailure {
   if (error.code === error.PERMISSION_DENIED) {
@@ -22,39 +23,65 @@ function convertPositionError(error: GeolocationError): PositionFailure {
   return 'timeout';
 }
 
-function getCurrentPosition(): Promise<PositionResult> {
+/** An approximate position is renewed only every 10 minutes on Android, and up to 20 on iOS. */
+async function getMaximumAgeMs(): Promise<number> {
+  const permission = await checkPermission().catch(() => null);
+  if (permission !== 'approximate') {
+    return MINUTE_MS;
+  }
+  return (Platform.OS === 'android' ? 11 : 21) * MINUTE_MS;
+}
+
+function requestPosition(maximumAge: number): Promise<PositionResult> {
+  const options = { timeout: POSITION_TIMEOUT_MS, maximumAge, enableHighAccuracy: false };
+
   return new Promise(resolve => {
     // After a SecurityException, the Android module calls neither callback.
-    const timeoutTimer = setTimeout(() => resolve({ status: 'timeout' }), POSITION_TIMEOUT_MS);
-    const gpsTimer = setTimeout(requestGpsPosition, GPS_REQUEST_DELAY_MS);
+    const timeoutTimer = setTimeout(
+      () => resolveResult({ status: 'timeout' }),
+      POSITION_TIMEOUT_MS,
+    );
+    const secondRequestTimer =
+      Platform.OS === 'android'
+        ? setTimeout(requestGpsPosition, GPS_REQUEST_DELAY_MS)
+        : setTimeout(watchPosition, WATCH_DELAY_MS);
+    let watchId: number | undefined;
 
     function resolveResult(result: PositionResult): void {
       clearTimeout(timeoutTimer);
-      clearTimeout(gpsTimer);
+      clearTimeout(secondRequestTimer);
+      if (watchId !== undefined) {
+        Geolocation.clearWatch(watchId);
+        watchId = undefined;
+      }
       resolve(result);
     }
 
-    function handlePosition({
-      coords: { latitude, longitude },
-      timestamp,
-    }: GeolocationResponse): void {
-      resolveResult({ status: 'success', coordinates: { latitude, longitude }, timestamp });
+    function handlePosition({ coords, timestamp }: GeolocationResponse): void {
+      // The iOS module passes on the system's first fix, however old it is.
+      if (Platform.OS === 'android' || Date.now() - timestamp <= maximumAge) {
+        const coordinates = { latitude: coords.latitude, longitude: coords.longitude };
+        resolveResult({ status: 'success', coordinates, timestamp });
+      }
+    }
+
+    function handleError(error: GeolocationError): void {
+      resolveResult({ status: convertPositionError(error) });
     }
 
     // At low accuracy, Android asks only the network provider, which may never have a position.
     // This request fails under an approximate grant, so its error is ignored.
     function requestGpsPosition(): void {
-      if (Platform.OS === 'android') {
-        const options = { ...POSITION_OPTIONS, enableHighAccuracy: true };
-        Geolocation.getCurrentPosition(handlePosition, () => {}, options);
-      }
+      const gpsOptions = { ...options, enableHighAccuracy: true };
+      Geolocation.getCurrentPosition(handlePosition, () => {}, gpsOptions);
     }
 
-    Geolocation.getCurrentPosition(
-      handlePosition,
-      error => resolveResult({ status: convertPositionError(error) }),
-      { ...POSITION_OPTIONS, enableHighAccuracy: false },
-    );
+    // The iOS module stops after the first fix. By default, a watch waits for a move of 100 m.
+    function watchPosition(): void {
+      watchId = Geolocation.watchPosition(handlePosition, () => {}, { distanceFilter: 0 });
+    }
+
+    Geolocation.getCurrentPosition(handlePosition, handleError, options);
   });
 }
 
@@ -76,7 +103,7 @@ export function createLocationService(): LocationService {
   return {
     checkPermission,
     requestPermission,
-    getCurrentPosition,
+    getCurrentPosition: async () => requestPosition(await getMaximumAgeMs()),
     openPermissionSettings: () => Linking.openSettings(),
     openLocationSettings,
   };
