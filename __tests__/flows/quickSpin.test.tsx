@@ -45,7 +45,7 @@ it('samples 8 restaurants from the nearest 40', async () => {
 
   await pressButton(QUICK_SPIN);
 
-  const nearestResults = getStoredState('searchCache').searches[0].resultSet.results;
+  const nearestResults = getStoredState('searchCache').searches[0].response.results;
   expect(nearestResults).toHaveLength(40);
   expect(getWheelNames()).toHaveLength(8);
   expect(nearestResults.map(({ name }) => name)).toEqual(expect.arrayContaining(getWheelNames()));

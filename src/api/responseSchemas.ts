@@ -19,6 +19,7 @@ import {
   sourceInfoSchema,
   suggestionsResponseSchema,
 } from '@noshwheel/contract';
+import dayjs from 'dayjs';
 
 const fields = restaurantSchema.shape;
 
@@ -40,7 +41,7 @@ const results = createLenientArraySchema(searchResultSchema.extend(lenientFields
 
 export const lenientSearchResponseSchema = searchResponseSchema.extend({
   results,
-  openAt: searchResponseSchema.shape.openAt.default(() => new Date().toISOString()),
+  openAt: searchResponseSchema.shape.openAt.default(() => dayjs().format()),
   isAreaCovered: searchResponseSchema.shape.isAreaCovered.default(true),
 });
 

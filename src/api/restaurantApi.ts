@@ -27,7 +27,11 @@ import {
   lenientSuggestionsResponseSchema,
 } from './responseSchemas';
 import { createSearchParameters, type SearchRequest } from '../utils/search/searchRequest';
-import { getNextPageCursor, type PageCursor, type ResultSet } from '../utils/search/searchResults';
+import {
+  getNextPageCursor,
+  type PageCursor,
+  type ReceivedSearchResponse,
+} from '../utils/search/searchResponse';
 
 const REUSE_RESPONSE_SECONDS = 60;
 
@@ -36,7 +40,7 @@ export const restaurantApi = createApi({
   catchSchemaFailure: (): ApiFailure => 'malformedResponse',
   refetchOnMountOrArgChange: REUSE_RESPONSE_SECONDS,
   endpoints: builder => ({
-    searchRestaurants: builder.infiniteQuery<ResultSet, SearchRequest, PageCursor>({
+    searchRestaurants: builder.infiniteQuery<ReceivedSearchResponse, SearchRequest, PageCursor>({
       query: ({ queryArg: request, pageParam: cursor }) => ({
         url: '/search',
         params: { ...createSearchParameters(request), ...cursor, limit: PAGE_SIZE },

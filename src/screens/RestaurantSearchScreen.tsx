@@ -1,23 +1,26 @@
 import type { SearchFilters, SearchMode } from '@noshwheel/contract';
 import Search from 'lucide-react-native/icons/search';
-import { type ComponentType, type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FilterBar } from '../components/Search/FilterBar';
-import { MapSearch } from '../components/Search/MapSearch';
+import { MapSearch, type MapSearchHandle } from '../components/Search/MapSearch';
 import { NearbySearch } from '../components/Search/NearbySearch';
 import { SearchFooter } from '../components/Search/SearchFooter';
 import type { SearchModeProps } from '../components/Search/SearchModeProps';
 import { ZipCodeSearch } from '../components/Search/ZipCodeSearch';
+import { AreaSheet } from '../components/Sheets/AreaSheet';
 import { FilterSheet } from '../components/Sheets/FilterSheet';
 import { Screen } from '../components/UI/Screen';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { SegmentedControl, type SegmentOption } from '../components/UI/SegmentedControl';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import type { RouteProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectActiveFilters } from '../store/selectors/activeFilters';
 import { applyFilters, selectSearchMode, setSearchMode } from '../store/slices/searchSlice';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../theme';
+import type { CenterChoice } from '../utils/search/areaChoice';
 
 const MODE_OPTIONS: SegmentOption<SearchMode>[] = [
   { value: 'near', label: 'Near me' },
@@ -25,47 +28,45 @@ const MODE_OPTIONS: SegmentOption<SearchMode>[] = [
   { value: 'zip', label: 'Zip code' },
 ];
 
-const MODE_COMPONENTS: Record<SearchMode, ComponentType<SearchModeProps>> = {
-  near: NearbySearch,
-  map: MapSearch,
-  zip: ZipCodeSearch,
-};
-
 export function RestaurantSearchScreen({
   navigation,
 }: RouteProps<'RestaurantSearch'>): ReactElement {
   const dispatch = useAppDispatch();
   const searchMode = useAppSelector(selectSearchMode);
   const filters = useAppSelector(selectActiveFilters);
-  const [isEditingFilters, setIsEditingFilters] = useState(false);
-  const ModeSearch = MODE_COMPONENTS[searchMode];
+  const hasLargeText = useHasLargeText();
+  const [sheetName, setSheetName] = useState<'filters' | 'city' | null>(null);
+  const mapSearch = useRef<MapSearchHandle>(null);
 
-  function selectMode(mode: SearchMode): void {
-    dispatch(setSearchMode(mode));
+  function changeFilters(nextFilters: SearchFilters): void {
+    dispatch(applyFilters(nextFilters));
+    setSheetName(null);
   }
 
-  function editFilters(): void {
-    setIsEditingFilters(true);
+  function goToCity(choice: CenterChoice): void {
+    mapSearch.current?.goToCenter(choice);
+    setSheetName(null);
   }
 
-  function closeFilterSheet(editedFilters: SearchFilters): void {
-    dispatch(applyFilters(editedFilters));
-    setIsEditingFilters(false);
-  }
+  const sheets = {
+    filters: <FilterSheet initialFilters={filters} onClose={changeFilters} />,
+    city: <AreaSheet title="Go to a city" onSelect={goToCity} onClose={() => setSheetName(null)} />,
+  };
+  const modeProps: SearchModeProps = {
+    filters,
+    onEditFilters: () => setSheetName('filters'),
+    onSelectMode: mode => dispatch(setSearchMode(mode)),
+  };
 
   return (
-    <Screen
-      overlay={
-        isEditingFilters && <FilterSheet initialFilters={filters} onClose={closeFilterSheet} />
-      }
-    >
+    <Screen overlay={sheetName && sheets[sheetName]}>
       <ScreenHeader
         title="Find restaurants"
         actions={[
           {
             label: 'By name',
             icon: Search,
-            isLabelShown: true,
+            isLabelShown: !hasLargeText,
             onPress: () => navigation.navigate('FindByName'),
           },
         ]}
@@ -75,16 +76,20 @@ export function RestaurantSearchScreen({
           label="Search mode"
           options={MODE_OPTIONS}
           selectedValue={searchMode}
-          onSelect={selectMode}
+          onSelect={modeProps.onSelectMode}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         />
       </View>
       <FilterBar
         filters={filters}
-        onChange={nextFilters => dispatch(applyFilters(nextFilters))}
-        onEditFilters={editFilters}
+        onChange={changeFilters}
+        onEditFilters={modeProps.onEditFilters}
       />
-      <ModeSearch filters={filters} onEditFilters={editFilters} onSelectMode={selectMode} />
+      {searchMode === 'near' && <NearbySearch {...modeProps} />}
+      {searchMode === 'map' && (
+        <MapSearch ref={mapSearch} {...modeProps} onChooseCity={() => setSheetName('city')} />
+      )}
+      {searchMode === 'zip' && <ZipCodeSearch {...modeProps} />}
       <SearchFooter />
     </Screen>
   );

@@ -8,7 +8,10 @@ import type { ButtonAction } from '../UI/Button';
 import { Notice } from '../UI/Notice';
 import { StatusMessage } from '../UI/StatusMessage';
 
-const FAILURE_TEXT: Record<LocationFailure, { title: string; description: string }> = {
+export const LOCATION_FAILURE_TEXT: Record<
+  LocationFailure,
+  { title: string; description: string }
+> = {
   denied: {
     title: 'Location access is off',
     description: 'Noshwheel uses your location only to find places near you.',
@@ -62,7 +65,7 @@ export function LocationFailureMessage({
   return (
     <StatusMessage
       icon={LocateOff}
-      {...FAILURE_TEXT[recoveryProps.failure]}
+      {...LOCATION_FAILURE_TEXT[recoveryProps.failure]}
       actions={[recoveryAction, ...alternativeActions]}
     />
   );
@@ -73,7 +76,7 @@ export function LocationFallbackNotice(props: RecoveryProps): ReactElement {
   return (
     <Notice
       icon={LocateOff}
-      message={`${FAILURE_TEXT[props.failure].title} — using your last known location`}
+      message={`${LOCATION_FAILURE_TEXT[props.failure].title} — using your last known location`}
       action={recoveryAction}
     />
   );

@@ -1,67 +1,133 @@
 import MapIcon from 'lucide-react-native/icons/map';
-import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import {
+  type ReactElement,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { LOCATION_FAILURE_TEXT } from './LocationFailureViews';
+import { MAP_CONTROLS_HEIGHT, MapControls } from './MapControls';
+import { MapSheet } from './MapSheet';
+import { MapUnavailableMessage } from './MapUnavailableMessage';
 import type { SearchModeProps } from './SearchModeProps';
-import { SearchResultList, type SearchResultListHandle } from './SearchResultList';
-import { SearchResultMap } from './SearchResultMap';
+import { SearchResultList } from './SearchResultList';
+import { useMapArea } from '../../hooks/search/useMapArea';
 import { useRestaurantSearch } from '../../hooks/search/useRestaurantSearch';
+import { useSearchResultPins } from '../../hooks/search/useSearchResultPins';
+import type { PinMapHandle } from '../../services/PlatformComponents';
 import { useServices } from '../../services/ServicesContext';
-import { useAppSelector } from '../../store/hooks';
-import { selectLastSearchCenter } from '../../store/slices/searchSlice';
-import { selectLastPosition } from '../../store/slices/settingsSlice';
+import { showToast } from '../../services/toast';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectUserPosition } from '../../store/slices/deviceSlice';
+import { resolveArea } from '../../store/thunks/resolveArea';
 import { SPACING } from '../../theme';
+import type { CenterChoice } from '../../utils/search/areaChoice';
+import { createRegionAround, UNITED_STATES_REGION } from '../../utils/search/mapRegion';
 import { StatusMessage } from '../UI/StatusMessage';
 
-export function MapSearch({ filters, onEditFilters, onSelectMode }: SearchModeProps): ReactElement {
+/** The share of the map that the collapsed sheet covers. A message needs room for its buttons. */
+const SHEET_SHARES = { rows: 0.4, message: 0.62 };
+
+export interface MapSearchHandle {
+  /** Moves the map there and searches. */
+  goToCenter: (choice: CenterChoice) => void;
+}
+
+interface MapSearchProps extends SearchModeProps {
+  onChooseCity: () => void;
+  ref: Ref<MapSearchHandle>;
+}
+
+export function MapSearch({
+  filters,
+  onEditFilters,
+  onSelectMode,
+  onChooseCity,
+  ref,
+}: MapSearchProps): ReactElement {
+  const dispatch = useAppDispatch();
   const { PinMap } = useServices().components;
-  const lastSearchCenter = useAppSelector(selectLastSearchCenter);
-  const lastPosition = useAppSelector(selectLastPosition);
-  const [center, setCenter] = useState(lastSearchCenter ?? lastPosition);
-  const list = useRef<SearchResultListHandle>(null);
-  const search = useRestaurantSearch(PinMap && center && { mode: 'map', ...center }, filters);
+  const map = useRef<PinMapHandle>(null);
+  const [mapHeight, setMapHeight] = useState(0);
+  const { searchedArea, visibleArea, setSearchedArea, setVisibleCenter } = useMapArea(filters);
+  const search = useRestaurantSearch(PinMap && searchedArea, filters);
+  const { response, requestKey } = search;
+  const pins = useSearchResultPins(search.openResults);
+  const [selectedPin, setSelectedPin] = useState<{ providerId: string; requestKey: string }>();
+  const userPosition = useAppSelector(state => selectUserPosition(state, search.now));
+  const hasMessage = pins.length === 0 && Boolean(response ?? search.failure);
+  const sheetShare = hasMessage ? SHEET_SHARES.message : SHEET_SHARES.rows;
+
+  useImperativeHandle(ref, () => ({
+    async goToCenter(choice) {
+      const { area, locationFailure } = await dispatch(resolveArea(choice));
+      if (locationFailure) {
+        showToast(LOCATION_FAILURE_TEXT[locationFailure].title);
+      }
+      if (area) {
+        map.current?.showRegion(createRegionAround(area, filters.radiusMeters));
+        setSearchedArea(area);
+      }
+    },
+  }));
+
+  useEffect(() => {
+    const farthestMeters = response?.results.at(-1)?.distanceMeters;
+    if (searchedArea && farthestMeters !== undefined) {
+      map.current?.showRegion(createRegionAround(searchedArea, farthestMeters));
+    }
+  }, [searchedArea, response]);
 
   if (PinMap === null) {
-    return (
-      <ScrollView contentContainerStyle={styles.message}>
-        <StatusMessage
-          icon={MapIcon}
-          title="The map isn't available in this version of the app"
-          description="You can still search near you or around a zip code."
-          actions={[
-            { label: 'Search near me', onPress: () => onSelectMode('near') },
-            { label: 'Use a zip code', onPress: () => onSelectMode('zip') },
-          ]}
-        />
-      </ScrollView>
-    );
+    return <MapUnavailableMessage onSelectMode={onSelectMode} />;
   }
 
   return (
-    <>
-      <SearchResultMap
-        PinMap={PinMap}
-        search={search}
-        searchCenter={center}
-        radiusMeters={filters.radiusMeters}
-        onSearchArea={setCenter}
-        onPinPress={providerId => list.current?.showResult(providerId)}
-      />
-      <SearchResultList
-        ref={list}
-        search={search}
-        originLabel="this area"
-        placeholder={
-          center === null ? (
-            <StatusMessage icon={MapIcon} title="Move the map to where you want to eat" />
-          ) : undefined
+    <View onLayout={event => setMapHeight(event.nativeEvent.layout.height)} style={styles.map}>
+      <PinMap
+        ref={map}
+        initialRegion={
+          searchedArea
+            ? createRegionAround(searchedArea, filters.radiusMeters)
+            : UNITED_STATES_REGION
         }
-        onEditFilters={onEditFilters}
+        pins={pins}
+        userPosition={userPosition}
+        padding={{ top: MAP_CONTROLS_HEIGHT, bottom: Math.round(mapHeight * sheetShare) }}
+        onCenterChange={setVisibleCenter}
+        onPinPress={providerId => setSelectedPin({ providerId, requestKey })}
       />
-    </>
+      <MapControls
+        isSearching={search.isLoading}
+        onChooseCity={onChooseCity}
+        onSearchArea={() =>
+          visibleArea === searchedArea ? search.refreshSearch() : setSearchedArea(visibleArea)
+        }
+      />
+      <MapSheet collapsedShare={sheetShare}>
+        <SearchResultList
+          search={search}
+          originLabel={search.originName ?? 'this area'}
+          isInSheet
+          highlightedId={
+            selectedPin?.requestKey === requestKey ? selectedPin.providerId : undefined
+          }
+          placeholder={
+            !searchedArea && (
+              <StatusMessage icon={MapIcon} title="Move the map to where you want to eat" />
+            )
+          }
+          onEditFilters={onEditFilters}
+        />
+      </MapSheet>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  message: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+  map: { flex: 1, marginTop: SPACING.xs, overflow: 'hidden' },
 });

@@ -41,7 +41,8 @@ export function NearbySearch({
         area && <LocationFallbackNotice failure={locationFailure} onRetry={requestLocation} />
       }
       placeholder={
-        locationFailure && !area ? (
+        locationFailure &&
+        !area && (
           <LocationFailureMessage
             failure={locationFailure}
             onRetry={requestLocation}
@@ -50,7 +51,7 @@ export function NearbySearch({
               { label: 'Use a zip code', onPress: () => onSelectMode('zip') },
             ]}
           />
-        ) : undefined
+        )
       }
       onRefresh={checkLocation}
       onEditFilters={onEditFilters}

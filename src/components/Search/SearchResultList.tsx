@@ -1,32 +1,16 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { SearchResult } from '@noshwheel/contract';
-import {
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { EmptySearchMessage } from './EmptySearchMessage';
 import { SearchResultListFooter } from './SearchResultListFooter';
 import { SearchResultListHeader } from './SearchResultListHeader';
 import { SearchResultRow } from './SearchResultRow';
 import { SearchResultSkeletons } from './SearchResultSkeletons';
-import { getFailureContent, NO_RESULTS_CONTENT } from './searchStatusContent';
 import type { RestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme';
-import { StatusMessage } from '../UI/StatusMessage';
-
-/** The time for the list to render the cards around an estimated offset. */
-const SCROLL_RETRY_MS = 100;
-
-export interface SearchResultListHandle {
-  /** Scrolls to the result's card and marks it. */
-  showResult: (providerId: string) => void;
-}
 
 interface SearchResultListProps {
   search: RestaurantSearch;
@@ -34,10 +18,12 @@ interface SearchResultListProps {
   originLabel: string;
   header?: ReactNode;
   /** Shown in place of the skeletons while there is no area to search. */
-  placeholder?: ReactElement;
+  placeholder?: ReactElement | false | null;
+  isInSheet?: boolean;
+  /** The `providerId` of a row that is marked, and listed first. */
+  highlightedId?: string;
   onRefresh?: () => Promise<void>;
   onEditFilters: () => void;
-  ref?: Ref<SearchResultListHandle>;
 }
 
 export function SearchResultList({
@@ -45,60 +31,34 @@ export function SearchResultList({
   originLabel,
   header,
   placeholder,
+  isInSheet = false,
+  highlightedId,
   onRefresh,
   onEditFilters,
-  ref,
 }: SearchResultListProps): ReactElement {
-  const navigation = useAppNavigation();
-  const list = useRef<FlatList<SearchResult>>(null);
-  const [selectedId, setSelectedId] = useState<string>();
   const { refreshControl, startRefresh } = useRefreshControl(() =>
-    Promise.all([search.refreshResults(), onRefresh?.()]),
+    Promise.all([search.refreshSearch(), onRefresh?.()]),
   );
-
-  function scrollToResult(result: SearchResult | undefined): void {
-    if (result) {
-      list.current?.scrollToItem({ item: result, viewOffset: SPACING.sm });
-    }
-  }
-
-  useImperativeHandle(ref, () => ({
-    showResult(providerId) {
-      setSelectedId(providerId);
-      scrollToResult(search.results.find(result => result.providerId === providerId));
-    },
-  }));
-
-  function renderEmptyState(): ReactElement {
-    if (search.failure === 'zipNotFound') {
-      return <StatusMessage {...getFailureContent('zipNotFound')} />;
-    }
-    if (search.failure) {
-      const retryAction = { label: 'Retry', onPress: search.refreshResults };
-      const backAction = { label: 'Back to the wheel', onPress: () => navigation.popTo('Wheel') };
-      const actions = search.canRetry ? [retryAction, backAction] : [backAction];
-      return <StatusMessage {...getFailureContent(search.failure)} actions={actions} />;
-    }
-    if (search.resultSet) {
-      const actions = [{ label: 'Change filters', onPress: onEditFilters }];
-      return <StatusMessage {...NO_RESULTS_CONTENT} actions={actions} />;
-    }
-    return placeholder ?? <SearchResultSkeletons />;
-  }
+  const List = isInSheet ? BottomSheetFlatList<SearchResult> : FlatList<SearchResult>;
+  const listedResults = [
+    ...search.openResults.filter(({ providerId }) => providerId === highlightedId),
+    ...search.openResults.filter(({ providerId }) => providerId !== highlightedId),
+  ];
 
   return (
-    <FlatList
-      ref={list}
+    <List
+      // A new key starts the list at its top.
+      key={`${search.requestKey} ${highlightedId}`}
       testID="result-list"
-      data={search.results}
-      keyExtractor={result => result.providerId}
-      renderItem={({ item: result }) => (
+      data={listedResults}
+      keyExtractor={({ providerId }) => providerId}
+      renderItem={({ item: searchResult }) => (
         <SearchResultRow
-          searchResult={result}
+          searchResult={searchResult}
           originName={search.originName}
           searchedCategories={search.filters.categories}
           now={search.now}
-          isHighlighted={result.providerId === selectedId}
+          isHighlighted={searchResult.providerId === highlightedId}
         />
       )}
       ListHeaderComponent={
@@ -111,24 +71,30 @@ export function SearchResultList({
           />
         </View>
       }
-      ListEmptyComponent={renderEmptyState()}
+      ListEmptyComponent={
+        search.response || search.failure ? (
+          <EmptySearchMessage search={search} onEditFilters={onEditFilters} />
+        ) : (
+          placeholder || <SearchResultSkeletons />
+        )
+      }
       ListFooterComponent={<SearchResultListFooter search={search} />}
       refreshControl={refreshControl}
-      // A card that has not been rendered has no known offset.
-      onScrollToIndexFailed={({ index, averageItemLength }) => {
-        list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-        setTimeout(() => scrollToResult(search.results[index]), SCROLL_RETRY_MS);
-      }}
+      // On Android, the sheet's list ignores `refreshControl` and reads these two.
+      refreshing={refreshControl.props.refreshing}
+      onRefresh={startRefresh}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={styles.list}
-      contentContainerStyle={styles.content}
+      // A message that is centered in the sheet would be below the screen while it is collapsed.
+      contentContainerStyle={[styles.content, !isInSheet && styles.fullHeight]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
-  header: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  content: { paddingHorizontal: SPACING.lg },
+  fullHeight: { flexGrow: 1, paddingTop: SPACING.xs },
+  header: { gap: SPACING.sm },
 });

@@ -1,23 +1,39 @@
-import { MAX_RESULT_COUNT } from '@noshwheel/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getFailureContent } from './searchStatusContent';
+import { ApiFailureNotice } from './ApiFailureNotice';
 import type { RestaurantSearch } from '../../hooks/search/useRestaurantSearch';
+import { useAppSelector } from '../../store/hooks';
+import { selectUnit } from '../../store/slices/settingsSlice';
 import { SPACING } from '../../theme';
+import { formatTimeOfDay, parseLocalTime } from '../../utils/hours/localTime';
+import { type DistanceUnit, formatRadius } from '../../utils/restaurant/distance';
 import { AppText } from '../UI/AppText';
 import { Button } from '../UI/Button';
-import { Notice } from '../UI/Notice';
 
 interface SearchResultListFooterProps {
   search: RestaurantSearch;
 }
 
+/** Names the time, since every page lists what was open when the first one was requested. */
+function formatEndNote(
+  { response, openResults, endReason, filters }: RestaurantSearch,
+  unit: DistanceUnit,
+): string | null {
+  if (!response || !endReason || openResults.length === 0) {
+    return null;
+  }
+  const time = formatTimeOfDay(parseLocalTime(response.openAt));
+  return endReason === 'limitReached'
+    ? `These are the nearest ${openResults.length} as of ${time}. Change the filters to see others.`
+    : `That's every match within ${formatRadius(filters.radiusMeters, unit)} as of ${time}.`;
+}
+
 export function SearchResultListFooter({ search }: SearchResultListFooterProps): ReactElement {
-  const failureContent = search.nextPageFailure && getFailureContent(search.nextPageFailure);
+  const endNote = formatEndNote(search, useAppSelector(selectUnit));
   return (
     <View style={styles.footer}>
-      {failureContent && <Notice icon={failureContent.icon} message={failureContent.title} />}
+      {search.nextPageFailure && <ApiFailureNotice failure={search.nextPageFailure} />}
       {search.hasNextPage && (
         <Button
           label="Load more"
@@ -26,9 +42,9 @@ export function SearchResultListFooter({ search }: SearchResultListFooterProps):
           onPress={search.loadNextPage}
         />
       )}
-      {search.resultSet?.results.length === MAX_RESULT_COUNT && (
+      {endNote && (
         <AppText variant="caption" color="mutedText" isCentered>
-          {`These are the nearest ${MAX_RESULT_COUNT}. Change the filters to see others.`}
+          {endNote}
         </AppText>
       )}
     </View>
@@ -36,5 +52,5 @@ export function SearchResultListFooter({ search }: SearchResultListFooterProps):
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  footer: { gap: SPACING.sm, paddingVertical: SPACING.md },
 });

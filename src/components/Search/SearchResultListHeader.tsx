@@ -2,12 +2,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getFailureContent } from './searchStatusContent';
+import { ApiFailureNotice } from './ApiFailureNotice';
 import type { RestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme';
 import { formatDuration } from '../../utils/hours/duration';
-import { isStale } from '../../utils/search/searchResults';
+import { isStale } from '../../utils/search/searchResponse';
 import { formatPlaceCount } from '../../utils/text/countText';
 import { SourceAttribution } from '../Restaurant/SourceAttribution';
 import { AppText } from '../UI/AppText';
@@ -21,40 +22,37 @@ interface SearchResultListHeaderProps {
 
 /** Says where the listed results come from and how current they are. */
 export function SearchResultListHeader({
-  search: { resultSet, results, failure, canRetry, now },
+  search: { response, openResults, failure, now },
   originLabel,
   onRefresh,
 }: SearchResultListHeaderProps): ReactElement | null {
-  const hasResults = results.length > 0;
-  useAnnouncement(hasResults && !failure ? `${formatPlaceCount(results.length)} found` : null);
+  const hasLargeText = useHasLargeText();
+  const hasResults = openResults.length > 0;
+  useAnnouncement(hasResults && !failure ? `${formatPlaceCount(openResults.length)} found` : null);
 
   // With no results, the failure is the list's empty state.
-  if (resultSet === undefined || (failure && !hasResults)) {
+  if (response === undefined || (failure && !hasResults)) {
     return null;
   }
 
   return (
     <>
-      {failure && (
-        <Notice
-          icon={getFailureContent(failure).icon}
-          message={getFailureContent(failure).title}
-          action={canRetry ? { label: 'Retry', onPress: onRefresh } : undefined}
-        />
-      )}
-      {isStale(resultSet, now) && (
+      {failure && <ApiFailureNotice failure={failure} onRetry={onRefresh} />}
+      {isStale(response, now) && (
         <Notice
           icon={Clock}
-          message={`Results from ${formatDuration(now - resultSet.receivedAt)} ago may be out of date`}
+          message={`Results from ${formatDuration(now - response.receivedAt)} ago may be out of date`}
           action={failure ? undefined : { label: 'Refresh', onPress: onRefresh }}
         />
       )}
       {hasResults && (
-        <View style={styles.caption}>
-          <AppText variant="caption" color="mutedText">
-            {`Nearest to ${originLabel}`}
+        <View style={!hasLargeText && styles.caption}>
+          <AppText variant="caption" color="mutedText" style={!hasLargeText && styles.origin}>
+            {failure ? `Earlier results near ${originLabel}` : `Nearest to ${originLabel}`}
           </AppText>
-          <SourceAttribution />
+          <View style={styles.attribution}>
+            <SourceAttribution />
+          </View>
         </View>
       )}
     </>
@@ -64,10 +62,10 @@ export function SearchResultListHeader({
 const styles = StyleSheet.create({
   caption: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    gap: SPACING.lg,
   },
+  origin: { maxWidth: '45%' },
+  attribution: { flexShrink: 1 },
 });

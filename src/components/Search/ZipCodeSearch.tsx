@@ -8,6 +8,7 @@ import { Keyboard } from 'react-native';
 
 import type { SearchModeProps } from './SearchModeProps';
 import { SearchResultList } from './SearchResultList';
+import { INVALID_ZIP_CODE_MESSAGE } from './searchStatusContent';
 import { useRestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLastZipCode, submitZipCode } from '../../store/slices/searchSlice';
@@ -28,7 +29,7 @@ export function ZipCodeSearch({ filters, onEditFilters }: SearchModeProps): Reac
 
   function searchZipCode(zipCode: string): void {
     if (zipCode === zip) {
-      search.refreshResults();
+      search.refreshSearch();
     } else {
       dispatch(submitZipCode(zipCode));
     }
@@ -40,13 +41,13 @@ export function ZipCodeSearch({ filters, onEditFilters }: SearchModeProps): Reac
       originLabel={zip ?? ''}
       header={<ZipCodeForm initialZipCode={zip ?? ''} onSubmit={searchZipCode} />}
       placeholder={
-        zip === null ? (
+        zip === null && (
           <StatusMessage
             icon={MapPin}
             title="Where do you want to eat?"
             description="Type a US zip code to see what's open around it."
           />
-        ) : undefined
+        )
       }
       onEditFilters={onEditFilters}
     />
@@ -76,11 +77,13 @@ function ZipCodeForm({ initialZipCode, onSubmit }: ZipCodeFormProps): ReactEleme
   return (
     <TextField
       label="Zip code"
-      placeholder="5 digits"
+      isLabelHidden
+      icon={MapPin}
+      placeholder="5-digit zip code"
       value={field.value}
       onChangeText={handleChangeText}
       onSubmitEditing={() => submitForm()}
-      errorMessage={fieldState.invalid ? 'Enter a 5-digit US zip code' : undefined}
+      errorMessage={fieldState.invalid ? INVALID_ZIP_CODE_MESSAGE : undefined}
       inputMode="numeric"
       autoComplete="postal-code"
       selectTextOnFocus

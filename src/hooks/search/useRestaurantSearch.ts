@@ -1,42 +1,49 @@
-import type { SearchFilters, SearchResult } from '@noshwheel/contract';
+import {
+  MAX_RESULT_COUNT,
+  PAGE_SIZE,
+  type SearchFilters,
+  type SearchResult,
+} from '@noshwheel/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
+import { useCachedResponse } from './useCachedResponse';
 import { type ApiFailure, getApiFailure } from '../../api/apiFailure';
 import { useSearchRestaurantsInfiniteQuery } from '../../api/restaurantApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/deviceSlice';
-import { selectCachedSearches } from '../../store/slices/searchCacheSlice';
-import { findCachedSearch } from '../../utils/search/searchCache';
 import { getOriginName, type SearchArea } from '../../utils/search/searchRequest';
 import {
   isStale,
   mergePages,
+  type ReceivedSearchResponse,
   removeClosedResults,
-  type ResultSet,
-} from '../../utils/search/searchResults';
+} from '../../utils/search/searchResponse';
 import { useAppForeground } from '../useAppForeground';
 import { useCurrentTime } from '../useCurrentTime';
 import { useRetryOnReconnect } from '../useRetryOnReconnect';
 
 export interface RestaurantSearch {
-  /** The loaded pages or, after a failure, the cached ones. */
-  resultSet: ResultSet | undefined;
-  /** The results of `resultSet` that are not closed at `now`. */
-  results: SearchResult[];
+  /** Changes with the area and the filters. */
+  requestKey: string;
   /** What the distances are measured from. */
   originName: string | null;
   filters: SearchFilters;
+  /** The loaded pages or, after a failure, the cached ones. */
+  response: ReceivedSearchResponse | undefined;
+  /** The results of `response` that are not closed at `now`. */
+  openResults: SearchResult[];
   now: number;
+  isLoading: boolean;
   failure: ApiFailure | null;
-  /** False while the device has no connection. The search then resumes by itself. */
-  canRetry: boolean;
   nextPageFailure: ApiFailure | null;
   hasNextPage: boolean;
   isLoadingNextPage: boolean;
+  /** Null until the last page is loaded. */
+  endReason: 'limitReached' | 'noMoreMatches' | null;
   loadNextPage: () => void;
   /** Loads the first page again. */
-  refreshResults: () => Promise<void>;
+  refreshSearch: () => Promise<void>;
 }
 
 /** Searches whenever `area` or `filters` change. A null `area` means that none is known yet. */
@@ -46,7 +53,6 @@ export function useRestaurantSearch(
 ): RestaurantSearch {
   const now = useCurrentTime();
   const isOffline = useAppSelector(selectIsOffline);
-  const cachedSearches = useAppSelector(selectCachedSearches);
   const request = area && { area, filters };
   const query = useSearchRestaurantsInfiniteQuery(request ?? skipToken);
 
@@ -55,37 +61,45 @@ export function useRestaurantSearch(
   const failure = isOffline ? 'offline' : firstPageFailure;
 
   const pages = query.currentData?.pages;
-  const loadedResultSet = useMemo(() => mergePages(pages ?? []), [pages]);
+  const loadedResponse = useMemo(() => mergePages(pages ?? []), [pages]);
   // `error` remains set during a retry, so the cached results stay listed.
-  const cachedSearch =
-    request && (failure || query.error) ? findCachedSearch(cachedSearches, request, now) : null;
-  const resultSet = loadedResultSet ?? cachedSearch?.resultSet;
+  const cachedResponse = useCachedResponse(failure || query.error ? request : null, now);
+  const response = loadedResponse ?? cachedResponse;
 
-  async function refreshResults(): Promise<void> {
+  function getEndReason(): RestaurantSearch['endReason'] {
+    if (pages === undefined || query.hasNextPage) {
+      return null;
+    }
+    return pages.length * PAGE_SIZE < MAX_RESULT_COUNT ? 'noMoreMatches' : 'limitReached';
+  }
+
+  async function refreshSearch(): Promise<void> {
     if (!query.isUninitialized) {
       await query.refetch();
     }
   }
 
-  useRetryOnReconnect(firstPageFailure !== null, refreshResults);
+  useRetryOnReconnect(firstPageFailure !== null, refreshSearch);
   useAppForeground(() => {
-    if (resultSet && isStale(resultSet, Date.now())) {
-      refreshResults();
+    if (response && isStale(response, Date.now())) {
+      refreshSearch();
     }
   });
 
   return {
-    resultSet,
-    results: useMemo(() => removeClosedResults(resultSet?.results ?? [], now), [resultSet, now]),
+    requestKey: JSON.stringify(request),
     originName: area && getOriginName(area),
     filters,
+    response,
+    openResults: useMemo(() => removeClosedResults(response?.results ?? [], now), [response, now]),
     now,
+    isLoading: query.isFetching && !query.isFetchingNextPage,
     failure,
-    canRetry: !isOffline,
     nextPageFailure: query.isFetchNextPageError ? queryFailure : null,
     hasNextPage: query.hasNextPage && !isOffline,
     isLoadingNextPage: query.isFetchingNextPage,
+    endReason: getEndReason(),
     loadNextPage: query.fetchNextPage,
-    refreshResults,
+    refreshSearch,
   };
 }

@@ -77,7 +77,7 @@ export function migrateSearchCache(cache: JsonObject): JsonObject {
     sourceInfo: cache.sourceInfo,
     searches: convertItems(cache.searches, search => ({
       request: convertObject(search.request, migrateSearch),
-      resultSet: convertObject(search.resultSet, resultSet => ({
+      response: convertObject(search.resultSet, resultSet => ({
         ...resultSet,
         results: convertItems(resultSet.results, convertRecord),
         openAt: new Date(Number(resultSet.receivedAt)).toISOString(),

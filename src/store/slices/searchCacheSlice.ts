@@ -11,7 +11,7 @@ import {
   isExpired,
   pruneSearches,
 } from '../../utils/search/searchCache';
-import { mergePages } from '../../utils/search/searchResults';
+import { mergePages } from '../../utils/search/searchResponse';
 
 export const searchCacheStateSchema = z.object({
   /** Newest first. */
@@ -57,9 +57,9 @@ export const searchCacheSlice = createSlice({
   extraReducers: builder => {
     builder
       .addMatcher(searchRestaurants.matchFulfilled, (state, { payload, meta }) => {
-        const resultSet = mergePages(payload.pages);
-        if (resultSet) {
-          const search = { request: meta.arg.originalArgs, resultSet };
+        const response = mergePages(payload.pages);
+        if (response) {
+          const search = { request: meta.arg.originalArgs, response };
           state.searches = insertSearch(current(state.searches), search, meta.fulfilledTimeStamp);
         }
       })

@@ -7,7 +7,7 @@ import { createFoundEntry, type FoundEntry } from '../../utils/lists/wheelEntry'
 import { createFoundSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { restrictFilters } from '../../utils/search/searchFilters';
 import type { SearchRequest } from '../../utils/search/searchRequest';
-import { mergePages } from '../../utils/search/searchResults';
+import { mergePages } from '../../utils/search/searchResponse';
 import { selectQuickSpinCandidates } from '../../utils/wheel/quickSpinCandidates';
 import { selectIsOffline } from '../slices/deviceSlice';
 import { selectSourceInfo } from '../slices/searchCacheSlice';

@@ -6,9 +6,7 @@ export interface MapRegion extends Coordinates {
 }
 
 const METERS_PER_LATITUDE_DEGREE = 111_320;
-const MIN_RADIUS_METERS = 250;
-/** Keeps the outermost pins clear of the map's edges and its button. */
-const MARGIN_FACTOR = 1.7;
+const MIN_RADIUS_METERS = 100;
 
 export const UNITED_STATES_REGION: MapRegion = {
   latitude: 39.5,
@@ -18,7 +16,7 @@ export const UNITED_STATES_REGION: MapRegion = {
 };
 
 export function createRegionAround(center: Coordinates, radiusMeters: number): MapRegion {
-  const diameterMeters = 2 * Math.max(radiusMeters, MIN_RADIUS_METERS) * MARGIN_FACTOR;
+  const diameterMeters = 2 * Math.max(radiusMeters, MIN_RADIUS_METERS);
   const latitudeDelta = diameterMeters / METERS_PER_LATITUDE_DEGREE;
   const longitudeDelta = latitudeDelta / Math.cos(center.latitude * RADIANS_PER_DEGREE);
   return { ...center, latitudeDelta, longitudeDelta: Math.min(longitudeDelta, 180) };

@@ -8,7 +8,7 @@ function createSearch({ latitude = 34, categories = [], address = '1 Main St' } 
       area: { mode: 'near', latitude, longitude: -118 },
       filters: { ...DEFAULT_FILTERS, categories },
     },
-    resultSet: { results: [createTestSearchResult({ address })], receivedAt: START_TIME },
+    response: { results: [createTestSearchResult({ address })], receivedAt: START_TIME },
   };
 }
 

@@ -1,14 +1,15 @@
+import { calculateDistanceMeters, type Coordinates } from '@noshwheel/contract';
 import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 
 import { isSamePosition } from './coordinates';
 import {
-  createFilterParameters,
+  areFiltersEqual,
   type SearchArea,
   type SearchRequest,
   searchRequestSchema,
 } from './searchRequest';
-import { resultSetSchema } from './searchResults';
+import { type ReceivedSearchResponse, receivedSearchResponseSchema } from './searchResponse';
 import { DAY_MS } from '../hours/duration';
 import { countUtf8Bytes } from '../text/utf8';
 
@@ -18,7 +19,7 @@ const MAX_CACHE_AGE_MS = DAY_MS;
 
 export const cachedSearchSchema = z.object({
   request: searchRequestSchema,
-  resultSet: resultSetSchema,
+  response: receivedSearchResponseSchema,
 });
 type CachedSearch = z.infer<typeof cachedSearchSchema>;
 
@@ -30,22 +31,42 @@ function isSameArea(first: SearchArea, second: SearchArea): boolean {
 }
 
 function isSameRequest(first: SearchRequest, second: SearchRequest): boolean {
-  return (
-    isSameArea(first.area, second.area) &&
-    shallowEqual(createFilterParameters(first.filters), createFilterParameters(second.filters))
-  );
+  return isSameArea(first.area, second.area) && areFiltersEqual(first.filters, second.filters);
 }
 
 export function isExpired(search: CachedSearch, now: number): boolean {
-  return now - search.resultSet.receivedAt >= MAX_CACHE_AGE_MS;
+  return now - search.response.receivedAt >= MAX_CACHE_AGE_MS;
 }
 
+/** Returns the search with the same filters that is centered nearest, within their radius. */
 export function findCachedSearch(
   searches: CachedSearch[],
-  request: SearchRequest,
+  { area, filters }: SearchRequest,
   now: number,
 ): CachedSearch | undefined {
-  return searches.find(search => isSameRequest(search.request, request) && !isExpired(search, now));
+  const candidates = searches.filter(
+    search => areFiltersEqual(search.request.filters, filters) && !isExpired(search, now),
+  );
+  if (area.mode === 'zip') {
+    return candidates.find(search => isSameArea(search.request.area, area));
+  }
+  const getOffsetMeters = (search: CachedSearch): number =>
+    calculateDistanceMeters(area, search.response.center);
+  return candidates
+    .filter(search => getOffsetMeters(search) <= filters.radiusMeters)
+    .sort((a, b) => getOffsetMeters(a) - getOffsetMeters(b))[0];
+}
+
+/** Measures, limits and sorts the results of a search as if it had been made at `center`. */
+export function recenterResponse(
+  { request, response }: CachedSearch,
+  center: Coordinates,
+): ReceivedSearchResponse {
+  const results = response.results
+    .map(record => ({ ...record, distanceMeters: calculateDistanceMeters(center, record) }))
+    .filter(({ distanceMeters }) => distanceMeters <= request.filters.radiusMeters)
+    .sort((a, b) => a.distanceMeters - b.distanceMeters);
+  return { ...response, center, results };
 }
 
 /** Applies the age, count and size limits to `searches`, which is ordered newest first. */

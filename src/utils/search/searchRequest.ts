@@ -4,6 +4,7 @@ import {
   type SearchFilters,
   searchFiltersSchema,
 } from '@noshwheel/contract';
+import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 
 const centeredAreaSchema = coordinatesSchema.extend({
@@ -26,9 +27,13 @@ export const searchRequestSchema = z.object({
 export type SearchRequest = z.infer<typeof searchRequestSchema>;
 
 /** Returns the radius and the active filters as query string values. `String` joins a list. */
-export function createFilterParameters(filters: SearchFilters): Record<string, string> {
+function createFilterParameters(filters: SearchFilters): Record<string, string> {
   const names = [...getActiveFilterNames(filters), 'radiusMeters' as const];
   return Object.fromEntries(names.map(name => [name, String(filters[name])]));
+}
+
+export function areFiltersEqual(first: SearchFilters, second: SearchFilters): boolean {
+  return shallowEqual(createFilterParameters(first), createFilterParameters(second));
 }
 
 export function createSearchParameters({ area, filters }: SearchRequest): object {

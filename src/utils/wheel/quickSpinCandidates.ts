@@ -2,7 +2,7 @@ import type { SearchResult } from '@noshwheel/contract';
 
 import { type RandomByteSource, sampleItems } from './random';
 import { getOpenStatus } from '../hours/openStatus';
-import { removeClosedResults } from '../search/searchResults';
+import { removeClosedResults } from '../search/searchResponse';
 
 const MAX_CANDIDATE_COUNT = 8;
 

@@ -14,15 +14,15 @@ import { foundSnapshotSchema } from '../restaurant/restaurantSnapshot';
 const STALE_AFTER_MS = 30 * MINUTE_MS;
 
 /** One page of a search, or several pages merged. */
-export const resultSetSchema = searchResponseSchema.extend({
+export const receivedSearchResponseSchema = searchResponseSchema.extend({
   results: z.array(searchResultSchema.extend({ kinds: foundSnapshotSchema.shape.kinds })),
   /** Device time in epoch milliseconds. */
   receivedAt: z.number(),
 });
-export type ResultSet = z.infer<typeof resultSetSchema>;
+export type ReceivedSearchResponse = z.infer<typeof receivedSearchResponseSchema>;
 
 /** Pages can overlap or be out of order, since Yelp's order is loose. */
-export function mergePages(pages: ResultSet[]): ResultSet | undefined {
+export function mergePages(pages: ReceivedSearchResponse[]): ReceivedSearchResponse | undefined {
   const [firstPage] = pages;
   if (firstPage === undefined) {
     return undefined;
@@ -41,8 +41,8 @@ export function removeClosedResults(results: SearchResult[], now: number): Searc
   return results.filter(result => !result.isClosed && getOpenStatus(result, now).kind !== 'closed');
 }
 
-export function isStale(resultSet: ResultSet, now: number): boolean {
-  return now - resultSet.receivedAt > STALE_AFTER_MS;
+export function isStale(response: ReceivedSearchResponse, now: number): boolean {
+  return now - response.receivedAt > STALE_AFTER_MS;
 }
 
 export interface PageCursor {
@@ -52,7 +52,10 @@ export interface PageCursor {
 }
 
 /** Returns undefined after the last page. */
-export function getNextPageCursor(lastPage: ResultSet, pages: ResultSet[]): PageCursor | undefined {
+export function getNextPageCursor(
+  lastPage: ReceivedSearchResponse,
+  pages: ReceivedSearchResponse[],
+): PageCursor | undefined {
   const offset = pages.length * PAGE_SIZE;
   return lastPage.hasMore && offset < MAX_RESULT_COUNT
     ? { offset, openAt: lastPage.openAt }

@@ -1,4 +1,4 @@
-import { mergePages, removeClosedResults } from './searchResults';
+import { mergePages, removeClosedResults } from './searchResponse';
 import {
   createTestInterval,
   createTestSearchResult,
