@@ -17,6 +17,18 @@ function getLatitudeBands({ latitude }: Coordinates): number[] {
   return [Math.floor(latitude - radiusDegrees), Math.floor(latitude + radiusDegrees)];
 }
 
+/** A lookup of "pizz" also finds the rows of "pizza". */
+function removeCoveredPrefixes(prefixes: string[]): string[] {
+  const shortestPrefixes: string[] = [];
+  for (const prefix of prefixes.toSorted()) {
+    const previousPrefix = shortestPrefixes.at(-1);
+    if (!previousPrefix || !prefix.startsWith(previousPrefix)) {
+      shortestPrefixes.push(prefix);
+    }
+  }
+  return shortestPrefixes;
+}
+
 /** Returns the prefixes to look up in the index, with each wildcard replaced by every letter. */
 function createLookupPrefixes(
   { compactName, keywords }: ParsedName,
@@ -28,7 +40,7 @@ function createLookupPrefixes(
   const typoPrefixes = [...new Set(patterns)].flatMap(pattern =>
     LETTERS.map(letter => pattern.replace(WILDCARD, letter)),
   );
-  return [...new Set([compactName, keywords[0], ...typoPrefixes])];
+  return removeCoveredPrefixes([compactName, keywords[0], ...typoPrefixes]);
 }
 
 function hasWordPrefixes(prefixes: string[]): Sql {
@@ -43,6 +55,7 @@ export function selectSimilarNames(name: string, center: Coordinates): Sql {
   const query = parseName(name);
   const { words, compactName, keywords } = query;
   const typoPatterns = createTypoPatterns(compactName);
+  const startsWithTypo = sql`name_suffix LIKE ANY (${typoPatterns.map(pattern => `${pattern}%`)})`;
   return sql`
     SELECT provider_id, min(rank) AS rank, min(distance_meters) AS distance_meters
     FROM unnest(${createLookupPrefixes(query, typoPatterns)}::text[]) AS prefix, LATERAL (
@@ -50,10 +63,11 @@ export function selectSimilarNames(name: string, center: Coordinates): Sql {
         WHEN is_whole_name AND name_suffix = ${compactName} THEN 0
         WHEN is_whole_name AND starts_with(name_suffix, ${compactName}) THEN 1
         WHEN starts_with(name_suffix, ${compactName}) OR ${hasWordPrefixes(words)} THEN 2
-        WHEN is_whole_name AND name_suffix LIKE ANY (${typoPatterns}) THEN 3
-        WHEN is_whole_name AND name_suffix LIKE ANY (${typoPatterns.map(pattern => `${pattern}%`)}) THEN 4
-        WHEN ${hasWordPrefixes(keywords)} OR starts_with(${words.join(' ')}, normalized_name || ' ') THEN 5
-        WHEN name_suffix LIKE ANY (${typoPatterns.map(pattern => `${pattern}%`)}) THEN 6
+        WHEN is_whole_name AND ${startsWithTypo} THEN
+          CASE WHEN name_suffix LIKE ANY (${typoPatterns}) THEN 3 ELSE 4 END
+        WHEN ${hasWordPrefixes(keywords)} THEN 5
+        WHEN starts_with(${words.join(' ')}, normalized_name || ' ') THEN 5
+        WHEN NOT is_whole_name AND ${startsWithTypo} THEN 6
       END AS rank
       FROM name_entries
       WHERE latitude_band = ANY (${getLatitudeBands(center)})
