@@ -55,6 +55,6 @@ describe('the dev API with a configured source', () => {
   });
 
   it('serves that source', async () => {
-    expect(await apiProcess.waitForOutput(/\(source: .*/)).toBe('(source: Powered by Yelp)');
+    expect(await apiProcess.waitForOutput(/\(source: .*/)).toBe('(source: Yelp)');
   });
 });

@@ -5,11 +5,18 @@ import { createFakeServer } from './fakeBackend/createFakeServer';
 import { FakeSource } from './fakeBackend/FakeSource';
 import { createServer } from '../server/src/createServer';
 import { exitWithStartupError } from '../server/src/lifecycle';
-import { loadEnvironment, parseSettings } from '../server/src/settings';
+import { loadEnvironment, parseSettings, type Settings } from '../server/src/settings';
 import { createConfiguredSource } from '../server/src/sources/createConfiguredSource';
 
 // Reachable from an Android emulator and from a phone on the same network.
 const DEFAULT_HOST = '0.0.0.0';
+
+function getSourceName({ yelpApiKey, databaseUrl }: Settings): string {
+  if (yelpApiKey) {
+    return 'Yelp';
+  }
+  return databaseUrl ? 'Catalog' : 'Sample data';
+}
 
 async function startDevApi(): Promise<void> {
   const environment = loadEnvironment();
@@ -25,7 +32,7 @@ async function startDevApi(): Promise<void> {
   await server.listen({ host: settings.host, port: settings.port });
 
   const { port } = server.server.address() as AddressInfo;
-  console.log(`API: http://localhost:${port} (source: ${source.info.attributionText})`);
+  console.log(`API: http://localhost:${port} (source: ${getSourceName(settings)})`);
 }
 
 startDevApi().catch(exitWithStartupError);

@@ -12,7 +12,8 @@ export function parseBoolean(value: unknown): unknown {
   return value === 'true' || value === 'false' ? value === 'true' : value;
 }
 
-/** Splits on commas, and drops empty and repeated items. */
+/** Splits on commas, and drops empty and repeated items. A repeated parameter is an array. */
 export function parseList(value: unknown): unknown {
-  return typeof value === 'string' ? [...new Set(value.split(',').filter(Boolean))] : value;
+  const items = typeof value === 'string' ? value.split(',').filter(Boolean) : value;
+  return Array.isArray(items) ? [...new Set(items)] : items;
 }

@@ -1,92 +1,106 @@
 import {
+  type Coordinates,
+  DEFAULT_RADIUS_METERS,
+  type Match,
+  type MatchesRequest,
   type OptionalFilter,
   optionalFilterSchema,
+  type PlacesResponse,
   type Restaurant,
   type SearchResult,
-  type SourceInfo,
 } from '@noshwheel/contract';
 
 import { listCellsNear } from './grid';
 import { findListing, generateCellListings } from './sampleListings';
-import { SourceRateLimitError, SourceUnavailableError } from '../../server/src/sources/errors';
+import { type Scenario, simulateFailure } from './scenarios';
+import { CLOSED_SCHEDULE } from './schedules';
+import { createThinListing, THIN_DATA_FILTERS } from './thinData';
+import { decideMatch, getMatchCenter } from '../../server/src/names/decideMatch';
+import { rankSuggestions } from '../../server/src/names/rankSuggestions';
+import { selectCandidates } from '../../server/src/sources/candidates';
 import {
   createRestaurant,
+  createSearchResults,
   type Listing,
-  matchesAny,
+  type NearbyListing,
   selectWithinRadius,
 } from '../../server/src/sources/listing';
+import { matchesCriteria } from '../../server/src/sources/matchesCriteria';
 import type {
+  Attribution,
+  PageCriteria,
   RequestContext,
   RestaurantSource,
   SearchCriteria,
   SearchPage,
+  SuggestionCriteria,
 } from '../../server/src/sources/RestaurantSource';
 
-export const SCENARIOS = [
-  'normal',
-  'rateLimited',
-  'timeout',
-  'empty',
-  'unavailable',
-  'malformed',
-] as const;
-export type Scenario = (typeof SCENARIOS)[number];
-
-const RETRY_AFTER_SECONDS = 60;
-
-function matchesCriteria(restaurant: Restaurant, criteria: SearchCriteria): boolean {
-  return (
-    !restaurant.isClosed &&
-    (restaurant.openIntervals !== null || criteria.includeUnknownHours) &&
-    matchesAny(restaurant.categoryAliases, criteria.categories) &&
-    matchesAny([restaurant.priceLevel], criteria.priceLevels)
-  );
-}
+// The contract's 40 km would generate 25,000 listings for each name.
+const NAME_SEARCH_RADIUS_METERS = DEFAULT_RADIUS_METERS;
 
 /** Serves fictional restaurants around any point, and fails as `scenario` directs. */
 export class FakeSource implements RestaurantSource {
   scenario: Scenario = 'normal';
-  supportedFilters: OptionalFilter[] = optionalFilterSchema.options;
+  supportedFiltersOverride?: OptionalFilter[];
   private readonly overridesById = new Map<string, Partial<Restaurant>>();
   private readonly unlistedIds = new Set<string>();
 
-  get info(): SourceInfo {
+  get supportedFilters(): OptionalFilter[] {
+    const filters = this.scenario === 'thinData' ? THIN_DATA_FILTERS : optionalFilterSchema.options;
+    return this.supportedFiltersOverride ?? filters;
+  }
+
+  async getAttribution(): Promise<Attribution> {
+    return { attributionText: 'Sample data', attributionUrl: null };
+  }
+
+  async searchRestaurants(criteria: PageCriteria, context: RequestContext): Promise<SearchPage> {
+    const listings = await this.listNearby(criteria.center, criteria.radiusMeters);
+    const matches = listings.filter(listing => matchesCriteria(listing, criteria));
+    const pageEnd = criteria.offset + criteria.limit;
     return {
-      attributionText: 'Sample data',
-      attributionUrl: null,
-      supportedFilters: this.supportedFilters,
+      results: this.createResults(matches.slice(criteria.offset, pageEnd), context),
+      hasMore: matches.length > pageEnd,
     };
   }
 
-  async searchRestaurants(criteria: SearchCriteria, { now }: RequestContext): Promise<SearchPage> {
-    await this.simulateFailure();
-
-    const listings = listCellsNear(criteria.center, criteria.radiusMeters)
-      .flatMap(generateCellListings)
-      .filter(listing => this.isListed(listing))
-      .map(listing => this.applyOverrides(listing));
-    const pageEnd = criteria.offset + criteria.limit;
-
-    const matches: SearchResult[] = [];
-    for (const { listing, distanceMeters } of selectWithinRadius(listings, criteria)) {
-      const restaurant = this.applyOverrides(createRestaurant(listing, now));
-      if (matchesCriteria(restaurant, criteria)) {
-        matches.push({ ...restaurant, distanceMeters });
-      }
-      if (matches.length > pageEnd) {
-        break;
-      }
-    }
-    return { results: matches.slice(criteria.offset, pageEnd), hasMore: matches.length > pageEnd };
+  async findCandidates(criteria: SearchCriteria, context: RequestContext): Promise<SearchResult[]> {
+    const listings = await this.listNearby(criteria.center, criteria.radiusMeters);
+    return this.createResults(selectCandidates(listings, criteria), context);
   }
 
-  async getRestaurant(providerId: string, { now }: RequestContext): Promise<Restaurant | null> {
-    await this.simulateFailure();
+  async isAreaCovered(): Promise<boolean> {
+    return this.scenario !== 'uncovered';
+  }
 
-    const listing = findListing(providerId);
-    return listing && this.isListed(listing)
-      ? this.applyOverrides(createRestaurant(listing, now))
-      : null;
+  async findSuggestions(
+    { name, center }: SuggestionCriteria,
+    context: RequestContext,
+  ): Promise<SearchResult[]> {
+    const listings = await this.listNearby(center, NAME_SEARCH_RADIUS_METERS);
+    return this.createResults(rankSuggestions(name, listings), context);
+  }
+
+  matchRestaurants({ center, items }: MatchesRequest, context: RequestContext): Promise<Match[]> {
+    const matches = items.map(async item => {
+      const listings = await this.listNearby(
+        getMatchCenter(item, center),
+        NAME_SEARCH_RADIUS_METERS,
+      );
+      const { status, results } = decideMatch(item, listings);
+      return { status, results: this.createResults(results, context) };
+    });
+    return Promise.all(matches);
+  }
+
+  async getRestaurants(providerIds: string[], { now }: RequestContext): Promise<PlacesResponse> {
+    await simulateFailure(this.scenario);
+    const listings = this.applyControls(providerIds.flatMap(id => findListing(id) ?? []));
+    return {
+      results: listings.map(listing => this.applyOverrides(createRestaurant(listing, now))),
+      unlistedIds: providerIds.filter(id => !listings.some(listing => listing.providerId === id)),
+    };
   }
 
   async checkHealth(): Promise<void> {}
@@ -103,30 +117,43 @@ export class FakeSource implements RestaurantSource {
 
   reset(): void {
     this.scenario = 'normal';
-    this.supportedFilters = optionalFilterSchema.options;
+    this.supportedFiltersOverride = undefined;
     this.overridesById.clear();
     this.unlistedIds.clear();
   }
 
-  private async simulateFailure(): Promise<void> {
-    switch (this.scenario) {
-      case 'rateLimited':
-        throw new SourceRateLimitError('scenario is rateLimited', RETRY_AFTER_SECONDS);
-      case 'unavailable':
-        throw new SourceUnavailableError('scenario is unavailable');
-      case 'timeout':
-        // Never settles.
-        return new Promise(() => {});
+  private async listNearby(center: Coordinates, radiusMeters: number): Promise<NearbyListing[]> {
+    await simulateFailure(this.scenario);
+    const listings = listCellsNear(center, radiusMeters).flatMap(generateCellListings);
+    return selectWithinRadius(this.applyControls(listings), center, radiusMeters);
+  }
+
+  private applyControls(listings: Listing[]): Listing[] {
+    if (this.scenario === 'empty' || this.scenario === 'uncovered') {
+      return [];
     }
+    return listings
+      .filter(listing => !this.unlistedIds.has(listing.providerId))
+      .map(listing => (this.scenario === 'thinData' ? createThinListing(listing) : listing))
+      .map(listing => this.applyOverrides(this.applyHoursOverride(listing)));
   }
 
-  private isListed({ providerId }: Listing): boolean {
-    return this.scenario !== 'empty' && !this.unlistedIds.has(providerId);
+  /** Makes the filters agree with an override of `isClosed` or `openIntervals`. */
+  private applyHoursOverride(listing: Listing): Listing {
+    const fields = this.overridesById.get(listing.providerId);
+    if (fields?.isClosed) {
+      return { ...listing, schedule: CLOSED_SCHEDULE };
+    }
+    return fields?.openIntervals === null ? { ...listing, schedule: null } : listing;
   }
 
-  /** Applies to a listing for its coordinates, and again to the restaurant for its open status. */
+  /** Applies to a listing for the filters, and again to the restaurant for its hours. */
   private applyOverrides<Value extends Listing | Restaurant>(value: Value): Value {
     const fields = this.overridesById.get(value.providerId);
     return fields ? { ...value, ...fields } : value;
+  }
+
+  private createResults(listings: NearbyListing[], { now }: RequestContext): SearchResult[] {
+    return createSearchResults(listings, now).map(result => this.applyOverrides(result));
   }
 }

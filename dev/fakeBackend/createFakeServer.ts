@@ -1,15 +1,16 @@
 import type { FastifyInstance } from 'fastify';
 
-import { type FakeSource, SCENARIOS } from './FakeSource';
+import type { FakeSource } from './FakeSource';
+import { SCENARIOS } from './scenarios';
 import { ApiError } from '../../server/src/ApiError';
-import { buildServer } from '../../server/src/createServer';
+import { createServer } from '../../server/src/createServer';
 
-const RESTAURANT_ROUTE_PATTERN = /^\/(search|place)\b/;
+const RESTAURANT_ROUTE_PATTERN = /^\/(search|candidates|suggestions|matches|places?)\b/;
 const MALFORMED_BODY = { results: [{ name: 42 }] };
 
-/** Builds the real server over `source`, and adds `PUT /dev/scenario/:name`. */
-export function buildFakeServer(source: FakeSource, getNow?: () => Date): FastifyInstance {
-  const server = buildServer({ source, getNow, rateLimitPerMinute: Number.MAX_SAFE_INTEGER });
+/** Creates the real server over `source`, and adds `PUT /dev/scenario/:name`. */
+export function createFakeServer(source: FakeSource, getNow?: () => Date): FastifyInstance {
+  const server = createServer({ source, getNow, rateLimitPerMinute: Number.MAX_SAFE_INTEGER });
 
   // A source's types rule out a malformed response, so this scenario replaces the body instead.
   server.addHook('preSerialization', async (request, _reply, body) =>

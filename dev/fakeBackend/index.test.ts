@@ -3,7 +3,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { restaurantSchema, searchResponseSchema } from '@noshwheel/contract';
 
 import { startFakeBackend } from '.';
-import { SCENARIOS } from './FakeSource';
+import { SCENARIOS } from './scenarios';
 import { FRIDAY_NOON_IN_BOSTON } from '../../server/test/testApi';
 
 const SEARCH_PATH = '/search?mode=zip&zip=02108';

@@ -1,14 +1,11 @@
 import {
   ASIAN_CATEGORY_ALIASES,
-  CATEGORY_ALIASES,
-  type CategoryAlias,
   getCategoryLabel,
-  PRICE_LEVELS,
-  type PriceLevel,
+  restaurantFeatureSchema,
 } from '@noshwheel/contract';
 
 import { type Cell, getPointInCell, isValidCell } from './grid';
-import { getNauticalTimeZone, SCHEDULE_GROUPS } from './schedules';
+import { generateTemplates, type SampleCategory } from './listingTemplates';
 import { createSeededRandom, type SeededRandom } from './seededRandom';
 import {
   NAME_ADJECTIVES,
@@ -17,43 +14,34 @@ import {
   STREET_NAMES,
   STREET_SUFFIXES,
 } from './vocabulary';
-import type { Schedule } from '../../server/src/openingHours/schedule';
+import { findTimeZone } from '../../server/src/openingHours/findTimeZone';
 import type { Listing } from '../../server/src/sources/listing';
 
 const PROVIDER_ID_PATTERN = /^sample-(\d+)-(\d+)-\d+$/;
-const UNKNOWN_HOURS_LISTINGS_PER_CELL = 8;
 const MISSING_FIELD_PROBABILITY = 0.08;
-const WEIGHTED_PRICE_LEVELS = [1, 1, 1, 1, 2, 2, 2, 2, 3, 3, 4, null] as const;
+const FEATURE_PROBABILITY = 0.3;
+const WEBSITE_PROBABILITY = 0.8;
+const MENU_PROBABILITY = 0.5;
 
-interface ListingTemplate {
-  category: CategoryAlias;
-  priceLevel: PriceLevel | null;
-  schedule: Schedule | null;
-}
+const KINDS_BY_CATEGORY: Partial<Record<SampleCategory, Listing['kinds']>> = {
+  coffee: ['coffee'],
+  crepes: ['meal', 'dessert'],
+  dessert: ['dessert'],
+};
 
-/** Gives each category, and pizza at each price level, a schedule group that covers every hour. */
-function generateTemplates(random: SeededRandom): ListingTemplate[] {
-  function generateGroup(category: CategoryAlias, priceLevel?: PriceLevel): ListingTemplate[] {
-    return random.selectItem(SCHEDULE_GROUPS).map(schedule => ({
-      category,
-      priceLevel: priceLevel ?? random.selectItem(WEIGHTED_PRICE_LEVELS),
-      schedule,
-    }));
+function getCategoryFields(
+  category: SampleCategory,
+): Pick<Listing, 'categoryTitles' | 'categoryAliases'> {
+  if (category === 'coffee') {
+    return { categoryTitles: ['Coffee'], categoryAliases: [] };
   }
-
-  const otherCategories = CATEGORY_ALIASES.filter(category => category !== 'pizza');
-  return [
-    ...PRICE_LEVELS.flatMap(priceLevel => generateGroup('pizza', priceLevel)),
-    ...otherCategories.flatMap(category => generateGroup(category)),
-    ...Array.from({ length: UNKNOWN_HOURS_LISTINGS_PER_CELL }, () => ({
-      category: random.selectItem(CATEGORY_ALIASES),
-      priceLevel: random.selectItem(WEIGHTED_PRICE_LEVELS),
-      schedule: null,
-    })),
-  ];
+  return {
+    categoryTitles: [getCategoryLabel(category)],
+    categoryAliases: ASIAN_CATEGORY_ALIASES.includes(category) ? [category, 'asian'] : [category],
+  };
 }
 
-function generateName(category: CategoryAlias, random: SeededRandom): string {
+function generateName(category: SampleCategory, random: SeededRandom): string {
   const wordLists = [NAME_ADJECTIVES, NAME_NOUNS, NAME_SUFFIXES_BY_CATEGORY[category]];
   return wordLists.map(random.selectItem).join(' ');
 }
@@ -63,32 +51,50 @@ function generateAddress(random: SeededRandom): string {
   return `${random.generateInteger(1, 999)} ${street}`;
 }
 
+function generateDetails(
+  providerId: string,
+  random: SeededRandom,
+): Pick<Listing, 'features' | 'websiteUrl' | 'menuUrl'> {
+  const websiteUrl = `${random.selectItem(['https', 'https', 'http'])}://${providerId}.example.org/`;
+  return {
+    features: restaurantFeatureSchema.options.filter(() =>
+      random.generateBoolean(FEATURE_PROBABILITY),
+    ),
+    websiteUrl: random.generateBoolean(WEBSITE_PROBABILITY) ? websiteUrl : null,
+    menuUrl: random.generateBoolean(MENU_PROBABILITY) ? `${websiteUrl}menu` : null,
+  };
+}
+
 /** Returns the same listings on each call with the same cell. */
 export function generateCellListings(cell: Cell): Listing[] {
   const idPrefix = `sample-${cell.row}-${cell.column}`;
   const random = createSeededRandom(idPrefix);
+  const detailsRandom = createSeededRandom(`${idPrefix} details`);
+  const timeZone = findTimeZone(getPointInCell(cell, 0.5, 0.5));
 
-  return generateTemplates(random).map(({ category, priceLevel, schedule }, index) => {
+  return generateTemplates(random).map(({ category, brand, priceLevel, schedule }, index) => {
     const providerId = `${idPrefix}-${index}`;
     const point = getPointInCell(cell, random.generateFraction(), random.generateFraction());
-    const hasRating = random.generateFraction() >= MISSING_FIELD_PROBABILITY;
-    const hasPhone = random.generateFraction() >= MISSING_FIELD_PROBABILITY;
+    const hasRating = !random.generateBoolean(MISSING_FIELD_PROBABILITY);
+    const hasPhone = !random.generateBoolean(MISSING_FIELD_PROBABILITY);
     return {
       providerId,
-      name: generateName(category, random),
-      categoryTitles: [getCategoryLabel(category)],
-      categoryAliases: ASIAN_CATEGORY_ALIASES.includes(category) ? [category, 'asian'] : [category],
+      name: brand ?? generateName(category, random),
+      ...getCategoryFields(category),
+      kinds: KINDS_BY_CATEGORY[category] ?? ['meal'],
+      brand: brand ?? null,
       rating: hasRating ? random.generateInteger(6, 10) / 2 : null,
       reviewCount: hasRating ? random.generateInteger(5, 1200) : null,
       priceLevel,
-      latitude: point.latitude,
-      longitude: point.longitude,
+      ...point,
       address: generateAddress(random),
       // 555-0100 to 555-0199 are reserved for fictional use.
       phone: hasPhone ? `+13105550${random.generateInteger(100, 199)}` : null,
       providerUrl: `https://example.com/${providerId}`,
+      ...generateDetails(providerId, detailsRandom),
       imageUrl: null,
-      timeZone: getNauticalTimeZone(point.longitude),
+      isUnconfirmed: false,
+      timeZone,
       schedule,
     };
   });

@@ -17,16 +17,14 @@ function createSchedule(hourRanges: HourRange[], closedWeekday?: number): Schedu
 const LUNCH: HourRange = [11.5, 14.5];
 const DINNER: HourRange = [17, 22];
 
+export const ALWAYS_OPEN_SCHEDULE = createSchedule([[0, 24]]);
+export const DAYTIME_SCHEDULE = createSchedule([[6, 21]]);
+export const CLOSED_SCHEDULE = createSchedule([]);
+
 /** At any time, at least one schedule of each group is open. */
 export const SCHEDULE_GROUPS: Schedule[][] = [
-  [createSchedule([[0, 24]]), createSchedule([LUNCH, DINNER]), createSchedule([DINNER], MONDAY)],
+  [ALWAYS_OPEN_SCHEDULE, createSchedule([LUNCH, DINNER]), createSchedule([DINNER], MONDAY)],
   [createSchedule([[5, 15]]), createSchedule([[11, 22]]), createSchedule([[18, 29]])],
-  [createSchedule([[6, 21]]), createSchedule([[11, 26]], SUNDAY), createSchedule([[20, 30]])],
+  [DAYTIME_SCHEDULE, createSchedule([[11, 26]], SUNDAY), createSchedule([[20, 30]])],
   [createSchedule([[4, 14]]), createSchedule([[10.5, 23]]), createSchedule([[16, 28]])],
 ];
-
-/** Returns the fixed-offset time zone of a 15° band. `Etc/GMT+5` is 5 hours behind UTC. */
-export function getNauticalTimeZone(longitude: number): string {
-  const hoursBehindUtc = Math.round(-longitude / 15);
-  return hoursBehindUtc < 0 ? `Etc/GMT${hoursBehindUtc}` : `Etc/GMT+${hoursBehindUtc}`;
-}

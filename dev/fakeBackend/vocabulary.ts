@@ -1,4 +1,4 @@
-import type { CategoryAlias } from '@noshwheel/contract';
+import type { SampleCategory } from './listingTemplates';
 
 function splitWords(text: string): string[] {
   return text.trim().split(/\s+/);
@@ -23,12 +23,13 @@ export const STREET_NAMES = splitWords(`
 
 export const STREET_SUFFIXES = ['St', 'Ave', 'Blvd', 'Rd'];
 
-export const NAME_SUFFIXES_BY_CATEGORY: Record<CategoryAlias, string[]> = {
+export const NAME_SUFFIXES_BY_CATEGORY: Record<SampleCategory, string[]> = {
   asian: ['Noodle Bar', 'Pho', 'Asian Kitchen'],
   barbeque: ['BBQ', 'Smokehouse', 'Rib Shack'],
   burgers: ['Burgers', 'Grill', 'Diner'],
   cajun: ['Gumbo', 'Cajun Kitchen', 'Po’ Boys'],
   chinese: ['Wok', 'Dumplings', 'Dim Sum'],
+  coffee: ['Coffee', 'Espresso Bar', 'Roasters'],
   crepes: ['Crêperie', 'Crepes', 'Crepe Café'],
   dessert: ['Creamery', 'Sweets', 'Gelato'],
   hawaiian: ['Poke', 'Island Grill', 'Plate Lunch'],

@@ -28,7 +28,7 @@ describe('error responses', () => {
   it("returns 503 without the source's message when the source is unavailable", async () => {
     source.searchRestaurants.mockRejectedValue(new SourceUnavailableError('for the operator'));
 
-    const response = await api.search();
+    const response = await api.getSearchPage();
 
     expect(response.statusCode).toBe(503);
     expect(response.json().error).toEqual({
@@ -46,13 +46,16 @@ describe('error responses', () => {
   it("returns 429 with the source's Retry-After when the source is rate limited", async () => {
     source.searchRestaurants.mockRejectedValue(new SourceRateLimitError('limit exceeded', 30));
 
-    expect(await api.search()).toMatchObject({ statusCode: 429, headers: { 'retry-after': '30' } });
+    expect(await api.getSearchPage()).toMatchObject({
+      statusCode: 429,
+      headers: { 'retry-after': '30' },
+    });
   });
 
   it('returns 500 without details for an unexpected error', async () => {
     source.searchRestaurants.mockRejectedValue(new TypeError('internal detail'));
 
-    const response = await api.search();
+    const response = await api.getSearchPage();
 
     expect(response.statusCode).toBe(500);
     expect(response.json().error).toEqual({
@@ -85,7 +88,7 @@ describe('response headers', () => {
   });
 
   it('allows no cross-origin access', async () => {
-    const response = await api.search({}, { headers: { origin: 'http://localhost:8082' } });
+    const response = await api.getSearchPage({}, { headers: { origin: 'http://localhost:8082' } });
 
     expect(response.headers).not.toHaveProperty('access-control-allow-origin');
   });

@@ -15,6 +15,9 @@ const DEFAULT_RATE_LIMIT_PER_MINUTE = 120;
 const MAX_RATE_COUNTER_COUNT = 100_000;
 const REQUEST_RECEIVE_TIMEOUT_MS = 10_000;
 
+// The largest valid body of /matches, with every character escaped, is about 75 KB.
+const MAX_BODY_BYTES = 100_000;
+
 // A page is about 25 KB, for which a zlib stream costs more than the compression itself.
 const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
 
@@ -35,7 +38,7 @@ function disableCaching(reply: FastifyReply): FastifyReply {
   return reply.header('cache-control', 'no-store');
 }
 
-export function buildServer({
+export function createServer({
   source,
   getNow = () => new Date(),
   rateLimitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE,
@@ -45,6 +48,7 @@ export function buildServer({
   const server = fastify({
     ...(logging && createLoggerConfig(logging)),
     trustProxy: trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     // The router reports these errors before any hook runs.
     frameworkErrors: (error, request, reply) => handleError(error, request, disableCaching(reply)),
@@ -52,6 +56,7 @@ export function buildServer({
     return503OnClosing: false,
   });
 
+  server.removeContentTypeParser('text/plain');
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
   server.addHook('onClose', () => source.close());

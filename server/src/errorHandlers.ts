@@ -9,6 +9,18 @@ function sendError(reply: FastifyReply, code: ErrorCode, message: string): void 
   reply.status(HTTP_STATUS_BY_ERROR_CODE[code]).send(body);
 }
 
+/** Describes why Fastify rejected a request before it reached its route. */
+function describeRequestError(error: FastifyError, request: FastifyRequest): string {
+  switch (error.code) {
+    case 'FST_ERR_CTP_BODY_TOO_LARGE':
+      return `body must be <= ${request.routeOptions.bodyLimit} bytes`;
+    case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
+      return 'Content-Type must be application/json';
+    default:
+      return error.message;
+  }
+}
+
 export function handleError(
   error: FastifyError,
   request: FastifyRequest,
@@ -24,8 +36,7 @@ export function handleError(
     request.log.error(error.message);
     sendError(reply, 'source_unavailable', 'the restaurant source is unavailable');
   } else if (error.statusCode !== undefined && error.statusCode < 500) {
-    // Fastify rejected the request, for example for invalid percent-encoding in the path.
-    sendError(reply, 'invalid_query', error.message);
+    sendError(reply, 'invalid_query', describeRequestError(error, request));
   } else {
     request.log.error({ err: error }, 'unexpected error');
     sendError(reply, 'internal_error', 'internal server error');

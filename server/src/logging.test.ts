@@ -48,7 +48,7 @@ describe('logging', () => {
   it('logs why the source is unavailable', async () => {
     source.searchRestaurants.mockRejectedValue(new SourceUnavailableError('no connection'));
 
-    await api.search();
+    await api.getSearchPage();
 
     expect(getLogEntries()[0]).toMatchObject({ level: 50, msg: 'no connection' });
   });
@@ -56,7 +56,7 @@ describe('logging', () => {
   it('logs the type and stack frames of an unexpected error', async () => {
     source.searchRestaurants.mockRejectedValue(new RangeError('out of range'));
 
-    await api.search();
+    await api.getSearchPage();
 
     expect(getLogEntries()[0].err).toMatchObject({
       type: 'RangeError',

@@ -13,15 +13,15 @@ function startApi(options = {}) {
 
 async function getSearchStatus(remoteAddress, forwardedFor) {
   const headers = forwardedFor ? { 'x-forwarded-for': forwardedFor } : {};
-  return (await api.search({}, { remoteAddress, headers })).statusCode;
+  return (await api.getSearchPage({}, { remoteAddress, headers })).statusCode;
 }
 
 describe('rate limit', () => {
   it('returns 429 rate_limited with Retry-After above the limit', async () => {
     startApi();
-    await api.search();
+    await api.getSearchPage();
 
-    const response = await api.search();
+    const response = await api.getSearchPage();
 
     expect(response.statusCode).toBe(429);
     expect(response.json().error.code).toBe('rate_limited');
@@ -31,14 +31,14 @@ describe('rate limit', () => {
   it('defaults to 120 requests a minute', async () => {
     startApi({ rateLimitPerMinute: undefined });
 
-    const responses = await Promise.all(Array.from({ length: 121 }, () => api.search()));
+    const responses = await Promise.all(Array.from({ length: 121 }, () => api.getSearchPage()));
 
     expect(responses.filter(response => response.statusCode === 200)).toHaveLength(120);
   });
 
   it('counts each route separately', async () => {
     startApi();
-    await api.search();
+    await api.getSearchPage();
 
     expect((await api.server.inject('/source')).statusCode).toBe(200);
   });

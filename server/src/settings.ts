@@ -18,12 +18,23 @@ const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   error: 'must be a comma-separated list of IP addresses and CIDR ranges',
 });
 
-function isValidConnectionString(url: string): boolean {
+const positiveIntegerSchema = z.coerce
+  .number('must be an integer')
+  .int('must be an integer')
+  .min(1, 'must be >= 1');
+
+/** The parser also reads the TLS files that the URL names. */
+function checkConnectionString(url: string, context: z.RefinementCtx): void {
   try {
     parseConnectionString(url);
-    return true;
-  } catch {
-    return false;
+  } catch (error) {
+    const { syscall, code } = error as NodeJS.ErrnoException;
+    const fileParameterNames = url.match(/(?<=[?&])ssl(rootcert|cert|key)(?==)/g);
+    context.addIssue(
+      syscall && fileParameterNames
+        ? `names an ${fileParameterNames.join(' or ')} file that cannot be read (${code})`
+        : 'must be a valid URL, with a percent-encoded password',
+    );
   }
 }
 
@@ -32,7 +43,7 @@ const settingsSchema = z
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL')
-      .refine(isValidConnectionString, 'must be a valid URL, with a percent-encoded password')
+      .superRefine(checkConnectionString)
       .optional(),
     YELP_API_KEY: z
       .string()
@@ -42,6 +53,9 @@ const settingsSchema = z
       .url({ protocol: /^https?$/, error: 'must be an http:// or https:// origin', abort: true })
       .refine(url => new URL(url).pathname === '/', 'must be an origin without a path')
       .default('https://api.yelp.com'),
+    YELP_CALLS_PER_SECOND: positiveIntegerSchema.default(5),
+    // A tenth of the 5,000 calls that Yelp allows a day.
+    YELP_DAILY_CALLS_PER_CLIENT: positiveIntegerSchema.default(500),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce
       .number('must be an integer')
@@ -55,16 +69,14 @@ const settingsSchema = z
       .transform(list => list.split(',').map(address => address.trim()))
       .pipe(z.array(proxyAddressSchema))
       .optional(),
-    RATE_LIMIT_PER_MINUTE: z.coerce
-      .number('must be an integer')
-      .int('must be an integer')
-      .min(1, 'must be >= 1')
-      .optional(),
+    RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.optional(),
   })
   .transform(variables => ({
     databaseUrl: variables.DATABASE_URL,
     yelpApiKey: variables.YELP_API_KEY,
     yelpApiUrl: variables.YELP_API_URL,
+    yelpCallsPerSecond: variables.YELP_CALLS_PER_SECOND,
+    yelpDailyCallsPerClient: variables.YELP_DAILY_CALLS_PER_CLIENT,
     host: variables.HOST,
     port: variables.PORT,
     trustedProxies: variables.TRUST_PROXY,

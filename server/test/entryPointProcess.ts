@@ -8,6 +8,8 @@ export const BASE_SETTINGS = {
   DATABASE_URL: '',
   YELP_API_KEY: '',
   YELP_API_URL: '',
+  YELP_CALLS_PER_SECOND: '',
+  YELP_DAILY_CALLS_PER_CLIENT: '',
   HOST: '127.0.0.1',
   PORT: '0',
   TRUST_PROXY: '',

@@ -51,7 +51,7 @@ describe.each([
     (await api.searchAllPages(query)).flatMap(page => page.results);
 
   it('returns a page with exactly the fields of the contract', async () => {
-    const body = (await api.search()).json();
+    const body = (await api.getSearchPage()).json();
 
     expect(body.results).toHaveLength(20);
     expect(searchResponseSchema.parse(body)).toEqual(body);
@@ -81,13 +81,13 @@ describe.each([
   });
 
   it("writes openIntervals with the restaurant's UTC offset", async () => {
-    const [result] = (await api.search()).json().results;
+    const [result] = (await api.getSearchPage()).json().results;
 
     expect(result.openIntervals[0].closesAt).toMatch(/-05:00$/);
   });
 
   it("sets fetchedAt from the server's clock", async () => {
-    const [result] = (await api.search()).json().results;
+    const [result] = (await api.getSearchPage()).json().results;
 
     expect(result.fetchedAt).toBe('2027-01-08T17:00:00.000Z');
   });
@@ -133,7 +133,7 @@ describe.each([
   });
 
   it('returns a search result from /place, without distanceMeters', async () => {
-    const [result] = (await api.search()).json().results;
+    const [result] = (await api.getSearchPage()).json().results;
 
     const response = await api.getPlace(result.providerId);
 
@@ -152,7 +152,7 @@ describe.each([
 
   it('returns 200 for any valid query', async () => {
     const property = fc.asyncProperty(validQueryArbitrary, async query => {
-      expect((await api.search(query)).statusCode).toBe(200);
+      expect((await api.getSearchPage(query)).statusCode).toBe(200);
     });
 
     await fc.assert(property, PROPERTY_OPTIONS);

@@ -13,7 +13,7 @@ afterEach(() => api.close());
 
 describe('GET /search', () => {
   it('passes the parsed criteria, the time and the client to the source', async () => {
-    await api.search({
+    await api.getSearchPage({
       categories: 'pizza,thai',
       priceLevels: '1,2',
       radiusMeters: 1609,
@@ -43,13 +43,13 @@ describe('GET /search', () => {
   });
 
   it.each([' 90210 ', '90210-1234'])('searches zip %j as 90210', async zip => {
-    const { center } = (await api.search({ mode: 'zip', zip })).json();
+    const { center } = (await api.getSearchPage({ mode: 'zip', zip })).json();
 
     expect(center).toEqual({ latitude: 34.0901, longitude: -118.4065 });
   });
 
   it('returns 404 zip_not_found for an unassigned zip', async () => {
-    const response = await api.search({ mode: 'zip', zip: '00000' });
+    const response = await api.getSearchPage({ mode: 'zip', zip: '00000' });
 
     expect(response.statusCode).toBe(404);
     expect(response.json().error.code).toBe('zip_not_found');
@@ -61,7 +61,7 @@ describe('GET /search', () => {
   ])('at offset %d of a longer list, sets hasMore to %s', async (offset, expectedHasMore) => {
     source.searchRestaurants.mockResolvedValue({ results: [], hasMore: true });
 
-    expect((await api.search({ offset })).json().hasMore).toBe(expectedHasMore);
+    expect((await api.getSearchPage({ offset })).json().hasMore).toBe(expectedHasMore);
   });
 
   it.each([
@@ -83,7 +83,7 @@ describe('GET /search', () => {
     [{ includeUnknownHours: 'yes' }, 'includeUnknownHours must be of type boolean, received yes'],
     [{ offset: -1, limit: 0 }, 'offset must be >= 0, received -1; limit must be >= 1, received 0'],
   ])('returns 400 invalid_query for %j', async (query, message) => {
-    const response = await api.search(query);
+    const response = await api.getSearchPage(query);
 
     expect(response.statusCode).toBe(400);
     expect(response.json()).toEqual({ error: { code: 'invalid_query', message } });
@@ -95,7 +95,7 @@ describe('GET /search', () => {
   ])('returns 400 unsupported_filter when the source lacks %s', async (filter, value) => {
     source.info.supportedFilters = [];
 
-    const response = await api.search({ [filter]: value });
+    const response = await api.getSearchPage({ [filter]: value });
 
     expect(response.statusCode).toBe(400);
     expect(response.json().error).toEqual({
@@ -107,7 +107,7 @@ describe('GET /search', () => {
   it('accepts an unsupported filter that is off', async () => {
     source.info.supportedFilters = [];
 
-    const response = await api.search({ priceLevels: '', includeUnknownHours: false });
+    const response = await api.getSearchPage({ priceLevels: '', includeUnknownHours: false });
 
     expect(response.statusCode).toBe(200);
   });

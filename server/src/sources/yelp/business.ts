@@ -4,11 +4,13 @@ import {
   httpsUrlSchema,
   priceLevelSchema,
   restaurantSchema,
+  webUrlSchema,
 } from '@noshwheel/contract';
 import { z } from 'zod';
 
-import { convertFromYelpAliases } from './categories';
+import { convertFromYelpAliases, convertToFeatures } from './categories';
 import { createSchedule, specialHoursSchema, weeklyHoursSchema } from './hours';
+import { convertToKinds } from './kinds';
 import { findTimeZone } from '../../openingHours/findTimeZone';
 import { createWeeklySchedule } from '../../openingHours/schedule';
 import type { Listing } from '../listing';
@@ -44,6 +46,8 @@ const businessSchema = z.object({
   categories: createLenientArraySchema(z.object({ alias: textSchema, title: textSchema })).catch(
     [],
   ),
+  transactions: createLenientArraySchema(textSchema).catch([]),
+  attributes: z.object({ menu_url: webUrlSchema }).nullable().catch(null),
   // The search endpoint sends business_hours, and the details endpoint the other two.
   business_hours: weeklyHoursSchema,
   hours: weeklyHoursSchema,
@@ -57,11 +61,15 @@ export function parseBusiness(value: unknown): Listing | null {
     return null;
   }
 
+  const yelpAliases = business.categories.map(({ alias }) => alias);
   return {
     providerId: business.id,
     name: business.name,
     categoryTitles: business.categories.map(({ title }) => title),
-    categoryAliases: convertFromYelpAliases(business.categories.map(({ alias }) => alias)),
+    categoryAliases: convertFromYelpAliases(yelpAliases),
+    kinds: convertToKinds(yelpAliases),
+    brand: null,
+    features: convertToFeatures([...yelpAliases, ...business.transactions]),
     rating: business.rating,
     reviewCount: business.review_count,
     priceLevel: business.price,
@@ -69,7 +77,10 @@ export function parseBusiness(value: unknown): Listing | null {
     address: business.location.display_address.join(', ') || null,
     phone: business.phone,
     providerUrl: business.url,
+    websiteUrl: null,
+    menuUrl: business.attributes?.menu_url ?? null,
     imageUrl: business.image_url,
+    isUnconfirmed: false,
     timeZone: findTimeZone(business.coordinates),
     schedule: business.is_closed
       ? PERMANENTLY_CLOSED_SCHEDULE

@@ -29,14 +29,14 @@ describe('the number of Yelp calls', () => {
   it('is 1 for 100 identical concurrent searches', async () => {
     api.yelp.businesses = createYelpBusinesses(50);
 
-    await Promise.all(Array.from({ length: 100 }, () => api.search()));
+    await Promise.all(Array.from({ length: 100 }, () => api.getSearchPage()));
 
     expect(api.yelp.requestUrls).toHaveLength(1);
   });
 
   it('is 1 for searches that differ only in mode and in the order of filter values', async () => {
-    await api.search({ mode: 'near', categories: 'pizza,thai', priceLevels: '1,2' });
-    await api.search({ mode: 'map', categories: 'thai,pizza', priceLevels: '2,1' });
+    await api.getSearchPage({ mode: 'near', categories: 'pizza,thai', priceLevels: '1,2' });
+    await api.getSearchPage({ mode: 'map', categories: 'thai,pizza', priceLevels: '2,1' });
 
     expect(api.yelp.requestUrls).toHaveLength(1);
   });
@@ -54,7 +54,7 @@ describe('the number of Yelp calls', () => {
   it('is 2 when the second batch lies outside the radius', async () => {
     api.yelp.businesses = createYelpBusinesses(240);
 
-    await api.search({ radiusMeters: 100 });
+    await api.getSearchPage({ radiusMeters: 100 });
 
     expect(api.yelp.requestUrls).toHaveLength(2);
   });
@@ -73,10 +73,10 @@ describe('the Yelp cache', () => {
   ])(
     'at %s, has made %d calls for a search first made at 12:00',
     async (time, expectedCallCount) => {
-      await api.search();
+      await api.getSearchPage();
       api.setNow(`2027-01-08T${time}-05:00`);
 
-      await api.search();
+      await api.getSearchPage();
 
       expect(api.yelp.requestUrls).toHaveLength(expectedCallCount);
     },
@@ -84,10 +84,10 @@ describe('the Yelp cache', () => {
 
   it('does not serve a business that closed while cached', async () => {
     api.yelp.businesses = [createYelpBusiness({ business_hours: createYelpHours('0800', '1202') })];
-    await api.search();
+    await api.getSearchPage();
     api.setNow('2027-01-08T12:02:00-05:00');
 
-    const response = await api.search();
+    const response = await api.getSearchPage();
 
     expect(response.json().results).toEqual([]);
     expect(api.yelp.requestUrls).toHaveLength(1);
@@ -96,18 +96,18 @@ describe('the Yelp cache', () => {
   it('does not keep an error', async () => {
     api.yelp.intercept = jest.fn().mockReturnValueOnce(createYelpError(500, 'INTERNAL_ERROR'));
 
-    const responses = [await api.search(), await api.search()];
+    const responses = [await api.getSearchPage(), await api.getSearchPage()];
 
     expect(responses.map(response => response.statusCode)).toEqual([503, 200]);
   });
 
   it('evicts the oldest of 501 searches', async () => {
-    await api.search();
+    await api.getSearchPage();
     for (let radiusMeters = 1; radiusMeters <= 500; radiusMeters += 1) {
-      await api.search({ radiusMeters }, { remoteAddress: '192.0.2.1' });
+      await api.getSearchPage({ radiusMeters }, { remoteAddress: '192.0.2.1' });
     }
 
-    await api.search();
+    await api.getSearchPage();
 
     expect(api.yelp.requestUrls).toHaveLength(502);
   });

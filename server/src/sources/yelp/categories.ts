@@ -1,4 +1,12 @@
-import { ASIAN_CATEGORY_ALIASES, CATEGORY_ALIASES, type CategoryAlias } from '@noshwheel/contract';
+import {
+  ASIAN_CATEGORY_ALIASES,
+  CATEGORY_ALIASES,
+  type CategoryAlias,
+  type RestaurantFeature,
+  type SearchFilters,
+} from '@noshwheel/contract';
+
+import { YELP_ALIASES_BY_KIND } from './kinds';
 
 /** Yelp files desserts under "food", not under "restaurants". */
 const UNFILTERED_YELP_ALIASES = ['restaurants', 'desserts'];
@@ -20,6 +28,12 @@ const CHILD_ALIASES_BY_PARENT: Record<string, string[]> = {
   mexican: ['tacos'],
 };
 
+const FEATURES_BY_LABEL: Record<string, RestaurantFeature> = {
+  pickup: 'takeout',
+  gluten_free: 'glutenFreeOptions',
+  halal: 'halalOptions',
+};
+
 function getYelpAliases(category: CategoryAlias): string[] {
   return YELP_ALIASES_BY_CATEGORY[category] ?? [category];
 }
@@ -32,15 +46,26 @@ const CATEGORY_MAPPINGS = CATEGORY_ALIASES.map(category => ({
 }));
 
 /** The result is sorted, so that equivalent selections share a cache entry. */
-export function convertToYelpAliases(categories: CategoryAlias[]): string[] {
-  if (categories.length === 0) {
-    return UNFILTERED_YELP_ALIASES;
-  }
-  return [...new Set(categories.flatMap(getYelpAliases))].sort();
+export function convertToYelpAliases({
+  categories,
+  kinds,
+}: Pick<SearchFilters, 'categories' | 'kinds'>): string[] {
+  const aliases =
+    categories.length > 0
+      ? categories.flatMap(getYelpAliases)
+      : kinds.flatMap(kind => YELP_ALIASES_BY_KIND[kind]);
+  return aliases.length > 0 ? [...new Set(aliases)].sort() : UNFILTERED_YELP_ALIASES;
 }
 
 export function convertFromYelpAliases(yelpAliases: string[]): CategoryAlias[] {
   return CATEGORY_MAPPINGS.filter(({ matchingAliases }) =>
     yelpAliases.some(alias => matchingAliases.has(alias)),
   ).map(({ category }) => category);
+}
+
+/** `labels` are a business's category aliases and its transactions. */
+export function convertToFeatures(labels: string[]): RestaurantFeature[] {
+  return Object.entries(FEATURES_BY_LABEL)
+    .filter(([label]) => labels.includes(label))
+    .map(([, feature]) => feature);
 }

@@ -1,8 +1,20 @@
-import { MAX_RESULT_COUNT, type SearchResult } from '@noshwheel/contract';
+import { MAX_RESULT_COUNT } from '@noshwheel/contract';
 
-import type { Batch } from './endpoints';
-import { createRestaurant, compareByDistance, matchesAny, selectWithinRadius } from '../listing';
-import type { SearchCriteria, SearchPage } from '../RestaurantSource';
+import { canYelpFilterByTime, createSearchRequest } from './searchRequests';
+import type { YelpLoader } from './YelpClient';
+import {
+  compareByDistance,
+  createSearchResults,
+  type NearbyListing,
+  selectWithinRadius,
+} from '../listing';
+import { matchesCriteria } from '../matchesCriteria';
+import type { PageCriteria, SearchCriteria, SearchPage } from '../RestaurantSource';
+
+/** The price is not checked again: Yelp can filter on a price that it omits from the record. */
+export function getLocalCriteria(criteria: SearchCriteria): SearchCriteria {
+  return { ...criteria, priceLevels: [] };
+}
 
 /**
  * Loads as few batches as the page needs, and enforces what Yelp treats as hints: the radius, the
@@ -12,47 +24,50 @@ import type { SearchCriteria, SearchPage } from '../RestaurantSource';
  * would otherwise shift the results that earlier pages have served.
  */
 export async function collectPage(
-  loadBatch: (batchIndex: number) => Promise<Batch>,
-  criteria: SearchCriteria,
+  { loadBatch }: YelpLoader,
+  criteria: PageCriteria,
   now: Date,
 ): Promise<SearchPage> {
+  const localCriteria = {
+    ...getLocalCriteria(criteria),
+    // A business that lists no hours counts as open when Yelp says that it is.
+    includeUnknownHours: canYelpFilterByTime(criteria.openAt, now),
+  };
   const pageEnd = criteria.offset + criteria.limit;
   // One result beyond the page decides hasMore.
   const requiredCount = Math.min(pageEnd + 1, MAX_RESULT_COUNT);
-  const resultsById = new Map<string, SearchResult>();
+  const matchesById = new Map<string, NearbyListing>();
 
-  function selectPageResults(): SearchResult[] {
-    return [...resultsById.values()].slice(criteria.offset, pageEnd).sort(compareByDistance);
+  function createPage(hasMore: boolean): SearchPage {
+    const listings = [...matchesById.values()].slice(criteria.offset, pageEnd);
+    return { results: createSearchResults(listings.sort(compareByDistance), now), hasMore };
   }
 
-  for (let batchIndex = 0; resultsById.size < requiredCount; batchIndex += 1) {
-    const isPageFull = resultsById.size >= pageEnd;
+  for (let batchIndex = 0; matchesById.size < requiredCount; batchIndex += 1) {
+    const pendingBatch = loadBatch(createSearchRequest(criteria, batchIndex, now));
+    const isPageFull = matchesById.size >= pageEnd;
     // A failed call that would only have decided hasMore does not fail the page.
-    const batch = isPageFull
-      ? await loadBatch(batchIndex).catch(() => null)
-      : await loadBatch(batchIndex);
+    const batch = await (isPageFull ? pendingBatch.catch(() => null) : pendingBatch);
     if (batch === null) {
-      return { results: selectPageResults(), hasMore: true };
+      return createPage(true);
     }
-    const { listings, isLast } = batch;
-    const nearbyListings = selectWithinRadius(listings, criteria);
 
-    for (const { listing, distanceMeters } of nearbyListings) {
-      const restaurant = createRestaurant(listing, now);
-      // The price is not checked again: Yelp can filter on a price that it omits from the record.
-      if (!restaurant.isClosed && matchesAny(restaurant.categoryAliases, criteria.categories)) {
-        resultsById.set(restaurant.providerId, { ...restaurant, distanceMeters });
+    const nearbyListings = selectWithinRadius(
+      batch.listings,
+      criteria.center,
+      criteria.radiusMeters,
+    );
+    for (const listing of nearbyListings) {
+      if (matchesCriteria(listing, localCriteria)) {
+        matchesById.set(listing.providerId, listing);
       }
     }
 
-    const isBeyondRadius = listings.length > 0 && nearbyListings.length === 0;
-    if (isLast || isBeyondRadius) {
+    const isBeyondRadius = batch.listings.length > 0 && nearbyListings.length === 0;
+    if (batch.isLast || isBeyondRadius) {
       break;
     }
   }
 
-  return {
-    results: selectPageResults(),
-    hasMore: resultsById.size > pageEnd,
-  };
+  return createPage(matchesById.size > pageEnd);
 }

@@ -1,17 +1,11 @@
-import { PRICE_LEVELS } from '@noshwheel/contract';
 import { z } from 'zod';
 
 import { parseBusiness } from './business';
-import { convertToYelpAliases } from './categories';
 import type { SendRequest } from './http';
 import { createResponseError, getErrorCode } from './responseErrors';
+import { type BatchRequest, MAX_BUSINESS_COUNT } from './searchRequests';
 import type { Listing } from '../listing';
-import type { SearchCriteria } from '../RestaurantSource';
 
-/** Yelp's maximum `limit`. */
-const BATCH_SIZE = 50;
-/** Yelp's maximum `offset + limit`. */
-const MAX_BUSINESS_COUNT = 240;
 const UNLISTED_ERROR_CODES = ['BUSINESS_NOT_FOUND', 'BUSINESS_UNAVAILABLE'];
 
 /** Excludes URL syntax and, by its length, the names of sibling endpoints such as `search`. */
@@ -23,37 +17,9 @@ const migrationBodySchema = z.object({
   error: z.object({ new_business_id: z.string().regex(BUSINESS_ID_PATTERN) }),
 });
 
-export interface BatchRequest {
-  /** Equal for equivalent criteria. */
-  path: string;
-  offset: number;
-  limit: number;
-}
-
 export interface Batch {
   listings: Listing[];
   isLast: boolean;
-}
-
-export function createBatchRequest(criteria: SearchCriteria, batchIndex: number): BatchRequest {
-  const { center, radiusMeters, categories, priceLevels } = criteria;
-  const offset = batchIndex * BATCH_SIZE;
-  const limit = Math.min(BATCH_SIZE, MAX_BUSINESS_COUNT - offset);
-  const query = new URLSearchParams({
-    latitude: String(center.latitude),
-    longitude: String(center.longitude),
-    radius: String(radiusMeters),
-    categories: convertToYelpAliases(categories).join(','),
-    open_now: 'true',
-    sort_by: 'distance',
-    offset: String(offset),
-    limit: String(limit),
-  });
-  // Any value excludes the businesses without a price, so "all prices" sends none.
-  if (priceLevels.length > 0 && priceLevels.length < PRICE_LEVELS.length) {
-    query.set('price', priceLevels.toSorted().join(','));
-  }
-  return { path: `/v3/businesses/search?${query}`, offset, limit };
 }
 
 export async function fetchBatch(

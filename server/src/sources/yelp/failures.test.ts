@@ -21,7 +21,10 @@ describe('a Yelp failure', () => {
     api = await startYelpTestApi();
     api.yelp.intercept = () => createYelpError(429, 'TOO_MANY_REQUESTS_PER_SECOND');
 
-    expect(await api.search()).toMatchObject({ statusCode: 429, headers: { 'retry-after': '1' } });
+    expect(await api.getSearchPage()).toMatchObject({
+      statusCode: 429,
+      headers: { 'retry-after': '1' },
+    });
   });
 
   it.each([
@@ -36,7 +39,7 @@ describe('a Yelp failure', () => {
     api = await startYelpTestApi();
     api.yelp.intercept = () => createYelpError(status, code);
 
-    expectUnavailable(await api.search(), expectedLogText);
+    expectUnavailable(await api.getSearchPage(), expectedLogText);
   });
 
   it.each([
@@ -47,21 +50,21 @@ describe('a Yelp failure', () => {
     api = await startYelpTestApi();
     api.yelp.intercept = () => ({ status, body });
 
-    expectUnavailable(await api.search(), expectedLogText);
+    expectUnavailable(await api.getSearchPage(), expectedLogText);
   });
 
   it('becomes 503 when Yelp drops the connection', async () => {
     api = await startYelpTestApi();
     api.yelp.intercept = () => api.yelp.close();
 
-    expectUnavailable(await api.search(), 'Yelp request failed: UND_ERR_SOCKET');
+    expectUnavailable(await api.getSearchPage(), 'Yelp request failed: UND_ERR_SOCKET');
   });
 
   it('becomes 503 when Yelp does not respond', async () => {
     api = await startYelpTestApi({ timeoutMs: 50 });
     api.yelp.intercept = () => new Promise(() => {});
 
-    expectUnavailable(await api.search(), 'Yelp request failed: timeout');
+    expectUnavailable(await api.getSearchPage(), 'Yelp request failed: timeout');
   });
 
   it('becomes 503 when several calls together exceed the timeout', async () => {
@@ -69,13 +72,13 @@ describe('a Yelp failure', () => {
     api.yelp.businesses = createYelpBusinesses(200);
     api.yelp.intercept = () => sleep(100);
 
-    expectUnavailable(await api.search({ offset: 180 }), 'Yelp request failed: timeout');
+    expectUnavailable(await api.getSearchPage({ offset: 180 }), 'Yelp request failed: timeout');
   });
 
   it('does not reveal a malformed key that Yelp echoes', async () => {
     api = await startYelpTestApi({ apiKey: 'malformed-key' });
 
-    const response = await api.search();
+    const response = await api.getSearchPage();
 
     expect(response.statusCode).toBe(503);
     expect(response.body + api.logLines.join()).not.toContain('malformed-key');
@@ -85,7 +88,7 @@ describe('a Yelp failure', () => {
     api = await startYelpTestApi();
     api.yelp.intercept = () => createYelpError(400, YELP_API_KEY, { description: YELP_API_KEY });
 
-    const response = await api.search();
+    const response = await api.getSearchPage();
 
     expect(response.body + api.logLines.join()).not.toContain(YELP_API_KEY);
   });
@@ -105,7 +108,7 @@ describe('an arbitrary Yelp response', () => {
   it.each([
     [
       '/search',
-      () => api.search({ radiusMeters: api.yelp.requestUrls.length + 1 }),
+      () => api.getSearchPage({ radiusMeters: api.yelp.requestUrls.length + 1 }),
       searchResponseSchema,
     ],
     ['/place', () => api.getPlace(createYelpBusiness().id), restaurantSchema],

@@ -14,12 +14,12 @@ beforeEach(async () => {
 });
 afterEach(() => api.close());
 
-const searchResults = async query => (await api.search(query)).json().results;
+const searchResults = async query => (await api.getSearchPage(query)).json().results;
 const searchAllIds = async () =>
   (await api.searchAllPages()).flatMap(page => page.results.map(result => result.providerId));
 
 async function getYelpQuery(query) {
-  await api.search(query);
+  await api.getSearchPage(query);
   return Object.fromEntries(api.yelp.requestUrls[0].searchParams);
 }
 
@@ -45,7 +45,9 @@ describe('the Yelp search request', () => {
   });
 
   it('is valid with every category selected', async () => {
-    expect((await api.search({ categories: CATEGORY_ALIASES.join(',') })).statusCode).toBe(200);
+    expect((await api.getSearchPage({ categories: CATEGORY_ALIASES.join(',') })).statusCode).toBe(
+      200,
+    );
   });
 
   it('sends the selected price levels', async () => {
@@ -119,7 +121,7 @@ describe('Yelp paging', () => {
   it('sets hasMore to false on a full last page', async () => {
     api.yelp.businesses = createYelpBusinesses(20);
 
-    expect((await api.search()).json().hasMore).toBe(false);
+    expect((await api.getSearchPage()).json().hasMore).toBe(false);
   });
 
   it('serves once a business that two batches contain', async () => {
@@ -174,5 +176,5 @@ it('serves a full page when the call that decides hasMore fails', async () => {
 it('returns 503 when a full batch has no valid record', async () => {
   api.yelp.businesses = createYelpBusinesses(50).map(business => ({ ...business, url: null }));
 
-  expect((await api.search()).statusCode).toBe(503);
+  expect((await api.getSearchPage()).statusCode).toBe(503);
 });
