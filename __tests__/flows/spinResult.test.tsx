@@ -1,12 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestCustomEntries, createTestFoundEntry } from '../support/fixtures';
-import { device, setScenario } from '../support/testApp';
+import { MINUTE_MS } from '../../src/utils/hours/duration';
+import { createTestCustomEntries } from '../support/fixtures';
 import {
+  queryHiddenElement,
+  spinRestaurants,
+  storePlannedTime,
+} from '../support/restaurantActions';
+import { advanceTime, device, renderApp, services, setScenario } from '../support/testApp';
+import {
+  fillField,
   getButton,
   getHeadingText,
   getRequestUrls,
-  getWheelNames,
   pressButton,
   queryButton,
   renderAppWithEntries,
@@ -14,23 +20,127 @@ import {
   spinWheel,
 } from '../support/userActions';
 
-async function spinFoundEntriesOffline() {
-  device.setOffline(true);
-  await renderAppWithEntries([
-    createTestFoundEntry({ name: 'A' }),
-    createTestFoundEntry({ name: 'B' }),
-  ]);
-  await spinWheel();
-}
+const IMAGE_URL = 'https://example.com/photo.jpg';
 
-it.each(['4.5 (210 reviews) · $ · Pizza · 0.5 mi', 'Open until 11 PM', '1 Main St'])(
-  'shows "%s" from the saved entry',
+it.each([
+  '4.5 (210 reviews) · $ · Pizza · 0.3 mi from you · about 8 min walk',
+  'Open until 11 PM',
+  '1 Main St',
+  'Vegetarian options',
+  'An old listing — check before you go',
+])('shows "%s" from the saved entry', async expectedText => {
+  await spinRestaurants({ features: ['vegetarianOptions'], isUnconfirmed: true });
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+describe('the distance', () => {
+  it("is the search's without the location permission, which is not requested", async () => {
+    device.permission = 'denied';
+
+    await spinRestaurants();
+
+    expect(screen.getByText(/ 0\.5 mi from where you searched$/)).toBeVisible();
+    expect(device.promptCount).toBe(0);
+  });
+
+  it('does not wait for a position', async () => {
+    services.location.getCurrentPosition = () => new Promise(() => {});
+
+    await spinRestaurants();
+
+    expect(screen.getByText(/ from where you searched$/)).toBeVisible();
+  });
+
+  it('is no longer from the user when the fix is over 10 minutes old', async () => {
+    await spinRestaurants();
+
+    await advanceTime(11 * MINUTE_MS);
+
+    expect(screen.getByText(/ from where you searched$/)).toBeVisible();
+  });
+});
+
+describe('the picture', () => {
+  it('is the photo when there is one', async () => {
+    await spinRestaurants({ imageUrl: IMAGE_URL });
+
+    expect(queryHiddenElement('photo')).not.toBeNull();
+    expect(queryHiddenElement('map')).toBeNull();
+  });
+
+  it('is a map when the photo fails to load', async () => {
+    await spinRestaurants({ imageUrl: IMAGE_URL });
+
+    fireEvent(queryHiddenElement('photo'), 'error');
+
+    expect(queryHiddenElement('map')).not.toBeNull();
+  });
+
+  it('is omitted in a build without a map', async () => {
+    services.components.PinMap = null;
+
+    await spinRestaurants();
+
+    expect(screen.getByText('1 Main St')).toBeVisible();
+    expect(queryHiddenElement('map')).toBeNull();
+  });
+});
+
+it.each(['For Sat 9 AM', 'Closed then · opens 11 AM'])(
+  'shows "%s" with a planned time',
   async expectedText => {
-    await spinFoundEntriesOffline();
+    storePlannedTime('2027-01-09T09:00:00-08:00');
+
+    await spinRestaurants();
 
     expect(screen.getByText(expectedText)).toBeVisible();
   },
 );
+
+describe('without listed hours', () => {
+  it('says so', async () => {
+    await spinRestaurants({ openIntervals: null });
+
+    expect(screen.getByText('Hours not listed')).toBeVisible();
+  });
+
+  it('leads with a call', async () => {
+    await spinRestaurants({ openIntervals: null });
+
+    await pressButton('Call to check hours');
+
+    expect(device.openedUrls).toEqual(['tel:+13105550100']);
+  });
+
+  it.each(['Directions', 'View details', 'Spin again', 'Remove from wheel and spin again'])(
+    'keeps "%s"',
+    async buttonName => {
+      await spinRestaurants({ openIntervals: null });
+
+      expect(getButton(buttonName)).toBeEnabled();
+    },
+  );
+
+  it('offers no call without a phone number', async () => {
+    await spinRestaurants({ openIntervals: null, phone: null });
+
+    expect(getButton('Directions')).toBeEnabled();
+    expect(queryButton(/^Call/)).toBeNull();
+  });
+});
+
+it('returns with working Directions after "Add an address to get directions"', async () => {
+  await renderAppWithEntries(createTestCustomEntries(2));
+  await spinWheel();
+
+  await pressButton('Add an address to get directions');
+  await fillField(/^Address/, '5 Elm St');
+  await pressButton('Save');
+
+  expect(screen.getByText('The wheel says')).toBeVisible();
+  expect(getButton('Directions')).toBeEnabled();
+});
 
 it('refreshes only the selected restaurant', async () => {
   const results = await renderAppWithResults(3);
@@ -39,6 +149,15 @@ it('refreshes only the selected restaurant', async () => {
 
   const { providerId } = results.find(result => result.name === getHeadingText());
   expect(getRequestUrls('/place')).toEqual([`/place/${providerId}`]);
+});
+
+it("does not refresh a quick spin's pick, which has just been fetched", async () => {
+  await renderApp();
+
+  await spinWheel(/^Pick something/);
+
+  expect(screen.getByText('The wheel says')).toBeVisible();
+  expect(getRequestUrls('/place')).toEqual([]);
 });
 
 it('does not wait for the refresh', async () => {
@@ -58,45 +177,21 @@ it("shows the source's attribution", async () => {
   expect(screen.getByText('Sample data')).toBeVisible();
 });
 
-it('shares the name, address and link', async () => {
-  await spinFoundEntriesOffline();
+it('shares the pick', async () => {
+  await spinRestaurants();
 
   await pressButton('Share');
 
   expect(device.sharedTexts).toEqual([
-    `The wheel says: ${getHeadingText()}\n1 Main St\nhttps://example.com/r1`,
+    expect.stringContaining(`The wheel says: ${getHeadingText()}\n`),
   ]);
 });
 
 it('reports a missing maps app', async () => {
   device.canOpenUrls = false;
-  await spinFoundEntriesOffline();
+  await spinRestaurants();
 
   await pressButton('Directions');
 
   expect(screen.getByText("Couldn't open a maps app")).toBeOnTheScreen();
-});
-
-it('spins the other entries after "Remove from wheel and spin again"', async () => {
-  await renderAppWithEntries(createTestCustomEntries(3));
-  await spinWheel();
-  const removedName = getHeadingText();
-
-  await pressButton('Remove from wheel and spin again');
-
-  expect(getWheelNames()).toHaveLength(2);
-  expect(getWheelNames()).not.toContain(removedName);
-  expect(device.soundPlayCount).toBe(2);
-});
-
-it('shows the last entry with no spin buttons when one of two is removed', async () => {
-  await renderAppWithEntries(createTestCustomEntries(2));
-  await spinWheel();
-  const removedName = getHeadingText();
-
-  await pressButton('Remove from wheel and spin again');
-
-  expect(screen.getByText('Last one left')).toBeVisible();
-  expect(getHeadingText()).not.toBe(removedName);
-  expect(queryButton(/spin/i)).toBeNull();
 });

@@ -5,11 +5,12 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { RestaurantKey } from '../utils/lists/entryList';
+import type { PickKind } from '../utils/wheel/pick';
 
 export type RouteParams = {
   Wheel: undefined;
-  /** An entry of the active list or of the temporary wheel. */
-  SpinResult: { entryId: string };
+  /** An entry of either wheel. Without `pickKind`, it is the active list's last pick, reopened. */
+  SpinResult: { entryId: string; pickKind?: PickKind };
   RestaurantSearch: undefined;
   FindByName: { initialName?: string } | undefined;
   RestaurantDetails: RestaurantKey;

@@ -1,28 +1,28 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DetailRows } from '../components/Restaurant/DetailRows';
-import { DirectionsButton, DirectionsHint } from '../components/Restaurant/DirectionsButton';
+import { DetailsFooter } from '../components/Restaurant/DetailsFooter';
+import { FeatureBadges } from '../components/Restaurant/FeatureBadges';
 import { RefreshNotice } from '../components/Restaurant/RefreshNotice';
-import { RestaurantImage } from '../components/Restaurant/RestaurantImage';
+import { RestaurantBanner } from '../components/Restaurant/RestaurantBanner';
 import { RestaurantSummary } from '../components/Restaurant/RestaurantSummary';
+import { RestaurantTiles } from '../components/Restaurant/RestaurantTiles';
 import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
+import { UnconfirmedHint } from '../components/Restaurant/UnconfirmedHint';
 import { AppText } from '../components/UI/AppText';
-import { Button } from '../components/UI/Button';
-import { ButtonRow } from '../components/UI/ButtonRow';
 import { Screen } from '../components/UI/Screen';
-import { ScreenFooter } from '../components/UI/ScreenFooter';
-import { ScreenHeader } from '../components/UI/ScreenHeader';
+import { type HeaderAction, ScreenHeader } from '../components/UI/ScreenHeader';
 import { useLatestRestaurant } from '../hooks/restaurant/useLatestRestaurant';
+import { useUserFix } from '../hooks/restaurant/useUserFix';
+import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useLinking } from '../hooks/useLinking';
 import type { RouteProps } from '../navigation/routes';
-import { useAppDispatch } from '../store/hooks';
-import { addRestaurant } from '../store/thunks/additions';
-import { removeEntriesWithUndo } from '../store/thunks/removals';
-import { RADII, SPACING } from '../theme';
+import { useAppSelector } from '../store/hooks';
+import { selectVisitTime } from '../store/selectors/eligibility';
+import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '../theme';
 import { formatRestaurantShareText } from '../utils/lists/shareText';
 
 export function RestaurantDetailsScreen({
@@ -32,65 +32,50 @@ export function RestaurantDetailsScreen({
   const { restaurant, savedEntry, refreshFailure, retryRefresh } = useLatestRestaurant(
     route.params,
   );
-  const dispatch = useAppDispatch();
   const { shareText } = useLinking();
-  const isFound = restaurant.source === 'found';
+  const now = useCurrentTime();
+  const visitTime = useAppSelector(state => selectVisitTime(state, now));
+  const userFix = useUserFix(now);
+
+  const headerActions: HeaderAction[] = [
+    {
+      label: 'Share',
+      icon: Share,
+      onPress: () => shareText(formatRestaurantShareText(restaurant)),
+    },
+  ];
+  if (savedEntry?.source === 'custom') {
+    headerActions.unshift({
+      label: 'Edit',
+      icon: Pencil,
+      onPress: () => navigation.navigate('EntryForm', { entryId: savedEntry.id }),
+    });
+  }
 
   return (
     <Screen>
-      <ScreenHeader
-        title="Details"
-        actions={[
-          {
-            label: 'Share',
-            icon: Share,
-            onPress: () => shareText(formatRestaurantShareText(restaurant)),
-          },
-        ]}
-      />
+      <ScreenHeader title="Details" actions={headerActions} />
       <ScrollView contentContainerStyle={styles.content}>
         {refreshFailure && <RefreshNotice failure={refreshFailure} onRetry={retryRefresh} />}
-        <RestaurantImage restaurant={restaurant} iconSize={72} style={styles.image} />
+        <RestaurantBanner restaurant={restaurant} userFix={userFix} style={styles.banner} />
         <View>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {restaurant.name}
           </AppText>
-          <RestaurantSummary restaurant={restaurant} />
+          <RestaurantSummary restaurant={restaurant} userFix={userFix} />
         </View>
-        <DetailRows restaurant={restaurant} notes={savedEntry?.notes ?? null} />
-        {isFound && <SourceAttribution />}
+        <UnconfirmedHint restaurant={restaurant} />
+        <FeatureBadges restaurant={restaurant} />
+        <RestaurantTiles restaurant={restaurant} savedEntry={savedEntry} />
+        <DetailRows restaurant={restaurant} savedEntry={savedEntry} visitTime={visitTime} />
+        {restaurant.source === 'found' && <SourceAttribution isCentered />}
       </ScrollView>
-      <ScreenFooter>
-        <DirectionsHint restaurant={restaurant} />
-        <ButtonRow>
-          <DirectionsButton restaurant={restaurant} />
-          {isFound && !savedEntry && (
-            <Button
-              label="Add to wheel"
-              icon={Plus}
-              onPress={() => dispatch(addRestaurant(restaurant))}
-            />
-          )}
-          {isFound && savedEntry && (
-            <Button
-              label="Remove from wheel"
-              onPress={() => dispatch(removeEntriesWithUndo([savedEntry]))}
-            />
-          )}
-          {!isFound && savedEntry && (
-            <Button
-              label="Edit"
-              icon={Pencil}
-              onPress={() => navigation.navigate('EntryForm', { entryId: savedEntry.id })}
-            />
-          )}
-        </ButtonRow>
-      </ScreenFooter>
+      <DetailsFooter restaurant={restaurant} savedEntry={savedEntry} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
-  image: { width: '100%', aspectRatio: 16 / 9, borderRadius: RADII.card },
+  content: { gap: 10, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
+  banner: { borderRadius: RADII.card },
 });

@@ -1,103 +1,75 @@
-import Share from 'lucide-react-native/icons/share';
-import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
+import { QuickSpinCaption } from '../components/SpinResult/QuickSpinCaption';
 import { SpinResultActions } from '../components/SpinResult/SpinResultActions';
+import { SpinResultBar } from '../components/SpinResult/SpinResultBar';
 import { SpinResultCard } from '../components/SpinResult/SpinResultCard';
 import { SpinResultHeader } from '../components/SpinResult/SpinResultHeader';
-import { IconButton } from '../components/UI/IconButton';
 import { Screen } from '../components/UI/Screen';
-import { HeaderBar } from '../components/UI/ScreenHeader';
+import { ScreenFooter } from '../components/UI/ScreenFooter';
 import { useLatestRestaurant } from '../hooks/restaurant/useLatestRestaurant';
 import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useColors } from '../hooks/useColors';
 import { useCurrentTime } from '../hooks/useCurrentTime';
-import { useLastDefined } from '../hooks/useLastDefined';
-import { useLinking } from '../hooks/useLinking';
-import { type RouteProps, useAppNavigation } from '../navigation/routes';
+import { useHasLargeText } from '../hooks/useHasLargeText';
+import { usePick } from '../hooks/wheel/usePick';
+import type { RouteParams, RouteProps } from '../navigation/routes';
 import { useAppSelector } from '../store/hooks';
-import { selectEligibility } from '../store/selectors/eligibility';
-import { selectEntry } from '../store/selectors/restaurantSnapshot';
-import { selectQuickSpinEntries, selectQuickSpinFilters } from '../store/slices/quickSpinSlice';
-import { selectUnit } from '../store/slices/settingsSlice';
+import { selectVisitTime } from '../store/selectors/eligibility';
 import { SPACING } from '../theme';
-import { hasEnoughToSpin } from '../utils/lists/entryList';
-import { formatResultShareText } from '../utils/lists/shareText';
-import type { WheelEntry } from '../utils/lists/wheelEntry';
-import { formatActiveFilters } from '../utils/search/searchFilters';
-import type { WheelKind } from '../utils/wheel/eligibility';
 
-export function SpinResultScreen({ route }: RouteProps<'SpinResult'>): ReactElement | undefined {
-  const entry = useLastDefined(useAppSelector(state => selectEntry(state, route.params)));
-  return entry && <SpinResult key={entry.id} entry={entry} />;
+export function SpinResultScreen({ route: { params } }: RouteProps<'SpinResult'>): ReactElement {
+  // A pick without a spin changes the parameters of the open screen.
+  return <SpinResult key={params.entryId} {...params} />;
 }
 
-function SpinResult({ entry }: { entry: WheelEntry }): ReactElement {
-  const navigation = useAppNavigation();
-  const isTemporary = useAppSelector(selectQuickSpinEntries).some(({ id }) => id === entry.id);
-  const [wheelKind] = useState<WheelKind>(isTemporary ? 'temporary' : 'saved');
+function SpinResult({ entryId, pickKind }: RouteParams['SpinResult']): ReactElement {
   const colors = useColors();
   const paddingBottom = useBottomPadding();
+  // With large text, fixed buttons would leave no room for the card.
+  const areActionsFixed = !useHasLargeText();
   const now = useCurrentTime();
-  const { shareText } = useLinking();
-  const { restaurant, savedEntry, refreshFailure } = useLatestRestaurant({ entryId: entry.id });
-  const { eligibleEntries } = useAppSelector(state =>
-    selectEligibility(state, { wheelKind, now, replacesLastPick: true }),
+  const visitTime = useAppSelector(state => selectVisitTime(state, now));
+  const pick = usePick(entryId, pickKind, now);
+  const isTemporary = pick.wheelKind === 'temporary';
+  const { restaurant, savedEntry } = useLatestRestaurant({ entryId }, { isFresh: isTemporary });
+
+  const actions = (
+    <SpinResultActions
+      pick={pick}
+      restaurant={restaurant}
+      savedEntry={savedEntry}
+      visitTime={visitTime}
+    />
   );
-  const quickSpinFilters = useAppSelector(selectQuickSpinFilters);
-  const unit = useAppSelector(selectUnit);
 
   return (
     <Screen backgroundColor="secondary">
-      <HeaderBar>
-        <IconButton
-          icon={X}
-          label="Close"
-          color="onSecondary"
-          onPress={() => navigation.goBack()}
-        />
-        <IconButton
-          icon={Share}
-          label="Share"
-          color="onSecondary"
-          onPress={() => shareText(formatResultShareText(restaurant))}
-        />
-      </HeaderBar>
-      <ScrollView
-        bounces={false}
-        style={{ backgroundColor: colors.background }}
-        contentContainerStyle={styles.content}
-      >
-        <SpinResultHeader
-          name={restaurant.name}
-          selectionKind={hasEnoughToSpin(eligibleEntries) ? 'spin' : 'lastEntry'}
-          filtersLabel={
-            wheelKind === 'temporary' ? formatActiveFilters(quickSpinFilters, unit) : ''
-          }
-        />
-        <View style={[styles.body, { paddingBottom }]}>
-          <SpinResultCard
-            restaurant={restaurant}
-            notes={savedEntry?.notes ?? null}
-            isUnlisted={refreshFailure === 'unlisted'}
-            now={now}
-          />
-          {entry.source === 'found' && <SourceAttribution />}
-          <SpinResultActions
-            entry={entry}
-            restaurant={restaurant}
-            wheelKind={wheelKind}
-            wheelEntries={eligibleEntries}
-          />
-        </View>
-      </ScrollView>
+      <SpinResultBar restaurant={restaurant} visitTime={visitTime} />
+      <View style={[styles.page, { backgroundColor: colors.background }]}>
+        <ScrollView bounces={false}>
+          <SpinResultHeader
+            label={pick.label}
+            name={restaurant.name}
+            hasConfetti={pickKind === 'spin'}
+          >
+            {isTemporary && <QuickSpinCaption />}
+          </SpinResultHeader>
+          <View style={styles.body}>
+            <SpinResultCard restaurant={restaurant} savedEntry={savedEntry} visitTime={visitTime} />
+            {restaurant.source === 'found' && <SourceAttribution isCentered />}
+          </View>
+          {!areActionsFixed && <View style={[styles.body, { paddingBottom }]}>{actions}</View>}
+        </ScrollView>
+        {areActionsFixed && <ScreenFooter>{actions}</ScreenFooter>}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  body: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  page: { flex: 1 },
+  body: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -1,47 +1,32 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
-import { useLinking } from '../../hooks/useLinking';
-import { createDirectionsUrl } from '../../utils/restaurant/directionsUrl';
+import { useRestaurantLinks } from '../../hooks/restaurant/useRestaurantLinks';
 import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
-import { AppText } from '../UI/AppText';
 import { Button } from '../UI/Button';
 
-interface DirectionsHintProps {
+interface DirectionsButtonProps {
   restaurant: RestaurantSnapshot;
-}
-
-interface DirectionsButtonProps extends DirectionsHintProps {
-  isPrimary?: boolean;
+  variant: 'primary' | 'outline';
+  isLarge?: boolean;
+  hasIcon?: boolean;
 }
 
 export function DirectionsButton({
   restaurant,
-  isPrimary = false,
+  variant,
+  isLarge,
+  hasIcon = true,
 }: DirectionsButtonProps): ReactElement {
-  const { openUrl } = useLinking();
-  const url = createDirectionsUrl(restaurant, Platform);
+  const { directions } = useRestaurantLinks(restaurant);
   return (
     <Button
       label="Directions"
-      icon={Navigation}
-      variant={isPrimary ? 'primary' : 'outline'}
-      isLarge={isPrimary}
-      isDisabled={url === null}
-      onPress={() => url && openUrl(url, "Couldn't open a maps app")}
+      icon={hasIcon ? Navigation : undefined}
+      variant={variant}
+      isLarge={isLarge}
+      isDisabled={directions === null}
+      onPress={() => directions?.open()}
     />
-  );
-}
-
-/** Explains a disabled `DirectionsButton`. */
-export function DirectionsHint({ restaurant }: DirectionsHintProps): ReactElement | null {
-  if (createDirectionsUrl(restaurant, Platform) !== null) {
-    return null;
-  }
-  return (
-    <AppText variant="caption" color="mutedText" isCentered>
-      Add an address to get directions
-    </AppText>
   );
 }

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { SummaryLine } from './SummaryLine';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnit } from '../../store/slices/settingsSlice';
-import { formatDistance } from '../../utils/restaurant/distance';
+import {
+  formatDistanceWithOrigin,
+  formatWalkingTime,
+  type UserFix,
+} from '../../utils/restaurant/distanceText';
 import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { describeRestaurant, formatPrice } from '../../utils/restaurant/restaurantText';
 import { formatReviewCount } from '../../utils/text/countText';
@@ -11,36 +15,37 @@ import { joinParts } from '../../utils/text/text';
 
 interface RestaurantSummaryProps {
   restaurant: RestaurantSnapshot;
+  userFix: UserFix | null;
 }
 
-/** One line of rating, review count, price, categories and distance, as far as they are known. */
-export function RestaurantSummary({ restaurant }: RestaurantSummaryProps): ReactElement | null {
+/** The rating, review count, price, categories, distance and walking time, as far as known. */
+export function RestaurantSummary({
+  restaurant,
+  userFix,
+}: RestaurantSummaryProps): ReactElement | null {
   const unit = useAppSelector(selectUnit);
-  const { categoryTitles } = restaurant;
   const {
     rating = null,
     reviewCount = null,
     priceLevel = null,
-    searchDistance = null,
   } = restaurant.source === 'found' ? restaurant : {};
-  const details = joinParts(
+  const distanceParts = [
+    formatDistanceWithOrigin(restaurant, userFix, unit),
+    formatWalkingTime(restaurant, userFix),
+  ];
+  const text = joinParts(
     [
       rating !== null && reviewCount !== null && `(${formatReviewCount(reviewCount)})`,
       priceLevel !== null && formatPrice(priceLevel),
-      categoryTitles.join(', '),
-      searchDistance && formatDistance(searchDistance.meters, unit),
+      restaurant.categoryTitles.join(', '),
+      ...distanceParts,
     ],
     ' · ',
   );
-  if (rating === null && details === '') {
+  if (rating === null && text === '') {
     return null;
   }
 
-  return (
-    <SummaryLine
-      rating={rating}
-      text={details}
-      accessibilityLabel={describeRestaurant(restaurant, unit)}
-    />
-  );
+  const description = joinParts([describeRestaurant(restaurant), ...distanceParts], ', ');
+  return <SummaryLine rating={rating} text={text} accessibilityLabel={description} />;
 }

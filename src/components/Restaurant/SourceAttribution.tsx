@@ -6,7 +6,13 @@ import { useLinking } from '../../hooks/useLinking';
 import { AppText } from '../UI/AppText';
 import { TouchTarget } from '../UI/TouchTarget';
 
-export function SourceAttribution(): ReactElement | null {
+interface SourceAttributionProps {
+  isCentered?: boolean;
+}
+
+export function SourceAttribution({
+  isCentered = false,
+}: SourceAttributionProps): ReactElement | null {
   const sourceInfo = useSourceInfo();
   const { openUrl } = useLinking();
   if (sourceInfo === null) {
@@ -15,7 +21,12 @@ export function SourceAttribution(): ReactElement | null {
 
   const { attributionText, attributionUrl } = sourceInfo;
   const text = (
-    <AppText variant="caption" color="mutedText" style={attributionUrl !== null && styles.linkText}>
+    <AppText
+      variant="caption"
+      color="mutedText"
+      isCentered={isCentered}
+      style={attributionUrl !== null && styles.linkText}
+    >
       {attributionText}
     </AppText>
   );
@@ -27,7 +38,7 @@ export function SourceAttribution(): ReactElement | null {
       role="link"
       aria-label={attributionText}
       onPress={() => openUrl(attributionUrl, "Couldn't open the link")}
-      style={styles.link}
+      style={[styles.link, isCentered && styles.centered]}
     >
       {text}
     </TouchTarget>
@@ -36,5 +47,6 @@ export function SourceAttribution(): ReactElement | null {
 
 const styles = StyleSheet.create({
   link: { alignSelf: 'flex-start', maxWidth: '100%' },
+  centered: { alignSelf: 'center' },
   linkText: { textDecorationLine: 'underline' },
 });

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectUnit } from '../../store/slices/settingsSlice';
 import { RADII, SPACING } from '../../theme';
 import { getOpenStatus } from '../../utils/hours/openStatus';
-import { formatDistance } from '../../utils/restaurant/distance';
+import { describeDistance, formatDistance } from '../../utils/restaurant/distance';
 import type { FoundSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { describeRestaurant, formatPrice } from '../../utils/restaurant/restaurantText';
 import { getFoodLabels } from '../../utils/search/foodLabels';
@@ -53,7 +53,13 @@ export function RestaurantRow({
   const street = isStreetShown && (address?.split(',')[0] ?? null);
   const foodLabels = getFoodLabels(restaurant, searchedCategories);
   const openStatus = getOpenStatus(restaurant, now);
-  const description = describeRestaurant({ ...restaurant, categoryTitles: foodLabels }, unit);
+  const description = joinParts(
+    [
+      describeRestaurant({ ...restaurant, categoryTitles: foodLabels }),
+      searchDistance && describeDistance(searchDistance.meters, unit),
+    ],
+    ', ',
+  );
   const summary = joinParts(
     [
       rating !== null && reviewCount !== null && `(${formatCount(reviewCount)})`,

@@ -1,115 +1,88 @@
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
+import Phone from 'lucide-react-native/icons/phone';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSpinNavigation } from '../../hooks/wheel/useSpinNavigation';
+import { ActionRow } from './ActionRow';
+import { QuickSpinActions } from './QuickSpinActions';
+import { SavedWheelActions } from './SavedWheelActions';
+import { useRestaurantLinks } from '../../hooks/restaurant/useRestaurantLinks';
+import type { ShownPick } from '../../hooks/wheel/usePick';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectActiveList, withdrawLastPick } from '../../store/slices/listsSlice';
-import { removeQuickSpinEntry } from '../../store/slices/quickSpinSlice';
-import { addRestaurant } from '../../store/thunks/additions';
-import { removeEntriesWithUndo } from '../../store/thunks/removals';
-import { skipEntryForDay } from '../../store/thunks/skips';
 import { SPACING } from '../../theme';
-import { findEntry, getRestaurantKey, hasEnoughToSpin } from '../../utils/lists/entryList';
+import { getVisitOpenStatus } from '../../utils/hours/openStatus';
+import type { VisitTime } from '../../utils/hours/visitTime';
 import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
-import type { WheelKind } from '../../utils/wheel/eligibility';
-import { DirectionsButton, DirectionsHint } from '../Restaurant/DirectionsButton';
+import { AddAddressButton } from '../Restaurant/AddAddressButton';
+import { DirectionsButton } from '../Restaurant/DirectionsButton';
 import { Button } from '../UI/Button';
-import { ButtonRow } from '../UI/ButtonRow';
 
 interface SpinResultActionsProps {
-  entry: WheelEntry;
-  /** The latest snapshot of `entry`. */
+  pick: ShownPick;
   restaurant: RestaurantSnapshot;
-  wheelKind: WheelKind;
-  /** The entries of the next spin. */
-  wheelEntries: WheelEntry[];
+  savedEntry: WheelEntry | undefined;
+  visitTime: VisitTime;
 }
 
 export function SpinResultActions({
-  entry,
+  pick,
   restaurant,
-  wheelKind,
-  wheelEntries,
+  savedEntry,
+  visitTime,
 }: SpinResultActionsProps): ReactElement {
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { spinWheel } = useSpinNavigation();
-  const restaurantKey = getRestaurantKey(entry);
-  const activeList = useAppSelector(selectActiveList);
-  const canSpin = hasEnoughToSpin(wheelEntries);
-  // Undefined after the entry is removed on the Details screen.
-  const removableEntry = canSpin ? findEntry(wheelEntries, restaurantKey) : undefined;
-  const isSaved = findEntry(activeList.entries, restaurantKey) !== undefined;
+  const { phone } = useRestaurantLinks(restaurant);
 
-  function spinAgain(): void {
-    if (wheelKind === 'saved') {
-      dispatch(withdrawLastPick());
+  /** Returns the button that precedes Directions when the restaurant is not known to be open. */
+  function renderLeadingButton(): ReactElement | null {
+    if (pick.canAvoidClosed) {
+      const label = 'Spin without closed places';
+      return <Button label={label} icon={RotateCw} isLarge onPress={pick.spinWithoutClosed} />;
     }
-    spinWheel(wheelKind);
-  }
-
-  function skipEntry(wheelEntry: WheelEntry): void {
-    dispatch(skipEntryForDay(wheelEntry.id));
-    spinAgain();
-  }
-
-  function removeEntry(wheelEntry: WheelEntry): void {
-    if (wheelKind === 'saved') {
-      dispatch(removeEntriesWithUndo([wheelEntry]));
-    } else {
-      dispatch(removeQuickSpinEntry(wheelEntry.id));
+    const hasUnknownHours =
+      restaurant.source === 'found' && getVisitOpenStatus(restaurant, visitTime).kind === 'unknown';
+    if (hasUnknownHours && phone) {
+      return <Button label="Call to check hours" icon={Phone} isLarge onPress={phone.open} />;
     }
-    spinAgain();
+    return null;
   }
 
+  const leadingButton = renderLeadingButton();
   return (
     <View style={styles.actions}>
-      <DirectionsHint restaurant={restaurant} />
-      <DirectionsButton restaurant={restaurant} isPrimary />
-      <ButtonRow>
-        <Button
-          label="View details"
-          variant="outline"
-          onPress={() => navigation.navigate('RestaurantDetails', restaurantKey)}
-        />
-        {canSpin && (
-          <Button label="Spin again" icon={RotateCw} variant="outline" onPress={spinAgain} />
+      {savedEntry && <AddAddressButton entry={savedEntry} />}
+      {leadingButton ?? <DirectionsButton restaurant={restaurant} variant="primary" isLarge />}
+      <ActionRow>
+        {leadingButton && (
+          <DirectionsButton restaurant={restaurant} variant="outline" hasIcon={false} />
         )}
-      </ButtonRow>
-      <View>
-        {wheelKind === 'temporary' && restaurant.source === 'found' && (
+        {pick.isOnWheel && (
           <Button
-            label={`${isSaved ? 'Saved' : 'Save'} to ${activeList.name}`}
-            icon={isSaved ? Check : Plus}
-            variant="text"
-            isDisabled={isSaved}
-            onPress={() => dispatch(addRestaurant(restaurant))}
+            label="View details"
+            variant="outline"
+            onPress={() => navigation.navigate('RestaurantDetails', { entryId: pick.entryId })}
           />
         )}
-        {wheelKind === 'saved' && removableEntry && (
+        {pick.canSpinAgain && (
           <Button
-            label="Skip today and spin again"
-            variant="text"
-            onPress={() => skipEntry(removableEntry)}
+            label="Spin again"
+            icon={leadingButton ? undefined : RotateCw}
+            variant="outline"
+            onPress={() => pick.spinAgain()}
           />
         )}
-        {removableEntry && (
-          <Button
-            label="Remove from wheel and spin again"
-            variant="text"
-            onPress={() => removeEntry(removableEntry)}
-          />
-        )}
-      </View>
+      </ActionRow>
+      {pick.wheelKind === 'saved' && savedEntry && (
+        <SavedWheelActions pick={pick} entry={savedEntry} />
+      )}
+      {pick.wheelKind === 'temporary' && restaurant.source === 'found' && (
+        <QuickSpinActions pick={pick} restaurant={restaurant} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: SPACING.md, marginTop: 'auto' },
+  actions: { gap: SPACING.sm },
 });

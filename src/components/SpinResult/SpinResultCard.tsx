@@ -6,77 +6,66 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsWindowShort } from '../../hooks/useIsWindowShort';
-import { type ColorToken, SPACING } from '../../theme';
-import { getOpenStatus } from '../../utils/hours/openStatus';
+import { useUserFix } from '../../hooks/restaurant/useUserFix';
+import { SPACING } from '../../theme';
+import { getVisitOpenStatus } from '../../utils/hours/openStatus';
+import type { VisitTime } from '../../utils/hours/visitTime';
+import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
+import { FeatureBadges } from '../Restaurant/FeatureBadges';
+import { IconLine } from '../Restaurant/IconLine';
 import { OPEN_STATUS_COLORS } from '../Restaurant/openStatusColors';
-import { RestaurantImage } from '../Restaurant/RestaurantImage';
+import { RestaurantBanner } from '../Restaurant/RestaurantBanner';
 import { RestaurantSummary } from '../Restaurant/RestaurantSummary';
-import { AppText } from '../UI/AppText';
+import { RestaurantTiles } from '../Restaurant/RestaurantTiles';
+import { UnconfirmedHint } from '../Restaurant/UnconfirmedHint';
 import { Card } from '../UI/Card';
-import { Icon, type IconComponent } from '../UI/Icon';
 
-interface SpinResultCardProps {
+interface StatusLineProps {
   restaurant: RestaurantSnapshot;
-  notes: string | null;
-  isUnlisted: boolean;
-  now: number;
+  visitTime: VisitTime;
 }
 
-interface IconLineProps {
-  icon: IconComponent;
-  text: string;
-  color?: ColorToken;
+interface SpinResultCardProps extends StatusLineProps {
+  savedEntry: WheelEntry | undefined;
 }
 
 export function SpinResultCard({
   restaurant,
-  notes,
-  isUnlisted,
-  now,
+  savedEntry,
+  visitTime,
 }: SpinResultCardProps): ReactElement {
-  // In a short window, the image would push Directions off the screen.
-  const hasImage = !useIsWindowShort();
-
-  function getStatusLine(): IconLineProps {
-    if (restaurant.source === 'custom') {
-      return { icon: Pencil, text: 'One of your own' };
-    }
-    if (isUnlisted) {
-      return { icon: MapPinOff, text: 'No longer listed', color: 'warning' };
-    }
-    const { kind, label } = getOpenStatus(restaurant, now);
-    return { icon: Clock, text: label, color: OPEN_STATUS_COLORS[kind] };
-  }
+  const userFix = useUserFix(visitTime.now);
 
   return (
     <Card>
-      {hasImage && <RestaurantImage restaurant={restaurant} iconSize={60} style={styles.image} />}
+      <RestaurantBanner restaurant={restaurant} userFix={userFix} />
       <View style={styles.lines}>
-        <RestaurantSummary restaurant={restaurant} />
-        <IconLine {...getStatusLine()} />
+        <RestaurantSummary restaurant={restaurant} userFix={userFix} />
+        <StatusLine restaurant={restaurant} visitTime={visitTime} />
         {restaurant.address !== null && <IconLine icon={MapPin} text={restaurant.address} />}
-        {notes !== null && <IconLine icon={StickyNote} text={notes} />}
+        {savedEntry && savedEntry.notes !== null && (
+          <IconLine icon={StickyNote} text={savedEntry.notes} />
+        )}
+        <UnconfirmedHint restaurant={restaurant} />
+        <FeatureBadges restaurant={restaurant} />
+        <RestaurantTiles restaurant={restaurant} savedEntry={savedEntry} />
       </View>
     </Card>
   );
 }
 
-function IconLine({ icon, text, color = 'mutedText' }: IconLineProps): ReactElement {
-  return (
-    <View style={styles.line}>
-      <Icon icon={icon} color={color} size="small" />
-      <AppText color={color} style={styles.lineText}>
-        {text}
-      </AppText>
-    </View>
-  );
+function StatusLine({ restaurant, visitTime }: StatusLineProps): ReactElement {
+  if (restaurant.source === 'custom') {
+    return <IconLine icon={Pencil} text="One of your own" />;
+  }
+  if (restaurant.isUnlisted) {
+    return <IconLine icon={MapPinOff} text="No longer listed" color="warning" />;
+  }
+  const { kind, label } = getVisitOpenStatus(restaurant, visitTime);
+  return <IconLine icon={Clock} text={label} color={OPEN_STATUS_COLORS[kind]} />;
 }
 
 const styles = StyleSheet.create({
-  image: { height: 140 },
-  lines: { gap: 6, padding: SPACING.lg },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  lineText: { flex: 1 },
+  lines: { gap: SPACING.sm, padding: 14 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Confetti } from './Confetti';
@@ -8,61 +8,53 @@ import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
 import { AppText } from '../UI/AppText';
 
-const MAX_DISPLAY_NAME_LENGTH = 24;
-
-export type SelectionKind = 'spin' | 'lastEntry';
-
-const SELECTION_LABELS: Record<SelectionKind, string> = {
-  spin: 'The wheel says',
-  lastEntry: 'Last one left',
-};
+/** The longest names that take one line and two lines in the `display` variant. */
+const MAX_DISPLAY_NAME_LENGTHS = { shortWindow: 14, regularWindow: 24 };
+/** How far the card below reaches into the header. */
+const CARD_OVERLAP = 60;
 
 interface SpinResultHeaderProps {
+  label: string;
   name: string;
-  selectionKind: SelectionKind;
-  /** Empty when no filter narrowed the wheel. */
-  filtersLabel: string;
+  hasConfetti: boolean;
+  /** A caption below the name. */
+  children?: ReactNode;
 }
 
 export function SpinResultHeader({
+  label,
   name,
-  selectionKind,
-  filtersLabel,
+  hasConfetti,
+  children,
 }: SpinResultHeaderProps): ReactElement {
   const colors = useColors();
-  // The card below overlaps the header by this distance.
-  const overlap = useIsWindowShort() ? 28 : 60;
-  const overlapStyle = { paddingBottom: overlap + SPACING.xl, marginBottom: -overlap };
-  const selectionLabel = SELECTION_LABELS[selectionKind];
-  useAnnouncement(`${selectionLabel}: ${name}`);
+  const maxLength = MAX_DISPLAY_NAME_LENGTHS[useIsWindowShort() ? 'shortWindow' : 'regularWindow'];
+  useAnnouncement(`${label}: ${name}`);
 
   return (
-    <View style={[styles.header, overlapStyle, { backgroundColor: colors.secondary }]}>
-      {selectionKind === 'spin' && <Confetti />}
+    <View style={[styles.header, { backgroundColor: colors.secondary }]}>
+      {hasConfetti && <Confetti />}
       <AppText variant="bodyStrong" color="accent" isCentered>
-        {selectionLabel}
+        {label}
       </AppText>
       <AppText
         role="heading"
-        variant={name.length > MAX_DISPLAY_NAME_LENGTH ? 'logo' : 'display'}
+        variant={name.length > maxLength ? 'logo' : 'display'}
         color="onSecondary"
         isCentered
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {name}
       </AppText>
-      {filtersLabel !== '' && (
-        <AppText variant="caption" color="onSecondary" isCentered>
-          {`Your filters: ${filtersLabel}`}
-        </AppText>
-      )}
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    paddingTop: SPACING.md,
+    marginBottom: -CARD_OVERLAP,
+    paddingBottom: CARD_OVERLAP + SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useGetRestaurantQuery } from '../../api/restaurantApi';
 import { useAppSelector, useAppStore } from '../../store/hooks';
-import { getSnapshot } from '../../store/selectors/restaurantSnapshot';
+import { getSnapshot, selectEntry } from '../../store/selectors/restaurantSnapshot';
 import { selectIsOffline } from '../../store/slices/deviceSlice';
 import { selectEntries } from '../../store/slices/listsSlice';
 import { findEntry, type RestaurantKey } from '../../utils/lists/entryList';
@@ -22,20 +22,29 @@ interface LatestRestaurant {
   retryRefresh: () => void;
 }
 
+interface LatestRestaurantOptions {
+  /** True when the snapshot has just been fetched, so that no request is needed. */
+  isFresh?: boolean;
+}
+
 /**
  * Returns the stored snapshot at once, and the source's current record when it arrives. The
  * snapshot outlasts the removal of its entry. `key` must not change while the caller is mounted.
  */
-export function useLatestRestaurant(key: RestaurantKey): LatestRestaurant {
+export function useLatestRestaurant(
+  key: RestaurantKey,
+  { isFresh = false }: LatestRestaurantOptions = {},
+): LatestRestaurant {
   const store = useAppStore();
   const [initialSnapshot] = useState(() => getSnapshot(store.getState(), key));
-  const providerId = initialSnapshot.source === 'found' ? initialSnapshot.providerId : null;
+  const entry = useAppSelector(state => selectEntry(state, key));
+  const snapshot = useLastDefined(entry) ?? initialSnapshot;
+  const providerId = snapshot.source === 'found' ? snapshot.providerId : null;
   const savedEntry = useAppSelector(state =>
     findEntry(selectEntries(state), providerId === null ? key : { providerId }),
   );
-  const snapshot = useLastDefined(savedEntry) ?? initialSnapshot;
   const isOffline = useAppSelector(selectIsOffline);
-  const query = useGetRestaurantQuery(providerId ?? skipToken);
+  const query = useGetRestaurantQuery(providerId ?? skipToken, { skip: isFresh });
   useRetryOnReconnect(query.isError, query.refetch);
 
   function getRefreshFailure(): RefreshFailure | null {

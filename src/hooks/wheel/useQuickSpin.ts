@@ -43,7 +43,7 @@ export function useQuickSpin(): QuickSpin {
 
     setState('idle');
     dispatch(setQuickSpinEntries(result.entries));
-    spinWheel('temporary');
+    spinWheel('temporary', 'onlyMatch');
   }
 
   return {

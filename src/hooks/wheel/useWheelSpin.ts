@@ -64,7 +64,7 @@ export function useWheelSpin(): WheelSpin {
     if (settings.haptics) {
       haptics.triggerSuccess();
     }
-    showPick(endedSpin.wheelKind, entry);
+    showPick(endedSpin.wheelKind, entry, 'spin');
     setSpin({ ...endedSpin, hasEnded: true });
     dispatch(
       recordSpin({

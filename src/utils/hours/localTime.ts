@@ -21,3 +21,10 @@ export function convertToLocalTime(instant: number, referenceTimestamp: string):
 export function formatTimeOfDay(time: Dayjs): string {
   return time.format(time.minute() === 0 ? 'h A' : 'h:mm A');
 }
+
+/** A range inside one morning or afternoon names that once: "5 – 9:30 PM". */
+export function formatTimeRange(start: Dayjs, end: Dayjs): string {
+  const startText = formatTimeOfDay(start);
+  const isSameHalfDay = start.format('D A') === end.format('D A');
+  return `${isSameHalfDay ? startText.replace(/ [AP]M$/, '') : startText} – ${formatTimeOfDay(end)}`;
+}

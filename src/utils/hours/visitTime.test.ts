@@ -1,4 +1,4 @@
-import { getVisitInstant } from './visitTime';
+import { formatPlannedTime, getVisitInstant } from './visitTime';
 import { createTestInterval, START_TIME } from '../../../__tests__/support/fixtures';
 
 const PACIFIC_INTERVALS = [createTestInterval('09T11:00', '09T23:00')];
@@ -23,4 +23,12 @@ it('uses the UTC offset of the planned day after a DST change', () => {
   const visitTime = { now: START_TIME, plannedTime: '2027-03-14T12:30:00-04:00' };
 
   expect(getVisitInstant(visitTime, intervals)).toBe(Date.parse('2027-03-14T12:30-07:00'));
+});
+
+it.each([
+  ['2027-01-08T23:30:00-08:00', '11:30 PM'],
+  ['2027-01-09T19:00:00-08:00', 'Sat 7 PM'],
+  ['2027-01-15T19:00:00-08:00', 'next Fri 7 PM'],
+])('formats %s on Friday evening as "%s"', (plannedTime, expectedText) => {
+  expect(formatPlannedTime(plannedTime, START_TIME)).toBe(expectedText);
 });

@@ -1,6 +1,7 @@
 import type { OpenInterval } from '@noshwheel/contract';
 
-import { parseLocalTime } from './localTime';
+import { convertToLocalTime, formatTimeOfDay, parseLocalTime } from './localTime';
+import { joinParts } from '../text/text';
 
 /** When the user means to eat. */
 export interface VisitTime {
@@ -29,4 +30,14 @@ export function getVisitInstant(
     timestamps?.at(-1) ??
     plannedTime;
   return Date.parse(reference) + localTime.diff(parseLocalTime(reference));
+}
+
+/** Returns "12:30 PM" for today, and otherwise "Sat 7 PM" or, a whole week ahead, "next Fri 7 PM". */
+export function formatPlannedTime(plannedTime: string, now: number): string {
+  const localTime = parseLocalTime(plannedTime);
+  const dayCount = localTime.diff(convertToLocalTime(now, plannedTime).startOf('day'), 'day');
+  return joinParts(
+    [dayCount >= 7 && 'next', dayCount > 0 && localTime.format('ddd'), formatTimeOfDay(localTime)],
+    ' ',
+  );
 }

@@ -1,60 +1,117 @@
-import { OPEN_INTERVALS_WINDOW_MS, type OpenInterval } from '@noshwheel/contract';
 import type { Dayjs } from 'dayjs';
 
 import { DAY_MS } from './duration';
-import { convertToLocalTime, formatTimeOfDay, parseLocalTime } from './localTime';
-import type { OpeningHours } from './openStatus';
+import { convertToLocalTime, formatTimeRange, parseLocalTime } from './localTime';
+import { getHoursExpiry, type OpeningHours } from './openStatus';
 
-interface DailyHours {
+const DAY_COUNT = 7;
+
+/** One day, or consecutive days with equal hours. */
+export interface HoursRow {
   dayLabel: string;
   rangeLabels: string[];
+  /** Whether the row holds the present. */
+  isCurrent: boolean;
 }
 
-/** Lists up to 7 days from the restaurant's current day. Days with unknown hours are omitted. */
-export function getWeeklyHours(
-  { openIntervals, fetchedAt }: OpeningHours,
-  now: number,
-): DailyHours[] {
-  const nextInterval = openIntervals?.find(({ closesAt }) => now < Date.parse(closesAt));
-  if (!openIntervals || !nextInterval) {
+/** On the restaurant's clock. */
+interface LocalRange {
+  start: Dayjs;
+  end: Dayjs;
+  isDefinite: boolean;
+}
+
+/**
+ * Lists yesterday's hours while they are in progress, and then up to 7 days from the restaurant's
+ * current day. Days after the stored hours run out are omitted.
+ */
+export function getWeeklyHours(hours: OpeningHours, now: number): HoursRow[] {
+  const periods = [
+    ...[...hours.endedIntervals, ...(hours.openIntervals ?? [])].map(({ opensAt, closesAt }) => ({
+      startsAt: opensAt,
+      endsAt: closesAt,
+      isDefinite: true,
+    })),
+    ...hours.unknownPeriods.map(period => ({ ...period, isDefinite: false })),
+  ].sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
+  const nearestPeriod = periods.find(({ endsAt }) => now < Date.parse(endsAt)) ?? periods.at(-1);
+  if (!nearestPeriod) {
     return [];
   }
-  const today = convertToLocalTime(now, nextInterval.opensAt).startOf('day');
-  const windowEnd = convertToLocalTime(
-    Date.parse(fetchedAt) + OPEN_INTERVALS_WINDOW_MS,
-    nextInterval.opensAt,
+
+  const ranges = periods.map(({ startsAt, endsAt, isDefinite }) => ({
+    start: parseLocalTime(startsAt),
+    end: parseLocalTime(endsAt),
+    isDefinite,
+  }));
+  const localNow = convertToLocalTime(now, nearestPeriod.startsAt);
+  const expiry = convertToLocalTime(getHoursExpiry(hours), nearestPeriod.startsAt);
+  const [today, ...laterDays] = Array.from({ length: DAY_COUNT }, (_, dayIndex) =>
+    localNow.startOf('day').add(dayIndex, 'day'),
+  ).filter(day => day.add(1, 'day').isBefore(expiry));
+
+  return today ? [...createTodayRows(ranges, localNow), ...groupEqualDays(ranges, laterDays)] : [];
+}
+
+function createTodayRows(ranges: LocalRange[], localNow: Dayjs): HoursRow[] {
+  const today = localNow.startOf('day');
+  const overnightRange = ranges.find(
+    range => !spansWholeDay(range) && range.start.isBefore(today) && localNow.isBefore(range.end),
   );
-
-  return Array.from({ length: 7 }, (_, dayIndex) => today.add(dayIndex, 'day'))
-    .filter(day => day.add(1, 'day').isBefore(windowEnd))
-    .map((day, dayIndex) => {
-      const rangeLabels = openIntervals.flatMap(interval => formatRange(interval, day) ?? []);
-      // The intervals omit the hours that ended earlier today.
-      const closedLabel = dayIndex === 0 ? 'Closed for the day' : 'Closed';
-      return {
-        dayLabel: dayIndex === 0 ? 'Today' : day.format('dddd'),
-        rangeLabels: rangeLabels.length > 0 ? rangeLabels : [closedLabel],
-      };
-    });
+  if (!overnightRange) {
+    return [{ dayLabel: 'Today', rangeLabels: formatDay(ranges, today), isCurrent: true }];
+  }
+  return [
+    { dayLabel: 'Since yesterday', rangeLabels: [formatRange(overnightRange)], isCurrent: true },
+    {
+      dayLabel: 'Later today',
+      rangeLabels: formatDay(ranges, today),
+      isCurrent: false,
+    },
+  ];
 }
 
-/** An overnight interval belongs to the day it opens. One of 24 hours or more is split by day. */
-function formatRange(interval: OpenInterval, dayStart: Dayjs): string | null {
-  const opensAt = parseLocalTime(interval.opensAt);
-  const closesAt = parseLocalTime(interval.closesAt);
-  if (closesAt.diff(opensAt) < DAY_MS) {
-    return opensAt.isSame(dayStart, 'day') ? formatTimes(opensAt, closesAt) : null;
+function groupEqualDays(ranges: LocalRange[], days: Dayjs[]): HoursRow[] {
+  const groups: { firstDay: Dayjs; lastDay: Dayjs; rangeLabels: string[] }[] = [];
+  for (const day of days) {
+    const rangeLabels = formatDay(ranges, day);
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.rangeLabels.join() === rangeLabels.join()) {
+      lastGroup.lastDay = day;
+    } else {
+      groups.push({ firstDay: day, lastDay: day, rangeLabels });
+    }
   }
-
-  const dayEnd = dayStart.add(1, 'day');
-  const start = opensAt.isAfter(dayStart) ? opensAt : dayStart;
-  const end = closesAt.isBefore(dayEnd) ? closesAt : dayEnd;
-  if (!start.isBefore(end)) {
-    return null;
-  }
-  return end.diff(start) === DAY_MS ? 'Open 24 hours' : formatTimes(start, end);
+  return groups.map(({ firstDay, lastDay, rangeLabels }) => ({
+    dayLabel: firstDay.format('ddd') + (lastDay === firstDay ? '' : lastDay.format(' – ddd')),
+    rangeLabels,
+    isCurrent: false,
+  }));
 }
 
-function formatTimes(start: Dayjs, end: Dayjs): string {
-  return `${formatTimeOfDay(start)} – ${formatTimeOfDay(end)}`;
+function spansWholeDay({ start, end }: LocalRange): boolean {
+  return end.diff(start) >= DAY_MS;
+}
+
+/** An overnight range belongs to the day on which it starts. A longer one is split by day. */
+function getPartOnDay(range: LocalRange, day: Dayjs): LocalRange | null {
+  if (!spansWholeDay(range)) {
+    return range.start.isSame(day, 'day') ? range : null;
+  }
+  const nextDay = day.add(1, 'day');
+  const start = range.start.isAfter(day) ? range.start : day;
+  const end = range.end.isBefore(nextDay) ? range.end : nextDay;
+  return start.isBefore(end) ? { ...range, start, end } : null;
+}
+
+function formatDay(ranges: LocalRange[], day: Dayjs): string[] {
+  const rangeLabels = ranges.flatMap(range => getPartOnDay(range, day) ?? []).map(formatRange);
+  return rangeLabels.length > 0 ? rangeLabels : ['Closed'];
+}
+
+function formatRange(range: LocalRange): string {
+  if (spansWholeDay(range)) {
+    return range.isDefinite ? 'Open 24 hours' : 'Hours unclear';
+  }
+  return formatTimeRange(range.start, range.end) + (range.isDefinite ? '' : ' (unclear)');
 }

@@ -1,4 +1,4 @@
-import { createDirectionsUrl } from './directionsUrl';
+import { createMapsSearchUrl, createDirectionsUrl } from './directionsUrl';
 import { arbitraryText, checkProperty } from '../../../__tests__/support/properties';
 import { normalizeLine } from '../text/text';
 
@@ -39,4 +39,14 @@ it('keeps any name and address inside one parameter', () => {
     const expectedQuery = normalizeLine(`${name}, ${address}`);
     expect(Object.fromEntries(url.searchParams)).toEqual({ api: '1', query: expectedQuery });
   });
+});
+
+it.each([
+  ['ios', '26.0', 'https://maps.apple.com/search?query=Mac%20%26%2F%20Co&center=34.07,-118.4'],
+  ['ios', '17.5', 'https://maps.apple.com/?q=Mac%20%26%2F%20Co&sll=34.07,-118.4'],
+  ['android', 36, 'https://www.google.com/maps/search/Mac%20%26%2F%20Co/@34.07,-118.4,17z'],
+])('searches for the name around the coordinates on %s %s', (OS, Version, expectedUrl) => {
+  const destination = { name: 'Mac &/ Co', address: null, latitude: 34.07, longitude: -118.4 };
+
+  expect(createMapsSearchUrl(destination, { OS, Version })).toBe(expectedUrl);
 });

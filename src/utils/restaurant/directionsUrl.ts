@@ -1,5 +1,5 @@
 import type { RestaurantSnapshot } from './restaurantSnapshot';
-import { normalizeLine } from '../text/text';
+import { joinParts, normalizeLine } from '../text/text';
 
 type Destination = Pick<RestaurantSnapshot, 'name' | 'address' | 'latitude' | 'longitude'>;
 
@@ -11,20 +11,40 @@ interface PlatformInfo {
 interface MapsUrlPrefixes {
   directions: string;
   search: string;
+  createNearbySearchUrl: (query: string, center: string) => string;
 }
 
 const GOOGLE_MAPS: MapsUrlPrefixes = {
   directions: 'https://www.google.com/maps/dir/?api=1&destination=',
   search: 'https://www.google.com/maps/search/?api=1&query=',
+  // The `api=1` form has no parameter for the center.
+  createNearbySearchUrl: (query, center) =>
+    `https://www.google.com/maps/search/${query}/@${center},17z`,
 };
 const APPLE_MAPS: MapsUrlPrefixes = {
   directions: 'https://maps.apple.com/directions?destination=',
   search: 'https://maps.apple.com/search?query=',
+  createNearbySearchUrl: (query, center) =>
+    `https://maps.apple.com/search?query=${query}&center=${center}`,
 };
 const APPLE_MAPS_BEFORE_IOS_18_4: MapsUrlPrefixes = {
   directions: 'https://maps.apple.com/?daddr=',
   search: 'https://maps.apple.com/?q=',
+  createNearbySearchUrl: (query, center) => `https://maps.apple.com/?q=${query}&sll=${center}`,
 };
+
+/** Finds the destination's own page in the maps app. Null when `createDirectionsUrl` is. */
+export function createMapsSearchUrl(
+  destination: Destination,
+  platform: PlatformInfo,
+): string | null {
+  const { name, address, latitude, longitude } = destination;
+  if (latitude === null || longitude === null) {
+    return createDirectionsUrl(destination, platform);
+  }
+  const query = encodeURIComponent(normalizeLine(joinParts([name, address], ', ')));
+  return getMapsUrlPrefixes(platform).createNearbySearchUrl(query, `${latitude},${longitude}`);
+}
 
 function getMapsUrlPrefixes(platform: PlatformInfo): MapsUrlPrefixes {
   if (platform.OS !== 'ios') {

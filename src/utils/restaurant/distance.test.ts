@@ -1,5 +1,5 @@
 import { formatDistance, formatRadius } from './distance';
-import { RADIUS_OPTIONS_METERS } from '../search/searchFilters';
+import { RADIUS_OPTIONS_METERS } from '../search/filterDefinitions';
 
 it.each([
   [820, 'mi', '0.5\u00A0mi'],

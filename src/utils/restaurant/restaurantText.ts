@@ -1,6 +1,5 @@
 import type { PriceLevel } from '@noshwheel/contract';
 
-import { describeDistance, type DistanceUnit } from './distance';
 import type { RestaurantSnapshot } from './restaurantSnapshot';
 import { formatReviewCount } from '../text/countText';
 import { joinParts } from '../text/text';
@@ -22,18 +21,17 @@ export function describePrice(priceLevel: PriceLevel): string {
   return PRICE_DESCRIPTIONS[priceLevel];
 }
 
-export function describeRestaurant(restaurant: RestaurantSnapshot, unit: DistanceUnit): string {
+export function describeRestaurant(restaurant: RestaurantSnapshot): string {
   if (restaurant.source === 'custom') {
     return restaurant.categoryTitles.join(', ');
   }
-  const { rating, reviewCount, priceLevel, categoryTitles, searchDistance } = restaurant;
+  const { rating, reviewCount, priceLevel, categoryTitles } = restaurant;
   return joinParts(
     [
       rating !== null && `Rated ${rating} out of 5`,
       reviewCount !== null && formatReviewCount(reviewCount),
       priceLevel !== null && describePrice(priceLevel),
       ...categoryTitles,
-      searchDistance && describeDistance(searchDistance.meters, unit),
     ],
     ', ',
   );

@@ -1,0 +1,61 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { createTestFoundEntry, createTestList, serializeLists } from './fixtures';
+import { device, renderApp, setScenario } from './testApp';
+import {
+  openList,
+  pressButton,
+  pressElement,
+  renderAppWithEntries,
+  spinWheel,
+} from './userActions';
+
+// The fake backend does not list a test entry, so these keep it from responding.
+
+/** Spins two restaurants that differ only in name. */
+export async function spinRestaurants(fields = {}) {
+  device.setOffline(true);
+  await renderAppWithEntries(['A', 'B'].map(name => createTestFoundEntry({ name, ...fields })));
+  await spinWheel();
+}
+
+/** Opens Result for the first of `entries`, which has just been picked. */
+export async function openLastPick(entries) {
+  const lastPick = {
+    entryId: entries[0].id,
+    pickedAt: new Date().toISOString(),
+    isCommitted: false,
+  };
+  const list = { ...createTestList('My list', entries), lastPick };
+  device.storedItems.set('persist:wheel', serializeLists([list]));
+  device.setOffline(true);
+  await renderApp();
+  await pressButton(/^Last pick/);
+}
+
+export async function openEntryDetails(entry) {
+  setScenario('timeout');
+  await openList([entry]);
+  await pressElement(screen.getByTestId('entry-row'));
+}
+
+export function storePlannedTime(plannedTime) {
+  const _persist = { version: 2, rehydrated: true };
+  device.storedItems.set(
+    'persist:spins',
+    JSON.stringify({ spinRecords: [], plannedTime, _persist }),
+  );
+}
+
+/** Returns each row of the week's hours as its day and its times. */
+export function getHoursRows() {
+  return screen.getAllByTestId('hours-row').map(row =>
+    within(row)
+      .getAllByText(/./)
+      .map(text => text.props.children),
+  );
+}
+
+export function queryHiddenElement(testId) {
+  return screen.queryByTestId(testId, { includeHiddenElements: true });
+}
