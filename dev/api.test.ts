@@ -30,6 +30,22 @@ describe('the dev API without a configured source', () => {
     expect(response.headers.has('access-control-allow-origin')).toBe(isAllowed);
   });
 
+  it('allows the preview to post JSON', async () => {
+    const { headers } = await fetch(`${apiUrl}/matches`, {
+      method: 'OPTIONS',
+      headers: {
+        origin: 'http://localhost:8082',
+        'access-control-request-method': 'POST',
+        'access-control-request-headers': 'content-type',
+      },
+    });
+
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'access-control-allow-methods': expect.stringContaining('POST'),
+      'access-control-allow-headers': 'content-type',
+    });
+  });
+
   it('switches the scenario', async () => {
     await putScenario('rateLimited');
 

@@ -16,13 +16,18 @@ export const zipCodeSchema = z
   .regex(/^\d{5}(\s*[-\u2010-\u2015]?\s*\d{4})?$/, 'must be 5 digits')
   .overwrite(zipCode => zipCode.slice(0, 5));
 
-// A query string decodes an unencoded "+" to a space.
-const OPEN_AT_ERROR = 'must be an ISO 8601 date and time, with any "+" encoded as %2B';
+const openAtSchema = z.union(
+  [
+    z.iso.datetime({ offset: true, local: true }),
+    z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+  ],
+  // A query string decodes an unencoded "+" to a space.
+  'must be an ISO 8601 date and time, with any "+" encoded as %2B',
+);
 
 const criteriaShape = {
   ...searchFiltersSchema.shape,
-  openAt: z.iso
-    .datetime({ offset: true, local: true, error: OPEN_AT_ERROR })
+  openAt: openAtSchema
     .optional()
     .describe(
       "An instant, or a date and time without an offset on the center's own clock, from 24 hours " +

@@ -14,15 +14,18 @@ const GRID_EDGE_POINTS = [
 
 const source = new FakeSource();
 
-async function search(criteria, now = FRIDAY_NOON_IN_BOSTON) {
-  return (await source.searchRestaurants(createCatalogCriteria(criteria), { now })).results;
+async function searchResults(criteria, now = FRIDAY_NOON_IN_BOSTON) {
+  return (
+    await source.searchRestaurants(createCatalogCriteria({ ...criteria, openAt: now }), { now })
+  ).results;
 }
 
-const searchIds = async criteria => (await search(criteria)).map(result => result.providerId);
+const searchIds = async criteria =>
+  (await searchResults(criteria)).map(result => result.providerId);
 
 describe('FakeSource', () => {
   it('returns the same records for a repeated query', async () => {
-    expect(await search()).toEqual(await search());
+    expect(await searchResults()).toEqual(await searchResults());
   });
 
   it('returns different records in a different area', async () => {
@@ -43,9 +46,9 @@ describe('FakeSource', () => {
   it.each(GRID_EDGE_POINTS)(
     'finds near %j the same records with a small radius as with a large one',
     async center => {
-      const wideResults = await search({ center, radiusMeters: 16_090, limit: 200 });
+      const wideResults = await searchResults({ center, radiusMeters: 16_090, limit: 200 });
 
-      const results = await search({ center, radiusMeters: 4_000, limit: 200 });
+      const results = await searchResults({ center, radiusMeters: 4_000, limit: 200 });
 
       expect(results).toEqual(wideResults.filter(result => result.distanceMeters <= 4_000));
     },
@@ -59,7 +62,7 @@ describe('FakeSource', () => {
       }),
       fc.date({ min: new Date('2027-01-04'), max: new Date('2027-01-11'), noInvalidDate: true }),
       async (center, now) => {
-        const results = await search({ center, limit: Infinity }, now);
+        const results = await searchResults({ center, limit: Infinity }, now);
 
         const pizzerias = results.filter(result => result.categoryAliases.includes('pizza'));
         expect(new Set(results.flatMap(result => result.categoryAliases))).toEqual(
@@ -73,31 +76,48 @@ describe('FakeSource', () => {
   });
 
   it.each([true, false])('applies includeUnknownHours=%s', async includeUnknownHours => {
-    const results = await search({ includeUnknownHours, limit: 200 });
+    const results = await searchResults({ includeUnknownHours, limit: 200 });
 
     expect(results.some(result => result.openIntervals === null)).toBe(includeUnknownHours);
   });
 
-  it.each(['rating', 'priceLevel', 'phone'])('has records without a %s', async field => {
-    expect(await search({ limit: 200 })).toContainEqual(expect.objectContaining({ [field]: null }));
+  it.each(['rating', 'priceLevel', 'phone', 'websiteUrl', 'menuUrl'])(
+    'has records without a %s',
+    async field => {
+      expect(await searchResults({ limit: 200 })).toContainEqual(
+        expect.objectContaining({ [field]: null }),
+      );
+    },
+  );
+
+  it.each([
+    ['a brand', { brand: expect.any(String) }],
+    ['two kinds', { kinds: ['meal', 'dessert'] }],
+    ['a feature', { features: expect.arrayContaining(['takeout']) }],
+    ['a menu', { menuUrl: expect.any(String) }],
+    ['an HTTP website', { websiteUrl: expect.stringMatching(/^http:/) }],
+  ])('has a record with %s', async (_case, fields) => {
+    expect(await searchResults({ limit: 200 })).toContainEqual(expect.objectContaining(fields));
   });
 
   it('reports a record as closed at its closing time', async () => {
-    const { providerId, openIntervals } = (await search()).find(
+    const { providerId, openIntervals } = (await searchResults()).find(
       result => result.openIntervals.length > 1,
     );
 
-    const restaurant = await source.getRestaurant(providerId, {
+    const { results } = await source.getRestaurants([providerId], {
       now: new Date(openIntervals[0].closesAt),
     });
 
-    expect(restaurant.isClosed).toBe(true);
+    expect(results).toMatchObject([{ isClosed: true }]);
   });
 
   it.each(['sample-4500-0-0', 'sample-0-4-0', 'sample-0-0-999'])(
     'does not list %s, which is outside the grid',
     async providerId => {
-      expect(await source.getRestaurant(providerId, { now: FRIDAY_NOON_IN_BOSTON })).toBeNull();
+      const response = await source.getRestaurants([providerId], { now: FRIDAY_NOON_IN_BOSTON });
+
+      expect(response.unlistedIds).toEqual([providerId]);
     },
   );
 });

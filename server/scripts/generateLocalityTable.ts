@@ -36,37 +36,32 @@ function convertCity(
   };
 }
 
-const olderLocalities = olderCities
+const olderRecords = olderCities
   .filter(city => COUNTRY_CODES.includes(city.country))
   .map(city => ({
-    ...convertCity(city, city.adminCode, city.loc.coordinates),
+    locality: convertCity(city, city.adminCode, city.loc.coordinates),
     population: city.population,
   }));
 
-/** A renamed locality keeps its center. Returns 0 for one that only the newer version has. */
-function findPopulation(locality: Locality): number {
-  const olderLocality = olderLocalities.find(
-    candidate =>
-      candidate.state === locality.state &&
-      calculateDistanceMeters(candidate, locality) <=
-        (candidate.name === locality.name ? MAX_CENTER_SHIFT_METERS : 1),
+/** A renamed locality keeps its center. */
+function isSameLocality(first: Locality, second: Locality): boolean {
+  return (
+    (first.latitude === second.latitude || first.name === second.name) &&
+    first.state === second.state &&
+    calculateDistanceMeters(first, second) <= MAX_CENTER_SHIFT_METERS
   );
-  return olderLocality?.population ?? 0;
+}
+
+/** Returns 0 for a locality that only the newer version has. */
+function findPopulation(locality: Locality): number {
+  return olderRecords.find(record => isSameLocality(record.locality, locality))?.population ?? 0;
 }
 
 const localities = newerCities
   .filter(city => COUNTRY_CODES.includes(city.country) && !city.name.includes('(historical)'))
   .map(city => convertCity(city, city.admin1, [city.lng, city.lat]))
   .map(locality => ({ ...locality, population: findPopulation(locality) }))
-  .sort((first, second) => second.population - first.population)
-  // A user could not tell two with the same name and state apart, so only the largest stays.
-  .filter(
-    (locality, _index, sortedLocalities) =>
-      locality ===
-      sortedLocalities.find(
-        ({ name, state }) => name === locality.name && state === locality.state,
-      ),
-  );
+  .sort((first, second) => second.population - first.population);
 
 const states = divisions
   .filter(({ code }) => code.startsWith('US.'))

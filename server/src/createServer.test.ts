@@ -79,7 +79,7 @@ describe('response headers', () => {
 
   it('compresses a large body for a client that accepts gzip', async () => {
     const restaurant = { name: 'a'.repeat(2_000) };
-    source.getRestaurant.mockResolvedValue(restaurant);
+    source.getRestaurants.mockResolvedValue({ results: [restaurant], unlistedIds: [] });
 
     const response = await api.getPlace('id', { headers: { 'accept-encoding': 'br, gzip' } });
 

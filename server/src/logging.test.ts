@@ -20,6 +20,10 @@ describe('logging', () => {
     ['/search?mode=zip&zip=02108', '/search', 200],
     ['/search?mode=zip&zip=00000', '/search', 404],
     ['/place/osm-node-123', '/place/:providerId', 404],
+    ['/places?providerIds=osm-node-123', '/places', 200],
+    ['/suggestions?name=Tatte&latitude=42.357&longitude=-71.068', '/suggestions', 200],
+    ['/suggestions?name=Tatte%00', '/suggestions', 400],
+    ['/localities?name=Boston', '/localities', 200],
     ['/unknown?zip=02108', undefined, 404],
   ])('logs only the route, status and duration of %s', async (url, route, statusCode) => {
     await api.server.inject({ url, remoteAddress: '192.0.2.1' });
@@ -64,9 +68,19 @@ describe('logging', () => {
     });
   });
 
+  it('omits a name that an unexpected error quotes in the form of a stack frame', async () => {
+    const name = 'Lunch\n    at Tatte';
+    source.matchRestaurants.mockRejectedValue(new Error(`invalid name ${name}`));
+
+    await api.postMatches([{ name }]);
+
+    expect(getLogEntries()[0].msg).toBe('unexpected error');
+    expect(api.logLines.join()).not.toContain('Tatte');
+  });
+
   it('omits the message and properties of an unexpected error', async () => {
     const error = Object.assign(new Error('invalid id osm-node-123'), { detail: 'osm-node-123' });
-    source.getRestaurant.mockRejectedValue(error);
+    source.getRestaurants.mockRejectedValue(error);
 
     await api.getPlace('osm-node-123');
 

@@ -30,14 +30,14 @@ class RequestLogController extends LogController {
   }
 }
 
-/** Omits the client address, and the URL, which holds coordinates, a zip code or a providerId. */
+/** Omits the client address, and the URL, which holds a position, a name or a providerId. */
 function serializeRequest(request: FastifyRequest): { method: string; route?: string } {
   return { method: request.method, route: request.routeOptions.url };
 }
 
 /** Omits the message, in which a driver or a parser can quote request values. */
 function serializeError(error: FastifyError): { type: string; message: string; stack: string } {
-  const stackFrames = error.stack?.match(/^ {4}at .*$/gm) ?? [];
+  const stackFrames = error.stack?.replace(error.message, '').match(/^ {4}at .*$/gm) ?? [];
   return { type: error.name, message: error.code ?? 'redacted', stack: stackFrames.join('\n') };
 }
 

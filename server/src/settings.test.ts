@@ -6,6 +6,8 @@ describe('parseSettings', () => {
       host: '127.0.0.1',
       port: 3000,
       yelpApiUrl: 'https://api.yelp.com',
+      yelpCallsPerSecond: 5,
+      yelpDailyCallsPerClient: 500,
     });
   });
 
@@ -14,6 +16,8 @@ describe('parseSettings', () => {
       DATABASE_URL: 'postgres://app@127.0.0.1/noshwheel',
       YELP_API_KEY: 'key',
       YELP_API_URL: 'http://127.0.0.1:4000',
+      YELP_CALLS_PER_SECOND: '20',
+      YELP_DAILY_CALLS_PER_CLIENT: '100',
       HOST: '0.0.0.0',
       PORT: '8080',
       TRUST_PROXY: '10.0.0.0/8, ::1',
@@ -24,6 +28,8 @@ describe('parseSettings', () => {
       databaseUrl: 'postgres://app@127.0.0.1/noshwheel',
       yelpApiKey: 'key',
       yelpApiUrl: 'http://127.0.0.1:4000',
+      yelpCallsPerSecond: 20,
+      yelpDailyCallsPerClient: 100,
       host: '0.0.0.0',
       port: 8080,
       trustedProxies: ['10.0.0.0/8', '::1'],
@@ -42,6 +48,12 @@ describe('parseSettings', () => {
       'postgres://app:p/w@127.0.0.1/db',
       'must be a valid URL, with a percent-encoded password',
     ],
+    [
+      'DATABASE_URL',
+      'postgres://127.0.0.1/db?sslrootcert=missing.pem',
+      'names an sslrootcert file that cannot be read (ENOENT)',
+    ],
+    ['YELP_DAILY_CALLS_PER_CLIENT', '0', 'must be >= 1'],
     ['TRUST_PROXY', '0.0.0.0/0', 'must not contain a /0 range'],
     ['YELP_API_KEY', 'Bearer key', 'must be ASCII without whitespace'],
     ['YELP_API_URL', 'localhost', 'must be an http:// or https:// origin'],

@@ -13,7 +13,7 @@ export interface FakeYelpResponse {
 
 export interface FakeYelp {
   url: string;
-  /** A search pages through these in order, whatever its radius, categories and open_now. */
+  /** A search pages through these in order, whatever its radius, categories and open_at. */
   businesses: YelpBusiness[];
   requestUrls: URL[];
   /** Runs before each response, and replaces it by returning one. */
@@ -27,6 +27,11 @@ export function createYelpError(
   fields: object = {},
 ): FakeYelpResponse {
   return { status, body: { error: { code, description: 'Description from Yelp', ...fields } } };
+}
+
+/** Looser than any rule of the server, as Yelp's own matching is. */
+function matchesTerm({ name }: YelpBusiness, term: string): boolean {
+  return term.split(' ').some(word => String(name).toLowerCase().includes(word.slice(0, 4)));
 }
 
 function searchBusinesses(businesses: YelpBusiness[], query: URLSearchParams): FakeYelpResponse {
@@ -46,10 +51,11 @@ function searchBusinesses(businesses: YelpBusiness[], query: URLSearchParams): F
     return createYelpError(400, 'VALIDATION_ERROR');
   }
 
-  const batch = businesses
+  const matches = businesses.filter(business => matchesTerm(business, query.get('term') ?? ''));
+  const batch = matches
     .slice(offset, offset + limit)
     .map(business => ({ ...business, special_hours: undefined }));
-  return { status: 200, body: { businesses: batch, total: businesses.length } };
+  return { status: 200, body: { businesses: batch, total: matches.length } };
 }
 
 function getBusiness(businesses: YelpBusiness[], path: string): FakeYelpResponse {

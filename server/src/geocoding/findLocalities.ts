@@ -14,9 +14,8 @@ function hasPrefix(keys: string[], prefixes: string[]): boolean {
   return keys.some(key => prefixes.some(prefix => key.startsWith(prefix)));
 }
 
-function findByName(nameWords: string[]): LocalityRow[] {
-  const queryKeys = createQueryKeys(nameWords);
-  return getLocalityRows().filter(row => hasPrefix(row.nameKeys, queryKeys));
+function hasKey(keys: string[], queryKeys: string[]): boolean {
+  return keys.some(key => queryKeys.includes(key));
 }
 
 /** `areaWords` begin a state, such as "me" or "maine", or a large city, such as "boston ma". */
@@ -24,10 +23,7 @@ function selectInArea(rows: LocalityRow[], areaWords: string[]): LocalityRow[] {
   const queryKeys = createQueryKeys(areaWords);
   const cities = getLocalityRows()
     .slice(0, LARGE_CITY_COUNT)
-    .filter(({ nameKeys: [nameKey], stateKeys }) => {
-      const qualifiedKeys = stateKeys.map(stateKey => nameKey + stateKey);
-      return hasPrefix(qualifiedKeys, queryKeys);
-    });
+    .filter(city => hasPrefix(city.qualifiedKeys, queryKeys));
 
   return rows.filter(
     ({ locality, stateKeys }) =>
@@ -36,25 +32,47 @@ function selectInArea(rows: LocalityRow[], areaWords: string[]): LocalityRow[] {
   );
 }
 
-/** Keeps the order. Larger localities whose names only begin alike do not displace a whole name. */
-function limitRows(rows: LocalityRow[], nameWords: string[]): LocalityRow[] {
+function findByNameAndArea(nameWords: string[], areaWords: string[]): LocalityRow[] {
   const queryKeys = createQueryKeys(nameWords);
-  const exactRows = rows.filter(row => row.nameKeys.some(key => queryKeys.includes(key)));
+  const namedRows = getLocalityRows().filter(row => hasPrefix(row.nameKeys, queryKeys));
+  const rows = selectInArea(namedRows, areaWords);
+
+  // Larger localities whose names only begin alike must not push a whole name past the limit.
+  const exactRows = rows.filter(row => hasKey(row.nameKeys, queryKeys));
   const keptRows = [...new Set([...exactRows, ...rows])].slice(0, MAX_LOCALITY_COUNT);
   return rows.filter(row => keptRows.includes(row));
 }
 
-/** `query` is the beginning of a name, and optionally its area. Larger localities come first. */
+/** Reads as many words as possible as the name, and the rest as its area. */
+function findByWords(words: string[]): LocalityRow[] {
+  for (let nameLength = words.length; nameLength > 0; nameLength -= 1) {
+    const rows = findByNameAndArea(words.slice(0, nameLength), words.slice(nameLength));
+    if (rows.length > 0) {
+      return rows;
+    }
+  }
+  return [];
+}
+
+/** A user could not tell two with the same name and state apart. */
+function isFirstOfItsName(locality: Locality, index: number, localities: Locality[]): boolean {
+  return (
+    index ===
+    localities.findIndex(({ name, state }) => name === locality.name && state === locality.state)
+  );
+}
+
+/**
+ * `query` is the beginning of a name, and optionally its area. A whole name with its state comes
+ * first, so that "lincoln pa" is not only Lincoln Park. The rest are largest first.
+ */
 export function findLocalities(query: string): Locality[] {
   const words = splitWords(query.replace(ADDRESS_SUFFIX_PATTERN, ''));
+  const queryKeys = createQueryKeys(words);
+  const exactRows = getLocalityRows().filter(row => hasKey(row.qualifiedKeys, queryKeys));
 
-  // Any word can be the first of the area: "lincoln pa" is Lincoln Park, or else Lincoln, PA.
-  const rows: LocalityRow[] = [];
-  for (let nameLength = words.length; nameLength > 0; nameLength -= 1) {
-    const nameWords = words.slice(0, nameLength);
-    rows.push(
-      ...limitRows(selectInArea(findByName(nameWords), words.slice(nameLength)), nameWords),
-    );
-  }
-  return [...new Set(rows)].slice(0, MAX_LOCALITY_COUNT).map(row => row.locality);
+  return [...exactRows, ...findByWords(words)]
+    .map(row => row.locality)
+    .filter(isFirstOfItsName)
+    .slice(0, MAX_LOCALITY_COUNT);
 }

@@ -17,7 +17,7 @@ const WORDS_BY_ABBREVIATION = new Map([
 
 const KEYS_BY_NICKNAME = new Map([
   ['abq', 'albuquerque'],
-  ['dc', 'washington'],
+  ['dc', 'washingtondc'],
   ['kc', 'kansascity'],
   ['la', 'losangeles'],
   ['nola', 'neworleans'],

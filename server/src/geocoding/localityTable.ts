@@ -9,6 +9,8 @@ export interface LocalityRow {
   nameKeys: string[];
   /** The state's postal code and its name. */
   stateKeys: string[];
+  /** The name followed by the state. */
+  qualifiedKeys: string[];
 }
 
 let localityRows: LocalityRow[] | undefined;
@@ -19,11 +21,16 @@ function createKeys(names: string[]): string[] {
 
 function readLocalityRows(): LocalityRow[] {
   const keysByState = new Map(readTable('states').map(row => [row[0], createKeys(row)]));
-  return readTable('localities').map(([name = '', state = '', latitude, longitude]) => ({
-    locality: { name, state, latitude: Number(latitude), longitude: Number(longitude) },
-    nameKeys: createKeys([name, ...name.split('/')]),
-    stateKeys: keysByState.get(state) ?? [],
-  }));
+  return readTable('localities').map(([name = '', state = '', latitude, longitude]) => {
+    const nameKeys = createKeys([name, ...name.split('/')]);
+    const stateKeys = keysByState.get(state) ?? [];
+    return {
+      locality: { name, state, latitude: Number(latitude), longitude: Number(longitude) },
+      nameKeys,
+      stateKeys,
+      qualifiedKeys: stateKeys.map(stateKey => `${nameKeys[0]}${stateKey}`),
+    };
+  });
 }
 
 /** Returns every locality, largest first. Reads the table on first use. */

@@ -15,7 +15,11 @@ describe('GET /search', () => {
   it('passes the parsed criteria, the time and the client to the source', async () => {
     await api.getSearchPage({
       categories: 'pizza,thai',
+      kinds: 'meal',
       priceLevels: '1,2',
+      minRating: 4,
+      excludeChains: true,
+      openAt: '2027-01-09T19:00',
       radiusMeters: 1609,
       offset: 20,
       limit: 10,
@@ -26,7 +30,11 @@ describe('GET /search', () => {
       {
         center: BOSTON,
         categories: ['pizza', 'thai'],
+        kinds: ['meal'],
         priceLevels: [1, 2],
+        minRating: 4,
+        excludeChains: true,
+        openAt: new Date('2027-01-09T19:00:00-05:00'),
         radiusMeters: 1609,
         offset: 20,
         limit: 10,
@@ -70,7 +78,7 @@ describe('GET /search', () => {
     [{ mode: 'zip', zip: '9021' }, 'zip must be 5 digits, received 9021'],
     [{ latitude: 91 }, 'latitude must be <= 90, received 91'],
     [{ latitude: '' }, 'latitude must be of type number, received an empty value'],
-    [{ latitude: [1, 2] }, 'latitude must be of type number, received 1,2'],
+    [{ latitude: [1, 2] }, 'latitude must be of type number, received 2 items'],
     [{ longitude: -181 }, 'longitude must be >= -180, received -181'],
     [{ radiusMeters: 0 }, 'radiusMeters must be >= 1, received 0'],
     [{ radiusMeters: 50000 }, 'radiusMeters must be <= 40000, received 50000'],
@@ -79,6 +87,9 @@ describe('GET /search', () => {
     [{ offset: 190 }, 'offset + limit must be <= 200, received 210'],
     [{ limit: 21 }, 'limit must be <= 20, received 21'],
     [{ priceLevels: '1,5' }, 'priceLevels must be one of 1, 2, 3, 4, received 1,5'],
+    [{ kinds: 'bar' }, 'kinds must be one of meal, coffee, dessert, received bar'],
+    [{ minRating: 6 }, 'minRating must be <= 5, received 6'],
+    [{ excludeChains: 1 }, 'excludeChains must be of type boolean, received 1'],
     [{ categories: 'tapas' }, expect.stringMatching(/^categories must be one of asian, .*tapas$/)],
     [{ includeUnknownHours: 'yes' }, 'includeUnknownHours must be of type boolean, received yes'],
     [{ offset: -1, limit: 0 }, 'offset must be >= 0, received -1; limit must be >= 1, received 0'],
@@ -91,9 +102,11 @@ describe('GET /search', () => {
 
   it.each([
     ['priceLevels', '1'],
+    ['minRating', '4'],
+    ['excludeChains', 'true'],
     ['includeUnknownHours', 'true'],
   ])('returns 400 unsupported_filter when the source lacks %s', async (filter, value) => {
-    source.info.supportedFilters = [];
+    source.supportedFilters = [];
 
     const response = await api.getSearchPage({ [filter]: value });
 
@@ -105,10 +118,32 @@ describe('GET /search', () => {
   });
 
   it('accepts an unsupported filter that is off', async () => {
-    source.info.supportedFilters = [];
+    source.supportedFilters = [];
 
     const response = await api.getSearchPage({ priceLevels: '', includeUnknownHours: false });
 
     expect(response.statusCode).toBe(200);
+  });
+});
+
+describe.each([
+  ['/search', () => api.getSearchPage()],
+  ['/candidates', () => api.getCandidates()],
+])('isAreaCovered of %s', (_route, sendRequest) => {
+  it.each([true, false])(
+    'is %s for an empty result when the source says so',
+    async isAreaCovered => {
+      source.isAreaCovered.mockResolvedValue(isAreaCovered);
+
+      expect((await sendRequest()).json().isAreaCovered).toBe(isAreaCovered);
+    },
+  );
+
+  it('costs no query when there are results', async () => {
+    source.searchRestaurants.mockResolvedValue({ results: [{}], hasMore: false });
+    source.findCandidates.mockResolvedValue([{}]);
+
+    expect((await sendRequest()).json().isAreaCovered).toBe(true);
+    expect(source.isAreaCovered).not.toHaveBeenCalled();
   });
 });

@@ -1,23 +1,23 @@
 import { createConfiguredSource } from './createConfiguredSource';
+import { parseSettings } from '../settings';
 
 // Neither source connects before its first request.
-const CATALOG_SETTINGS = { databaseUrl: 'postgres://127.0.0.1/unused' };
-const YELP_SETTINGS = { yelpApiKey: 'key', yelpApiUrl: 'http://127.0.0.1' };
+const DATABASE_URL = 'postgres://127.0.0.1/unused';
 
 describe('createConfiguredSource', () => {
-  it('selects the catalog when only databaseUrl is set', () => {
-    expect(createConfiguredSource(CATALOG_SETTINGS).info.attributionText).toContain(
-      'OpenStreetMap',
-    );
+  it('selects the catalog when only DATABASE_URL is set', () => {
+    const source = createConfiguredSource(parseSettings({ DATABASE_URL }));
+
+    expect(source.supportedFilters).toContain('includeUnknownHours');
   });
 
-  it('prefers Yelp when both sources are configured', () => {
-    const source = createConfiguredSource({ ...CATALOG_SETTINGS, ...YELP_SETTINGS });
+  it('prefers Yelp when both sources are configured', async () => {
+    const source = createConfiguredSource(parseSettings({ DATABASE_URL, YELP_API_KEY: 'key' }));
 
-    expect(source.info.attributionText).toContain('Yelp');
+    expect((await source.getAttribution()).attributionText).toContain('Yelp');
   });
 
   it('returns null when neither source is configured', () => {
-    expect(createConfiguredSource({})).toBeNull();
+    expect(createConfiguredSource(parseSettings({}))).toBeNull();
   });
 });

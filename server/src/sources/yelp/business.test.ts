@@ -19,6 +19,9 @@ describe('parseBusiness', () => {
       name: 'Slice House',
       categoryTitles: ['Pizza'],
       categoryAliases: ['pizza'],
+      kinds: ['meal'],
+      brand: null,
+      features: [],
       rating: 4.3,
       reviewCount: 210,
       priceLevel: 2,
@@ -27,7 +30,10 @@ describe('parseBusiness', () => {
       address: '1 Main St, Boston, MA 02108',
       phone: '+16175550100',
       providerUrl: business.url,
+      websiteUrl: null,
+      menuUrl: null,
       imageUrl: 'https://example.com/photo/l.jpg',
+      isUnconfirmed: false,
       timeZone: 'America/Los_Angeles',
       schedule: expect.objectContaining({ datedPeriod: null }),
     });
@@ -39,6 +45,10 @@ describe('parseBusiness', () => {
     [{ price: '$$$$$' }, { priceLevel: null }],
     [{ phone: '' }, { phone: null }],
     [{ image_url: '' }, { imageUrl: null }],
+    [{ attributes: { menu_url: 'http://example.com' } }, { menuUrl: 'http://example.com' }],
+    [{ attributes: { menu_url: 'tel:5550100' } }, { menuUrl: null }],
+    [{ transactions: ['delivery', 'pickup'] }, { features: ['takeout'] }],
+    [{ categories: [{ alias: 'halal', title: 'Halal' }] }, { features: ['halalOptions'] }],
     [{ rating: 7 }, { rating: null }],
     [{ review_count: undefined }, { reviewCount: null }],
     [{ location: null }, { address: null }],
@@ -65,6 +75,21 @@ describe('parseBusiness', () => {
     const business = createYelpBusiness({ categories: [{ alias, title: 'Title' }] });
 
     expect(parseBusiness(business).categoryAliases).toEqual(expectedAliases);
+  });
+
+  it.each([
+    [['diners'], ['meal']],
+    [['donuts'], ['coffee', 'dessert']],
+    [
+      ['coffee', 'sandwiches'],
+      ['meal', 'coffee'],
+    ],
+    [['coffee', 'convenience'], ['coffee']],
+    [[], ['meal']],
+  ])('gives a business in the Yelp categories %j the kinds %j', (aliases, expectedKinds) => {
+    const categories = aliases.map(alias => ({ alias, title: 'Title' }));
+
+    expect(parseBusiness(createYelpBusiness({ categories })).kinds).toEqual(expectedKinds);
   });
 
   it.each([

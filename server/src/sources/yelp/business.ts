@@ -15,7 +15,7 @@ import { findTimeZone } from '../../openingHours/findTimeZone';
 import { createWeeklySchedule } from '../../openingHours/schedule';
 import type { Listing } from '../listing';
 
-const PERMANENTLY_CLOSED_SCHEDULE = createWeeklySchedule(() => []);
+const CLOSED_SCHEDULE = createWeeklySchedule(() => []);
 
 const textSchema = z.string().trim().min(1);
 
@@ -47,7 +47,14 @@ const businessSchema = z.object({
     [],
   ),
   transactions: createLenientArraySchema(textSchema).catch([]),
-  attributes: z.object({ menu_url: webUrlSchema }).nullable().catch(null),
+  attributes: z
+    .object({
+      menu_url: webUrlSchema.nullable().catch(null),
+      // A Unix time during a temporary closure, and otherwise null.
+      business_temp_closed: z.number().nullable().catch(null),
+    })
+    .nullable()
+    .catch(null),
   // The search endpoint sends business_hours, and the details endpoint the other two.
   business_hours: weeklyHoursSchema,
   hours: weeklyHoursSchema,
@@ -82,8 +89,9 @@ export function parseBusiness(value: unknown): Listing | null {
     imageUrl: business.image_url,
     isUnconfirmed: false,
     timeZone: findTimeZone(business.coordinates),
-    schedule: business.is_closed
-      ? PERMANENTLY_CLOSED_SCHEDULE
-      : createSchedule([...business.business_hours, ...business.hours], business.special_hours),
+    schedule:
+      business.is_closed || business.attributes?.business_temp_closed
+        ? CLOSED_SCHEDULE
+        : createSchedule([...business.business_hours, ...business.hours], business.special_hours),
   };
 }

@@ -10,6 +10,7 @@ let api;
 
 beforeEach(async () => {
   api = await startYelpTestApi();
+  api.yelp.businesses = [createYelpBusiness({}, 0)];
 });
 afterEach(() => api.close());
 
@@ -59,7 +60,15 @@ describe('the number of Yelp calls', () => {
     expect(api.yelp.requestUrls).toHaveLength(2);
   });
 
-  it.each(['/health', '/source'])('is 0 for %s', async url => {
+  it('is 1 for /candidates, even when few of the nearest 50 qualify', async () => {
+    api.yelp.businesses = createYelpBusinesses(200, index => ({ is_closed: index > 0 }));
+
+    await api.getCandidates();
+
+    expect(api.yelp.requestUrls).toHaveLength(1);
+  });
+
+  it.each(['/health', '/source', '/localities?name=Boston'])('is 0 for %s', async url => {
     await api.server.inject(url);
 
     expect(api.yelp.requestUrls).toHaveLength(0);
@@ -73,23 +82,26 @@ describe('the Yelp cache', () => {
   ])(
     'at %s, has made %d calls for a search first made at 12:00',
     async (time, expectedCallCount) => {
-      await api.getSearchPage();
+      const { openAt } = (await api.getSearchPage()).json();
       api.setNow(`2027-01-08T${time}-05:00`);
 
-      await api.getSearchPage();
+      await api.getSearchPage({ openAt });
 
       expect(api.yelp.requestUrls).toHaveLength(expectedCallCount);
     },
   );
 
   it('does not serve a business that closed while cached', async () => {
-    api.yelp.businesses = [createYelpBusiness({ business_hours: createYelpHours('0800', '1202') })];
+    api.yelp.businesses = [
+      createYelpBusiness({ business_hours: createYelpHours('0800', '1202') }),
+      createYelpBusiness({ name: 'Still open' }),
+    ];
     await api.getSearchPage();
     api.setNow('2027-01-08T12:02:00-05:00');
 
     const response = await api.getSearchPage();
 
-    expect(response.json().results).toEqual([]);
+    expect(response.json().results).toMatchObject([{ name: 'Still open' }]);
     expect(api.yelp.requestUrls).toHaveLength(1);
   });
 

@@ -28,8 +28,11 @@ describe('GET /place over Yelp', () => {
     expect(restaurant.isClosed).toBe(true);
   });
 
-  it('returns a permanently closed business with no openIntervals', async () => {
-    expect(await getRestaurant({ is_closed: true })).toMatchObject({
+  it.each([
+    ['permanently', { is_closed: true }],
+    ['temporarily', { attributes: { business_temp_closed: 1_801_458_000 } }],
+  ])('returns a %s closed business with no openIntervals', async (_case, overrides) => {
+    expect(await getRestaurant(overrides)).toMatchObject({
       isClosed: true,
       openIntervals: [],
     });
@@ -92,5 +95,42 @@ describe('GET /place over Yelp', () => {
 
     expect(response.statusCode).toBe(404);
     expect(api.yelp.requestUrls).toEqual([]);
+  });
+});
+
+describe('a holiday closure that only the details of a business list', () => {
+  const HOURS = { business_hours: createYelpHours('1100', '2200') };
+
+  beforeEach(() =>
+    getRestaurant({ ...HOURS, special_hours: [{ date: '2027-01-11', is_closed: true }] }),
+  );
+
+  async function searchOpenDates() {
+    const [{ openIntervals }] = (await api.getSearchPage()).json().results;
+    return openIntervals.map(({ opensAt }) => opensAt.slice(0, 10));
+  }
+
+  it('stays in the hours of a later search result', async () => {
+    api.setNow('2027-01-08T18:00:00-05:00');
+
+    expect(await searchOpenDates()).not.toContain('2027-01-11');
+  });
+
+  it('keeps the business out of the candidates for that day', async () => {
+    expect((await api.getCandidates({ openAt: '2027-01-11T12:00' })).json().results).toEqual([]);
+  });
+
+  it('ends when newer details no longer list it', async () => {
+    api.setNow('2027-01-08T18:00:00-05:00');
+
+    await getRestaurant(HOURS);
+
+    expect(await searchOpenDates()).toContain('2027-01-11');
+  });
+
+  it("is not stored beyond the 24 hours of Yelp's terms", async () => {
+    api.setNow('2027-01-09T12:01:00-05:00');
+
+    expect(await searchOpenDates()).toContain('2027-01-11');
   });
 });

@@ -1,10 +1,7 @@
 import { CATEGORY_ALIASES } from '@noshwheel/contract';
 
-import {
-  createYelpBusiness,
-  createYelpBusinesses,
-  createYelpHours,
-} from '../../../test/yelpFixtures';
+import { FRIDAY_NOON_IN_BOSTON } from '../../../test/testApi';
+import { createYelpBusiness, createYelpHours } from '../../../test/yelpFixtures';
 import { startYelpTestApi } from '../../../test/yelpTestApi';
 
 let api;
@@ -15,8 +12,6 @@ beforeEach(async () => {
 afterEach(() => api.close());
 
 const searchResults = async query => (await api.getSearchPage(query)).json().results;
-const searchAllIds = async () =>
-  (await api.searchAllPages()).flatMap(page => page.results.map(result => result.providerId));
 
 async function getYelpQuery(query) {
   await api.getSearchPage(query);
@@ -30,7 +25,7 @@ describe('the Yelp search request', () => {
       longitude: '-71.0684',
       radius: '1609',
       categories: 'restaurants,desserts',
-      open_now: 'true',
+      open_at: String(FRIDAY_NOON_IN_BOSTON.getTime() / 1000),
       sort_by: 'distance',
       offset: '0',
       limit: '50',
@@ -42,6 +37,17 @@ describe('the Yelp search request', () => {
     ['thai,asian', 'asianfusion,chinese,japanese,korean,panasian,sushi,thai,vietnamese'],
   ])('converts categories %s to %s', async (categories, expectedAliases) => {
     expect((await getYelpQuery({ categories })).categories).toBe(expectedAliases);
+  });
+
+  it.each([
+    ['meal', 'restaurants'],
+    ['coffee', 'bubbletea,cafes,coffee,donuts'],
+  ])('converts kinds %s to the categories %s', async (kinds, expectedAliases) => {
+    expect((await getYelpQuery({ kinds })).categories).toBe(expectedAliases);
+  });
+
+  it('omits open_at for a time over a day ahead', async () => {
+    expect(await getYelpQuery({ openAt: '2027-01-12T12:00' })).not.toHaveProperty('open_at');
   });
 
   it('is valid with every category selected', async () => {
@@ -95,6 +101,24 @@ describe('Yelp search results', () => {
     expect(await searchResults()).toMatchObject([{ isClosed: false, openIntervals: null }]);
   });
 
+  it('omits a business without hours at a time that Yelp was not asked about', async () => {
+    api.yelp.businesses = [createYelpBusiness({ business_hours: undefined })];
+
+    expect(await searchResults({ openAt: '2027-01-12T12:00' })).toEqual([]);
+  });
+
+  it('does not offer a business without hours as a candidate', async () => {
+    api.yelp.businesses = [createYelpBusiness({ business_hours: undefined })];
+
+    expect((await api.getCandidates()).json().results).toEqual([]);
+  });
+
+  it('keeps only the businesses with at least minRating', async () => {
+    api.yelp.businesses = [3.9, 4, null].map(rating => createYelpBusiness({ rating }));
+
+    expect(await searchResults({ minRating: 4 })).toMatchObject([{ rating: 4 }]);
+  });
+
   it('keeps a business without a price under a price filter', async () => {
     api.yelp.businesses = [createYelpBusiness({ price: undefined })];
 
@@ -109,72 +133,4 @@ describe('Yelp search results', () => {
 
     expect(await searchResults()).toMatchObject([{ name: 'Slice House' }]);
   });
-});
-
-describe('Yelp paging', () => {
-  it('fills a page from several batches', async () => {
-    api.yelp.businesses = createYelpBusinesses(150, index => ({ is_closed: index % 5 !== 0 }));
-
-    expect(await searchResults()).toHaveLength(20);
-  });
-
-  it('sets hasMore to false on a full last page', async () => {
-    api.yelp.businesses = createYelpBusinesses(20);
-
-    expect((await api.getSearchPage()).json().hasMore).toBe(false);
-  });
-
-  it('serves once a business that two batches contain', async () => {
-    const businesses = createYelpBusinesses(60);
-    api.yelp.businesses = [...businesses, businesses[0]];
-
-    expect(await searchAllIds()).toEqual(businesses.map(business => business.id));
-  });
-
-  it('serves each business once when a later batch holds nearer ones', async () => {
-    api.yelp.businesses = createYelpBusinesses(120).reverse();
-
-    const expectedIds = api.yelp.businesses.map(business => business.id);
-    expect((await searchAllIds()).sort()).toEqual(expectedIds.sort());
-  });
-
-  it("stops at Yelp's limit of 240 businesses", async () => {
-    api.yelp.businesses = createYelpBusinesses(300, index => ({ is_closed: index % 2 === 0 }));
-
-    expect(await searchAllIds()).toHaveLength(120);
-  });
-
-  it.each([
-    ['total is too low', { total: 10, batchSize: 50 }, 70],
-    ['total is too high', { total: 1000, batchSize: 50 }, 70],
-    ['a batch is short', { total: 70, batchSize: 48 }, 68],
-  ])(
-    'serves every business that Yelp sends when %s',
-    async (_case, { total, batchSize }, expectedCount) => {
-      const businesses = createYelpBusinesses(70);
-      api.yelp.intercept = url => {
-        const offset = Number(url.searchParams.get('offset'));
-        return {
-          status: 200,
-          body: { businesses: businesses.slice(offset, offset + batchSize), total },
-        };
-      };
-
-      expect(await searchAllIds()).toHaveLength(expectedCount);
-    },
-  );
-});
-
-it('serves a full page when the call that decides hasMore fails', async () => {
-  api.yelp.businesses = createYelpBusinesses(60);
-  api.yelp.intercept = url =>
-    url.searchParams.get('offset') === '50' ? { status: 500, body: '' } : undefined;
-
-  expect(await searchResults({ offset: 30 })).toHaveLength(20);
-});
-
-it('returns 503 when a full batch has no valid record', async () => {
-  api.yelp.businesses = createYelpBusinesses(50).map(business => ({ ...business, url: null }));
-
-  expect((await api.getSearchPage()).statusCode).toBe(503);
 });
