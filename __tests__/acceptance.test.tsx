@@ -10,7 +10,6 @@ import {
   fillField,
   getButton,
   getHeadingText,
-  getListedResults,
   getWheelNames,
   openFirstResult,
   openSearch,
@@ -22,6 +21,8 @@ import {
   spinWheel,
   checkSearchResults,
 } from './support/userActions';
+import { getReceivedResults } from './support/responses';
+import { getNames, getRowNames, readListedNames } from './support/searchActions';
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -51,8 +52,9 @@ describe.each(PLATFORMS)('on $os', platform => {
 
     await applyFilters('Pizza', 'Inexpensive');
 
-    const results = getListedResults();
+    const results = getReceivedResults();
     const distances = results.map(result => result.distanceMeters);
+    expect(await readListedNames()).toEqual(getNames(results));
     expect(results.length).toBeGreaterThan(1);
     for (const result of results) {
       expect(result.categoryAliases).toContain('pizza');
@@ -100,9 +102,10 @@ describe.each(PLATFORMS)('on $os', platform => {
     fireEvent(screen.getByTestId('map'), 'centerChange', chicago);
     await pressButton('Search this area');
 
-    const [nearestResult] = getListedResults();
+    const [nearestResult] = getReceivedResults();
     expect(calculateDistanceMeters(chicago, nearestResult)).toBeLessThan(1609);
     expect(getButton(`Pin for ${nearestResult.name}`)).toBeVisible();
+    expect(getRowNames()[0]).toBe(nearestResult.name);
   });
 
   it('6. keeps three results and one custom entry on the wheel across a restart', async () => {

@@ -6,12 +6,12 @@ import {
   applyFilters,
   getButton,
   getLastSearchParameters,
-  getListedResults,
   getStoredState,
   openSearch,
   pressButton,
   pullToRefresh,
 } from '../support/userActions';
+import { readListedNames } from '../support/searchActions';
 
 it('does not ask for the location at launch', async () => {
   device.permission = 'denied';
@@ -70,7 +70,7 @@ it('searches on return from the settings with the permission granted', async () 
   device.permission = 'precise';
   await runEvent(() => emitAppState('active'));
 
-  expect(getListedResults()).toHaveLength(20);
+  expect(await readListedNames()).toHaveLength(20);
 });
 
 it('stays blocked when a later check reports denied, as on Android', async () => {
@@ -91,7 +91,7 @@ it('searches after "Try again" when the first fix timed out', async () => {
   device.position = position;
   await pressButton('Try again');
 
-  expect(getListedResults()).toHaveLength(20);
+  expect(await readListedNames()).toHaveLength(20);
 });
 
 it('falls back to the last position with a notice when the permission is revoked', async () => {
@@ -123,5 +123,5 @@ it('keeps the loaded pages when the position drifts by 20 m', async () => {
   };
   await runEvent(() => emitAppState('active'));
 
-  expect(getListedResults()).toHaveLength(40);
+  expect(await readListedNames()).toHaveLength(40);
 });

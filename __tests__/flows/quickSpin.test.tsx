@@ -16,7 +16,6 @@ import {
   getField,
   getHeadingText,
   getLastSearchParameters,
-  getListedResults,
   getStoredState,
   getWheelNames,
   openSearch,
@@ -28,6 +27,7 @@ import {
   toggleCheckbox,
   toggleSwitch,
 } from '../support/userActions';
+import { getReceivedResults } from '../support/responses';
 
 const QUICK_SPIN = 'Pick something open near me';
 
@@ -88,11 +88,11 @@ describe('with saved filters', () => {
   });
 
   it('shows a single match without a spin', async () => {
-    const [match] = getListedResults();
+    const [match] = getReceivedResults();
     const { openIntervals } = createTestSearchResult();
     backend.overrideRestaurant(match.providerId, { openIntervals });
-    while (getListedResults().length > 1) {
-      const [, ...otherResults] = getListedResults();
+    while (getReceivedResults().length > 1) {
+      const [, ...otherResults] = getReceivedResults();
       otherResults.forEach(result => backend.unlistRestaurant(result.providerId));
       await pullToRefresh('result-list');
     }

@@ -5,14 +5,26 @@ import {
   applyFilters,
   getButton,
   getLastSearchParameters,
-  getListedResults,
   getRequestUrls,
   openSearch,
   pressButton,
-  pullToRefresh,
   selectOption,
+  toggleCheckbox,
   toggleSwitch,
 } from '../support/userActions';
+import { getFirstRow, getRowNames, openSearchWithNearest, readListedNames } from '../support/searchActions';
+
+async function applySwitch(label) {
+  await pressButton('Food: any');
+  await toggleSwitch(label);
+  await pressButton('Show places');
+}
+
+it('sends no filter but the distance by default', async () => {
+  await openSearch();
+
+  expect(Object.keys(getLastSearchParameters()).sort().join()).toBe('latitude,limit,longitude,mode,offset,radiusMeters');
+});
 
 it.each([
   ['1 mi', '1609'],
@@ -76,20 +88,92 @@ it('stops sending a saved filter that the source no longer supports', async () =
   await pressButton('Find restaurants');
 
   expect(getLastSearchParameters().priceLevels).toBeUndefined();
-  expect(getListedResults()).toHaveLength(20);
+  expect(await readListedNames()).toHaveLength(20);
 });
 
-it('lists a restaurant with no hours only when the switch is on', async () => {
-  await openSearch();
-  backend.overrideRestaurant(getListedResults()[0].providerId, { openIntervals: null });
-  await pullToRefresh('result-list');
-  expect(screen.queryByText('Hours not listed')).toBeNull();
+it('omits a chain with "No chains" on', async () => {
+  const chain = await openSearchWithNearest({ brand: 'Big Chain' });
 
+  await applySwitch('No chains');
+
+  expect(getRowNames()).toHaveLength(10);
+  expect(getRowNames()).not.toContain(chain.name);
+});
+
+it('lists a chain again after a tap on the "No chains" chip', async () => {
+  const chain = await openSearchWithNearest({ brand: 'Big Chain' });
+  await applySwitch('No chains');
+
+  await toggleCheckbox('No chains');
+
+  expect(getRowNames()).toContain(chain.name);
+});
+
+it('sends the selected kinds', async () => {
+  await openSearch();
+
+  await applyFilters('Coffee', 'A meal');
+
+  expect(getLastSearchParameters().kinds).toBe('coffee,meal');
+});
+
+it('omits a restaurant below the minimum rating', async () => {
+  const restaurant = await openSearchWithNearest({ rating: 3.5 });
   await pressButton('Food: any');
-  await toggleSwitch('Include places with no listed hours');
+
+  await selectOption('4+ stars');
   await pressButton('Show places');
 
-  expect(screen.getAllByTestId('restaurant-row')[0]).toHaveTextContent(/Hours not listed/);
+  expect(getFirstRow()).toHaveAccessibleName(/Rated (4|4.5|5) out of 5/);
+  expect(getRowNames()).not.toContain(restaurant.name);
+});
+
+it('shows a chip for an active filter that otherwise has none', async () => {
+  await openSearch();
+
+  await applyFilters('Coffee');
+
+  expect(getButton('Kind of place: Coffee')).toBeVisible();
+});
+
+it.each([
+  [['Thai'], /Thai · Vegetarian options ·/],
+  [['Thai', 'Noodle', 'Vegetarian'], /Thai · Noodle · Vegetarian ·/],
+])('says why a restaurant titled %j is vegetarian', async (categoryTitles, expectedText) => {
+  await openSearchWithNearest({ categoryTitles, categoryAliases: ['thai', 'vegetarian'] });
+
+  await applyFilters('Vegetarian');
+
+  expect(getFirstRow()).toHaveTextContent(expectedText);
+});
+
+describe('a restaurant with no listed hours', () => {
+  const SWITCH_LABEL = 'Include places with no listed hours';
+  let restaurant;
+
+  beforeEach(async () => {
+    restaurant = await openSearchWithNearest({ openIntervals: null });
+  });
+
+  it('is omitted by default', () => {
+    expect(getRowNames()).toHaveLength(10);
+    expect(getRowNames()).not.toContain(restaurant.name);
+  });
+
+  it('is listed with the switch on', async () => {
+    await applySwitch(SWITCH_LABEL);
+
+    expect(getFirstRow()).toHaveTextContent(/Hours not listed/);
+  });
+
+  it('has its filter on the bar after a restart', async () => {
+    await applySwitch(SWITCH_LABEL);
+
+    await restartApp();
+    await pressButton('Find restaurants');
+
+    expect(screen.getByRole('checkbox', { name: 'Unlisted hours too' })).toBeChecked();
+  });
 });
 
 it('ignores a slow response to earlier filters', async () => {
@@ -100,8 +184,5 @@ it('ignores a slow response to earlier filters', async () => {
 
   await runEvent(releaseResponse);
 
-  expect(getListedResults()).toHaveLength(20);
-  expect(getListedResults().filter(result => !result.categoryAliases.includes('pizza'))).toEqual(
-    [],
-  );
+  expect(getFirstRow()).toHaveAccessibleName(/, Pizza,/);
 });

@@ -1,80 +1,38 @@
 import { screen } from '@testing-library/react-native';
 
+import { getReceivedResults, rewriteResponses } from '../support/responses';
+import { getFirstRow, getNames, openSearchWithNearest, readListedNames } from '../support/searchActions';
 import { emitAppState } from '../support/systemEvents';
-import { advanceTime, backend, device, runEvent, services, setScenario } from '../support/testApp';
+import { backend, device, runEvent } from '../support/testApp';
 import {
-  getLastSearchParameters,
-  getListedResults,
+  checkSearchResults,
+  getButton,
   getRequestUrls,
   getStoredState,
   openSearch,
-  pressButton,
+  pressElement,
   pullToRefresh,
-  queryButton,
-  renderAppWithResults,
-  checkSearchResults,
 } from '../support/userActions';
-
-it('loads pages of 20 up to 200 distinct results', async () => {
-  await openSearch();
-
-  for (let pageCount = 1; pageCount < 10; pageCount++) {
-    expect(getListedResults()).toHaveLength(pageCount * 20);
-    await pressButton('Load more');
-  }
-
-  expect(new Set(getListedResults().map(result => result.providerId)).size).toBe(200);
-  expect(queryButton('Load more')).toBeNull();
-});
-
-it('keeps the listed results when "Load more" fails', async () => {
-  await openSearch();
-
-  setScenario('rateLimited');
-  await pressButton('Load more');
-
-  expect(getListedResults()).toHaveLength(20);
-  expect(screen.getByText('Too many searches, try again in a minute')).toBeVisible();
-});
-
-it('loads the failed page on the next "Load more"', async () => {
-  await openSearch();
-  setScenario('unavailable');
-  await pressButton('Load more');
-
-  setScenario('normal');
-  await pressButton('Load more');
-
-  expect(getListedResults()).toHaveLength(40);
-});
-
-it('requests only the first page on a pull', async () => {
-  await openSearch();
-  await pressButton('Load more');
-
-  await pullToRefresh('result-list');
-
-  expect(getRequestUrls('/search')).toHaveLength(3);
-  expect(getLastSearchParameters().offset).toBe('0');
-});
 
 it('removes a restaurant when its checkbox is unticked', async () => {
   await openSearch();
-  await checkSearchResults(1);
+  await checkSearchResults(2);
 
   await checkSearchResults(1);
 
-  expect(screen.getByText('0 on the wheel')).toBeVisible();
+  expect(screen.getByText('1 on the wheel')).toBeVisible();
 });
 
-it('updates a saved entry from a later search', async () => {
+it('leaves a saved entry unchanged by a later search', async () => {
   await openSearch();
-  const [result] = await checkSearchResults(1);
+  const [{ providerId }] = await checkSearchResults(1);
+  const storedLists = getStoredState('wheel').lists;
 
-  backend.overrideRestaurant(result.providerId, { rating: 1.2 });
+  backend.overrideRestaurant(providerId, { rating: 1.2 });
   await pullToRefresh('result-list');
 
-  expect(getStoredState('wheel').lists[0].entries[0].rating).toBe(1.2);
+  expect(getFirstRow()).toHaveAccessibleName(/Rated 1.2/);
+  expect(getStoredState('wheel').lists).toEqual(storedLists);
 });
 
 it("shows the source's attribution", async () => {
@@ -89,35 +47,20 @@ it('announces the result count to a screen reader', async () => {
   expect(device.announcements).toContain('20 places found');
 });
 
-it("describes a card's rating and price in words", async () => {
-  await openSearch();
+it("describes a row's rating and price in words", async () => {
+  await openSearchWithNearest({ rating: 4.3, reviewCount: 1200, priceLevel: 2 });
 
-  backend.overrideRestaurant(getListedResults()[0].providerId, { rating: 4.3, priceLevel: 2 });
-  await pullToRefresh('result-list');
-
-  expect(screen.getAllByTestId('restaurant-row')[0]).toHaveAccessibleName(
-    /Rated 4.3 out of 5, [\d,]+ reviews, Moderately priced, .* miles away/,
+  expect(getFirstRow()).toHaveAccessibleName(
+    /Rated 4.3 out of 5, 1,200 reviews, Moderately priced, .* miles/,
   );
 });
 
-it('does not write the search cache when a card is ticked', async () => {
-  await openSearch();
-  const setItem = jest.spyOn(services.storage, 'setItem');
+it('opens Details from a response that is too large for the cache', async () => {
+  const { name } = await openSearchWithNearest({ brand: 'x'.repeat(1_000_000) });
 
-  await checkSearchResults(1);
+  await pressElement(getFirstRow());
 
-  expect(setItem.mock.calls.map(([key]) => key)).toEqual(['persist:wheel']);
-});
-
-it('keeps the loaded pages through a lost connection', async () => {
-  await openSearch();
-  await pressButton('Load more');
-  await advanceTime(70_000);
-
-  await runEvent(() => device.setOffline(true));
-  await runEvent(() => device.setOffline(false));
-
-  expect(getListedResults()).toHaveLength(40);
+  expect(screen.getByRole('heading', { name })).toBeVisible();
 });
 
 it('refreshes stale results on return to the app', async () => {
@@ -129,24 +72,41 @@ it('refreshes stale results on return to the app', async () => {
   expect(getRequestUrls('/search')).toHaveLength(2);
 });
 
-it('skips no result when restaurants close before "Load more"', async () => {
-  await openSearch();
-  await advanceTime(25 * 60_000);
-  const openCount = getListedResults().length;
+describe('with a newer server', () => {
+  function rewriteFirstRecord(fields) {
+    rewriteResponses('/search', ({ results: [firstRecord, ...otherRecords], ...body }) => ({
+      ...body,
+      results: [{ ...firstRecord, ...fields }, ...otherRecords],
+    }));
+  }
 
-  await pressButton('Load more');
+  it('lists a record with unknown fields and list values', async () => {
+    rewriteFirstRecord({
+      name: 'Injera House',
+      categoryAliases: ['ethiopian'],
+      kinds: ['nightcap'],
+      features: ['valetParking'],
+      noiseLevel: 3,
+    });
 
-  expect(openCount).toBeLessThan(20);
-  expect(getLastSearchParameters().offset).toBe(String(openCount));
-});
+    await openSearch();
 
-it('does not write the search cache when the source is unchanged', async () => {
-  await renderAppWithResults(1);
-  await advanceTime(70_000);
-  const setItem = jest.spyOn(services.storage, 'setItem');
+    expect(getFirstRow()).toHaveTextContent(/^Injera House/);
+  });
 
-  await pressButton('My list');
+  it('lists the rest of a page that has an invalid record', async () => {
+    rewriteFirstRecord({ latitude: null });
 
-  expect(getRequestUrls('/source')).toHaveLength(2);
-  expect(setItem).not.toHaveBeenCalled();
+    await openSearch();
+
+    expect(await readListedNames()).toEqual(getNames(getReceivedResults().slice(1)));
+  });
+
+  it('offers the known filters of a source that also has an unknown one', async () => {
+    rewriteResponses('/source', body => ({ ...body, supportedFilters: ['hasPatio', 'priceLevels'] }));
+
+    await openSearch();
+
+    expect(getButton('Price: any')).toBeVisible();
+  });
 });

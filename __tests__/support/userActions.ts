@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestList, serializeLists } from './fixtures';
 import { advanceTime, backend, device, renderApp, runEvent, waitForIdle } from './testApp';
+import { getReceivedResults } from './responses';
 
 /** The longest that a spin may take. */
 const MAX_SPIN_DURATION_MS = 5_000;
@@ -72,16 +73,11 @@ export async function applyFilters(...checkboxNames) {
   await pressButton('Show places');
 }
 
-/** Returns every listed result, including those that the virtualized list has not rendered. */
-export function getListedResults() {
-  return screen.getByTestId('result-list').props.data;
-}
-
 export async function checkSearchResults(count) {
   for (const checkbox of screen.getAllByRole('checkbox', { name: /^On wheel/ }).slice(0, count)) {
     await pressElement(checkbox);
   }
-  return getListedResults().slice(0, count);
+  return getReceivedResults().slice(0, count);
 }
 
 /** Goes from a fresh install to a wheel of restaurants that the backend lists, and returns them. */
@@ -93,7 +89,7 @@ export async function renderAppWithResults(count) {
 }
 
 export async function openFirstResult() {
-  const [result] = getListedResults();
+  const [result] = getReceivedResults();
   await pressElement(screen.getAllByTestId('restaurant-row')[0]);
   return result;
 }

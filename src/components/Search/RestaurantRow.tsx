@@ -65,7 +65,7 @@ export function RestaurantRow({
       rating !== null && reviewCount !== null && `(${formatCount(reviewCount)})`,
       priceLevel !== null && formatPrice(priceLevel),
       street,
-      foodLabels.join(', '),
+      ...foodLabels,
       searchDistance && formatDistance(searchDistance.meters, unit),
     ],
     ' · ',

@@ -57,7 +57,7 @@ export const FILTER_DEFINITIONS: {
   includeUnknownHours: {
     title: 'Include places with no listed hours',
     values: [true],
-    formatValue: () => 'Or hours not listed',
+    formatValue: () => 'Unlisted hours too',
   },
 };
 

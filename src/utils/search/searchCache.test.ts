@@ -1,5 +1,5 @@
-import { findCachedSearch, insertSearch } from './searchCache';
-import { DEFAULT_FILTERS } from './searchFilters';
+import { findCachedSearch, insertSearch, recenterResponse } from './searchCache';
+import { DEFAULT_FILTERS } from '@noshwheel/contract';
 import { createTestSearchResult, START_TIME } from '../../../__tests__/support/fixtures';
 
 function createSearch({ latitude = 34, categories = [], address = '1 Main St' } = {}) {
@@ -8,7 +8,7 @@ function createSearch({ latitude = 34, categories = [], address = '1 Main St' } 
       area: { mode: 'near', latitude, longitude: -118 },
       filters: { ...DEFAULT_FILTERS, categories },
     },
-    response: { results: [createTestSearchResult({ address })], receivedAt: START_TIME },
+    response: { results: [createTestSearchResult({ address })], center: { latitude, longitude: -118 }, receivedAt: START_TIME },
   };
 }
 
@@ -37,18 +37,25 @@ describe('insertSearch', () => {
 describe('findCachedSearch', () => {
   const cachedSearch = createSearch();
 
-  it('matches a position 110 m away', () => {
-    const { request } = createSearch({ latitude: 34.001 });
+  it('returns the search that is centered nearest', () => {
+    const searches = [createSearch({ latitude: 34.03 }), cachedSearch];
+    const { request } = createSearch({ latitude: 34.01 });
 
-    expect(findCachedSearch([cachedSearch], request, START_TIME)).toBe(cachedSearch);
+    expect(findCachedSearch(searches, request, START_TIME)).toBe(cachedSearch);
   });
 
   it.each([
-    ['a position 1 km away', { latitude: 34.01 }],
+    ['a position beyond the radius', { latitude: 34.1 }],
     ['other filters', { categories: ['thai'] }],
   ])('does not match %s', (_name, differences) => {
     const { request } = createSearch(differences);
 
     expect(findCachedSearch([cachedSearch], request, START_TIME)).toBeUndefined();
   });
+});
+
+it('omits a result beyond the radius of the new center', () => {
+  const { results } = recenterResponse(createSearch(), { latitude: 34.2, longitude: -118.4 });
+
+  expect(results).toEqual([]);
 });
