@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { createTestCustomEntries, createSeededBytes } from './support/fixtures';
+import { getReceivedResults } from './support/responses';
+import { getNames, getRowNames, readListedNames } from './support/searchActions';
 import { setPlatform } from './support/systemEvents';
 import { device, renderApp, restartApp, services } from './support/testApp';
 import {
@@ -21,8 +23,6 @@ import {
   spinWheel,
   checkSearchResults,
 } from './support/userActions';
-import { getReceivedResults } from './support/responses';
-import { getNames, getRowNames, readListedNames } from './support/searchActions';
 
 const HIDDEN = { includeHiddenElements: true };
 

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { getReceivedResults } from '../support/responses';
-import { chooseCity, getRowNames, openSearchMode, panMap, typeAndPause } from '../support/searchActions';
+import {
+  chooseCity,
+  getRowNames,
+  openSearchMode,
+  panMap,
+  typeAndPause,
+} from '../support/searchActions';
 import { device, runEvent, services } from '../support/testApp';
 import {
   applyFilters,
@@ -32,7 +38,10 @@ it('opens at the center of the last search', async () => {
 
   await selectOption('Map');
 
-  expect(getLastSearchParameters()).toMatchObject({ mode: 'map', latitude: expect.stringMatching(/^42\.3/) });
+  expect(getLastSearchParameters()).toMatchObject({
+    mode: 'map',
+    latitude: expect.stringMatching(/^42\.3/),
+  });
 });
 
 it('offers the other modes in a build with no map', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { readListedNames } from '../support/searchActions';
 import { emitAppState } from '../support/systemEvents';
 import { device, renderApp, runEvent } from '../support/testApp';
 import {
@@ -11,7 +12,6 @@ import {
   pressButton,
   pullToRefresh,
 } from '../support/userActions';
-import { readListedNames } from '../support/searchActions';
 
 it('does not ask for the location at launch', async () => {
   device.permission = 'denied';

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestCustomEntries, createTestSearchResult } from '../support/fixtures';
+import { getReceivedResults } from '../support/responses';
 import {
   backend,
   delayNextResponse,
@@ -27,7 +28,6 @@ import {
   toggleCheckbox,
   toggleSwitch,
 } from '../support/userActions';
-import { getReceivedResults } from '../support/responses';
 
 const QUICK_SPIN = 'Pick something open near me';
 

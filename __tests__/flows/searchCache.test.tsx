@@ -4,7 +4,14 @@ import { DAY_MS, MINUTE_MS } from '../../src/utils/hours/duration';
 import { getReceivedResults } from '../support/responses';
 import { getFirstRow, getNames, readListedNames } from '../support/searchActions';
 import { emitAppState } from '../support/systemEvents';
-import { advanceTime, device, restartApp, runEvent, services, setScenario } from '../support/testApp';
+import {
+  advanceTime,
+  device,
+  restartApp,
+  runEvent,
+  services,
+  setScenario,
+} from '../support/testApp';
 import {
   checkSearchResults,
   getRequestUrls,

@@ -1,20 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeBackend } from '../../dev/fakeBackend';
-import {
-  advanceTime,
-  device,
-  runEvent,
-  services,
-  setScenario,
-} from '../support/testApp';
-import {
-  getField,
-  getHeadingText,
-  openSearch,
-  pressButton,
-} from '../support/userActions';
 import { readListedNames } from '../support/searchActions';
+import { advanceTime, device, runEvent, services, setScenario } from '../support/testApp';
+import { getField, getHeadingText, openSearch, pressButton } from '../support/userActions';
 
 const OFFLINE_MESSAGE = "You're offline — you can still spin your saved list";
 

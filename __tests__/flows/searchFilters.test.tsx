@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import {
+  getFirstRow,
+  getRowNames,
+  openSearchWithNearest,
+  readListedNames,
+} from '../support/searchActions';
 import { backend, delayNextResponse, restartApp, runEvent } from '../support/testApp';
 import {
   applyFilters,
@@ -12,7 +18,6 @@ import {
   toggleCheckbox,
   toggleSwitch,
 } from '../support/userActions';
-import { getFirstRow, getRowNames, openSearchWithNearest, readListedNames } from '../support/searchActions';
 
 async function applySwitch(label) {
   await pressButton('Food: any');
@@ -23,7 +28,9 @@ async function applySwitch(label) {
 it('sends no filter but the distance by default', async () => {
   await openSearch();
 
-  expect(Object.keys(getLastSearchParameters()).sort().join()).toBe('latitude,limit,longitude,mode,offset,radiusMeters');
+  expect(Object.keys(getLastSearchParameters()).sort().join()).toBe(
+    'latitude,limit,longitude,mode,offset,radiusMeters',
+  );
 });
 
 it.each([

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { getReceivedResults, rewriteResponses } from '../support/responses';
-import { getFirstRow, getNames, openSearchWithNearest, readListedNames } from '../support/searchActions';
+import {
+  getFirstRow,
+  getNames,
+  openSearchWithNearest,
+  readListedNames,
+} from '../support/searchActions';
 import { emitAppState } from '../support/systemEvents';
 import { backend, device, runEvent } from '../support/testApp';
 import {
@@ -103,7 +108,10 @@ describe('with a newer server', () => {
   });
 
   it('offers the known filters of a source that also has an unknown one', async () => {
-    rewriteResponses('/source', body => ({ ...body, supportedFilters: ['hasPatio', 'priceLevels'] }));
+    rewriteResponses('/source', body => ({
+      ...body,
+      supportedFilters: ['hasPatio', 'priceLevels'],
+    }));
 
     await openSearch();
 

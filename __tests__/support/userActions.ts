@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestList, serializeLists } from './fixtures';
-import { advanceTime, backend, device, renderApp, runEvent, waitForIdle } from './testApp';
 import { getReceivedResults } from './responses';
+import { advanceTime, backend, device, renderApp, runEvent, waitForIdle } from './testApp';
 
 /** The longest that a spin may take. */
 const MAX_SPIN_DURATION_MS = 5_000;

@@ -23,6 +23,16 @@ testScreenStates({
     await app.tapElement(app.page.getByRole('checkbox', { name: 'Pizza' }));
     await app.tapElement(app.page.getByRole('checkbox', { name: 'Thai' }));
   },
+  async 'search-many-filters'(app) {
+    await app.openSearch();
+    await app.pressButton('Food: any');
+    await app.tapElement(app.page.getByRole('checkbox', { name: 'Vegetarian' }));
+    await app.tapElement(app.page.getByRole('checkbox', { name: 'A meal' }));
+    await app.tapElement(app.page.getByRole('switch', { name: 'No chains' }));
+    await app.tapElement(app.page.getByRole('switch', { name: 'no listed hours' }));
+    await app.pressButton('Show places');
+    await app.waitForText('Nearest to');
+  },
   async 'search-loading'(app) {
     app.backend.setScenario('timeout');
     await app.openSearch();
@@ -33,6 +43,7 @@ testScreenStates({
   'search-unavailable': app => openFailedSearch(app, 'unavailable', "isn't available"),
   'search-malformed': app => openFailedSearch(app, 'malformed', "couldn't read"),
   'search-empty': app => openFailedSearch(app, 'empty', 'No open places'),
+  'search-uncovered': app => openFailedSearch(app, 'uncovered', "don't cover"),
   async 'search-offline'(app) {
     await app.openApp();
     await app.setOffline();
@@ -71,6 +82,15 @@ testScreenStates({
   async 'map-results'(app) {
     await app.openMap();
     await app.checkSearchResults(1);
+  },
+  async 'map-expanded'(app) {
+    await app.openMap();
+    await app.pressButton('Show list');
+  },
+  async 'map-empty'(app) {
+    await openFailedSearch(app, 'empty', 'No open places');
+    await app.selectOption('Map');
+    await app.waitForText('No open places');
   },
   async 'map-unavailable'(app) {
     await app.openSearch({ map: 'none' });

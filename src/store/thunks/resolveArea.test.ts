@@ -20,7 +20,8 @@ beforeEach(() => {
   };
   store = configureStore({
     reducer: combineSlices(deviceSlice, settingsSlice),
-    middleware: getDefaultMiddleware => getDefaultMiddleware({ thunk: { extraArgument: { location } } }),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({ thunk: { extraArgument: { location } } }),
   });
 });
 

@@ -1,5 +1,6 @@
-import { findCachedSearch, insertSearch, recenterResponse } from './searchCache';
 import { DEFAULT_FILTERS } from '@noshwheel/contract';
+
+import { findCachedSearch, insertSearch, recenterResponse } from './searchCache';
 import { createTestSearchResult, START_TIME } from '../../../__tests__/support/fixtures';
 
 function createSearch({ latitude = 34, categories = [], address = '1 Main St' } = {}) {
@@ -8,7 +9,11 @@ function createSearch({ latitude = 34, categories = [], address = '1 Main St' } 
       area: { mode: 'near', latitude, longitude: -118 },
       filters: { ...DEFAULT_FILTERS, categories },
     },
-    response: { results: [createTestSearchResult({ address })], center: { latitude, longitude: -118 }, receivedAt: START_TIME },
+    response: {
+      results: [createTestSearchResult({ address })],
+      center: { latitude, longitude: -118 },
+      receivedAt: START_TIME,
+    },
   };
 }
 
