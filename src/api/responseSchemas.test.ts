@@ -6,7 +6,7 @@ import {
 import storedVersion1 from '../../__tests__/fixtures/storedVersion1.json';
 import { createTestSearchResult } from '../../__tests__/support/fixtures';
 
-const VERSION_1_RESPONSE = storedVersion1.searchCache.searches[0].response;
+const VERSION_1_RESPONSE = storedVersion1.searchCache.searches[0].resultSet;
 
 function parseResults(results) {
   return lenientSearchResponseSchema.parse({ ...VERSION_1_RESPONSE, results }).results;

@@ -18,8 +18,8 @@ import { AppText } from '../UI/AppText';
 import { Chip } from '../UI/Chip';
 import { Icon } from '../UI/Icon';
 
-/** As many as fit on one line. Any other filter has a chip only while it is active. */
-const PERMANENT_CHIP_COUNT = 3;
+/** The chips that are in view on one line, beside "Open now". */
+const VISIBLE_CHIP_COUNT = 2;
 
 interface FilterBarProps {
   filters: SearchFilters;
@@ -32,15 +32,15 @@ function abbreviateLabels([firstLabel, ...otherLabels]: string[]): string | unde
   return otherLabels.length > 0 ? `${firstLabel} +${otherLabels.length}` : firstLabel;
 }
 
+/** Keeps the active filters in view: they come first, and wrap when there are several. */
 export function FilterBar({ filters, onChange, onEditFilters }: FilterBarProps): ReactElement {
   const unit = useAppSelector(selectUnit);
-  const permanentNames = getSupportedFilterNames(useSourceInfo()).slice(0, PERMANENT_CHIP_COUNT);
+  const supportedNames = getSupportedFilterNames(useSourceInfo());
   const activeNames = getActiveFilterNames(filters);
-  // Wrapped chips of large text would fill the screen, so they scroll, with the active ones first.
-  const isScrollable = useHasLargeText();
-  const names = new Set(
-    isScrollable ? [...activeNames, ...permanentNames] : [...permanentNames, ...activeNames],
-  );
+  // Wrapped chips of large text would fill the screen.
+  const isWrapped = !useHasLargeText() && activeNames.length > VISIBLE_CHIP_COUNT;
+  const otherNames: FilterName[] = isWrapped ? ['categories'] : supportedNames;
+  const names = new Set([...activeNames, ...otherNames]);
 
   function renderSwitchChips(name: FilterName): ReactElement[] {
     return getFilterOptions(name, filters, unit).map(({ nextFilters, ...option }) => (
@@ -66,13 +66,15 @@ export function FilterBar({ filters, onChange, onEditFilters }: FilterBarProps):
 
   return (
     <ScrollView
+      // A new key scrolls back to the active chips.
+      key={activeNames.join()}
       testID="filter-bar"
-      horizontal={isScrollable}
-      scrollEnabled={isScrollable}
+      horizontal={!isWrapped}
+      scrollEnabled={!isWrapped}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
-      contentContainerStyle={[styles.chips, !isScrollable && styles.wrapped]}
+      contentContainerStyle={[styles.chips, isWrapped && styles.wrapped]}
     >
       <View style={styles.openNow}>
         <Icon icon={Clock} color="success" size="small" />

@@ -64,7 +64,7 @@ export function FilterControls({
   const switchNames = names.filter(name => getControlRole(name) === 'switch');
 
   return (
-    <View>
+    <View style={styles.controls}>
       {chipNames.map(name => (
         <View key={name} style={styles.section}>
           <Section title={FILTER_DEFINITIONS[name].title}>
@@ -80,5 +80,6 @@ export function FilterControls({
 }
 
 const styles = StyleSheet.create({
+  controls: { marginBottom: SPACING.sm },
   section: { marginBottom: SPACING.md },
 });

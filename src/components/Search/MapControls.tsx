@@ -65,10 +65,12 @@ export function MapControls({
 
 const styles = StyleSheet.create({
   controls: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.lg,
+    right: SPACING.lg,
     flexDirection: 'row',
     justifyContent: 'space-between',
-    paddingTop: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
   button: {

@@ -53,6 +53,7 @@ export function MapSearch({
   const { PinMap } = useServices().components;
   const map = useRef<PinMapHandle>(null);
   const [mapHeight, setMapHeight] = useState(0);
+  const [isListExpanded, setIsListExpanded] = useState(false);
   const { searchedArea, visibleArea, setSearchedArea, setVisibleCenter } = useMapArea(filters);
   const search = useRestaurantSearch(PinMap && searchedArea, filters);
   const { response, requestKey } = search;
@@ -101,14 +102,20 @@ export function MapSearch({
         onCenterChange={setVisibleCenter}
         onPinPress={providerId => setSelectedPin({ providerId, requestKey })}
       />
-      <MapControls
-        isSearching={search.isLoading}
-        onChooseCity={onChooseCity}
-        onSearchArea={() =>
-          visibleArea === searchedArea ? search.refreshSearch() : setSearchedArea(visibleArea)
-        }
-      />
-      <MapSheet collapsedShare={sheetShare}>
+      {!isListExpanded && (
+        <MapControls
+          isSearching={search.isLoading}
+          onChooseCity={onChooseCity}
+          onSearchArea={() =>
+            visibleArea === searchedArea ? search.refreshSearch() : setSearchedArea(visibleArea)
+          }
+        />
+      )}
+      <MapSheet
+        collapsedShare={sheetShare}
+        isExpanded={isListExpanded}
+        onExpandedChange={setIsListExpanded}
+      >
         <SearchResultList
           search={search}
           originLabel={search.originName ?? 'this area'}

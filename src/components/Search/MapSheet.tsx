@@ -1,12 +1,5 @@
 import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  useContext,
-  useMemo,
-  useState,
-} from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
@@ -19,12 +12,18 @@ const IsExpandedContext = createContext(false);
 interface MapSheetProps {
   /** From 0 to 1, of the parent's height. */
   collapsedShare: number;
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
   children: ReactNode;
 }
 
 /** A sheet that stays open over the map, and expands to cover it. */
-export function MapSheet({ collapsedShare, children }: MapSheetProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
+export function MapSheet({
+  collapsedShare,
+  isExpanded,
+  onExpandedChange,
+  children,
+}: MapSheetProps): ReactElement {
   const snapPoints = useMemo(() => [`${collapsedShare * 100}%`, '100%'], [collapsedShare]);
 
   return (
@@ -39,7 +38,7 @@ export function MapSheet({ collapsedShare, children }: MapSheetProps): ReactElem
         animateOnMount={false}
         backgroundComponent={SheetBackground}
         handleComponent={MapSheetHandle}
-        onChange={index => setIsExpanded(index > 0)}
+        onChange={index => onExpandedChange(index > 0)}
       >
         {children}
       </BottomSheet>
@@ -69,7 +68,7 @@ function MapSheetHandle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  handle: { alignSelf: 'center', justifyContent: 'flex-start' },
-  // The target reaches over the list's caption, so that it takes no room from the rows.
-  overlapping: { marginBottom: -SPACING.xl },
+  handle: { alignSelf: 'center', justifyContent: 'flex-end' },
+  // The target reaches above the sheet, so that it takes no room from the rows.
+  overlapping: { marginTop: -SPACING.xl },
 });

@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.lg,
   },
-  origin: { maxWidth: '45%' },
+  origin: { flexShrink: 0, maxWidth: '45%' },
   attribution: { flexShrink: 1 },
 });
