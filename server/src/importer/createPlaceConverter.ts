@@ -4,7 +4,8 @@ import { iso1A2Code } from '@rapideditor/country-coder';
 import { createScheduleReader, type ReadSchedule } from './hours/createScheduleReader';
 import type { Dataset, ListingRecord, OmissionReason } from './importRecord';
 import { readAddress } from './tags/address';
-import { readCategoryAliases, readCategoryTitles } from './tags/categories';
+import { readBrand, readChainKeys } from './tags/brand';
+import { readCategoryAliases, readCategoryTitles, readDietTitles } from './tags/categories';
 import { readLastCheckDate } from './tags/checkDate';
 import { readCuisines } from './tags/cuisines';
 import { readFeatures } from './tags/features';
@@ -14,7 +15,6 @@ import { readPhone } from './tags/phone';
 import { readTagValues, type Tags } from './tags/readTag';
 import { mentionsTerminal } from './tags/terminal';
 import { readMenuUrl, readWebsiteUrl } from './tags/website';
-import { readBrand, readChainKeys } from './tags/brand';
 import { findTimeZone } from '../openingHours/findTimeZone';
 import { MS_PER_DAY } from '../openingHours/localTime';
 import type { Listing } from '../sources/listing';
@@ -94,6 +94,7 @@ export function createPlaceConverter(now: Date): ConvertPlace {
       isConfirming,
       lastCheckedAt,
       hasCuisine: readCuisines(tags).length > 0,
+      dietTitles: readDietTitles(tags),
       hasHoursTag: Boolean(tags.opening_hours),
       mentionsTerminal: mentionsTerminal(tags),
       chainKeys: readChainKeys(tags),

@@ -24,6 +24,8 @@ export interface ListingRecord {
   isConfirming: boolean;
   lastCheckedAt: Date | null;
   hasCuisine: boolean;
+  /** The category titles that stay when another record supplies the cuisine. */
+  dietTitles: string[];
   hasHoursTag: boolean;
   mentionsTerminal: boolean;
   /** Values that it shares with the other branches of its chain, if it has any. */

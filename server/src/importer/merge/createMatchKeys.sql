@@ -12,7 +12,7 @@ WITH places AS (
     provider_id, normalized_name, latitude, longitude, location, address, phone, brand, kinds,
     'previous', false
   FROM restaurants
-  WHERE NOT EXISTS (SELECT FROM records WHERE records.provider_id = restaurants.provider_id)
+  WHERE NOT EXISTS (SELECT FROM records WHERE provider_id = restaurants.provider_id AND name <> '')
 )
 SELECT
   provider_id, dataset, is_target, location, phone, brand, kinds, words,

@@ -12,6 +12,7 @@ ALTER TABLE records
   ADD COLUMN is_confirming boolean,
   ADD COLUMN last_checked_at timestamptz,
   ADD COLUMN has_cuisine boolean,
+  ADD COLUMN diet_titles text[],
   ADD COLUMN has_hours_tag boolean,
   ADD COLUMN mentions_terminal boolean,
   ADD COLUMN chain_keys text[] COLLATE "C";

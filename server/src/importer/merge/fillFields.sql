@@ -36,6 +36,13 @@ SET
     ORDER BY open_minutes IS NULL, rank
     LIMIT 1
   ),
+  category_aliases = ARRAY(
+    SELECT alias
+    FROM members, unnest(category_aliases) WITH ORDINALITY AS items (alias, ordinal)
+    WHERE restaurant_id = restaurant.provider_id AND dataset = restaurant.dataset
+    GROUP BY alias
+    ORDER BY min(ARRAY[(provider_id <> restaurant_id)::integer, rank, ordinal])
+  ),
   features = ARRAY(
     SELECT feature
     FROM members, unnest(features) WITH ORDINALITY AS items (feature, ordinal)
@@ -52,7 +59,9 @@ WHERE website_url LIKE 'https:%' AND provider_url <> website_url;
 -- A cuisine that contradicts the kinds is not taken, such as "Bakery" for a restaurant.
 UPDATE records AS restaurant
 SET
-  category_titles = donor.category_titles,
+  category_titles = donor.category_titles || ARRAY(
+    SELECT title FROM unnest(restaurant.diet_titles) AS title WHERE title <> ALL (donor.category_titles)
+  ),
   category_aliases = donor.category_aliases || ARRAY(
     SELECT alias
     FROM unnest(restaurant.category_aliases) AS alias

@@ -36,6 +36,7 @@ WITH comparisons AS (
 )
 SELECT
   provider_id,
+  dataset,
   target_id,
   distance_meters,
   cardinality(array_positions(ARRAY[has_same_name, has_same_number, has_same_phone], true))

@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import type { Client, QueryResult } from 'pg';
 
-import { loadSpool, type Spool } from './spool';
 import { COMMON_WORDS } from './commonWords';
+import { loadSpool, type Spool } from './spool';
 import type { ImportCounts } from '../summary';
 
 /** The SQL files of this directory that turn the staged records into the catalog, in order. */

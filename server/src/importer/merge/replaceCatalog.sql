@@ -7,9 +7,9 @@ UNION ALL (
   FROM pairs
   JOIN records AS target ON target.provider_id = target_id
   LEFT JOIN merges ON absorbed_id = target_id
-  WHERE is_match
+  WHERE pairs.dataset = 'previous'
+    AND is_match
     AND (target.omission_reason IS NULL OR absorbed_id IS NOT NULL)
-    AND NOT EXISTS (SELECT FROM records WHERE records.provider_id = pairs.provider_id)
   ORDER BY pairs.provider_id, agreement_count DESC, distance_meters
 );
 

@@ -26,6 +26,7 @@ function convertToRecordRow(record: ListingRecord | UnlocatedRecord): object {
     is_confirming: record.isConfirming,
     last_checked_at: record.lastCheckedAt,
     has_cuisine: record.hasCuisine,
+    diet_titles: record.dietTitles,
     has_hours_tag: record.hasHoursTag,
     mentions_terminal: record.mentionsTerminal,
     chain_keys: record.chainKeys,

@@ -31,7 +31,9 @@ function parsePlace(row: Record<string, unknown>): OverturePlace {
 /** Yields the food and drink places of a GeoParquet file. It holds one row group in memory. */
 export async function* readOverturePlaces(filePath: string): AsyncGenerator<OverturePlace> {
   const file = await asyncBufferFromFile(filePath);
-  const metadata = await parquetMetadataAsync(file);
+  const metadata = await parquetMetadataAsync(file).catch((error: Error) => {
+    throw new Error(`it is truncated or corrupt (${error.message})`);
+  });
   checkColumns(metadata);
 
   let rowStart = 0;

@@ -10,6 +10,7 @@ const TAGS_BY_CATEGORY = new Map<string, Tags>([
   ['fast_food_restaurant', { amenity: 'fast_food' }],
   ['food_court', { amenity: 'food_court' }],
   ['gastropub', { amenity: 'pub', food: 'yes' }],
+  ['alcoholic_beverage_venue', { amenity: 'bar' }],
   ['cafe', { amenity: 'cafe' }],
   ['non_alcoholic_beverage_venue', { amenity: 'cafe' }],
   ['bakery', { shop: 'bakery', cuisine: 'bakery' }],
@@ -47,5 +48,6 @@ export function convertTaxonomyToTags(hierarchy: string[]): Tags {
 
   const category = hierarchy.at(-1) ?? '';
   const cuisine = CUISINES_BY_CATEGORY.get(category) ?? category.replace(/_(restaurant|shop)$/, '');
-  return TAGS_BY_CATEGORY.has(category) ? tags : { ...tags, cuisine };
+  // The subcategories of a bar name its drinks or its guests.
+  return TAGS_BY_CATEGORY.has(category) || tags.amenity === 'bar' ? tags : { ...tags, cuisine };
 }

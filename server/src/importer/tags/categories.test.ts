@@ -18,7 +18,7 @@ describe('readCategoryAliases', () => {
     ['sushi', ['japanese', 'sushi', 'asian']],
     ['vietnamese', ['asian']],
     ['italian_pizza', ['italian', 'pizza']],
-    [' Pizza; Burger,Frozen Yogurt ', ['burgers', 'dessert', 'pizza']],
+    [' Pizza; Burger,Frozen Yogurt ', ['pizza', 'burgers', 'dessert']],
     ['west_indian', []],
     ['non-vegetarian', []],
     ['pancake', []],
@@ -29,6 +29,7 @@ describe('readCategoryAliases', () => {
   it.each([
     [{ 'diet:vegan': 'only' }, ['vegan', 'vegetarian']],
     [{ 'diet:vegetarian': 'yes' }, ['vegetarian']],
+    [{ 'diet:vegetarian': 'only' }, ['vegetarian']],
     [{ 'diet:kosher': 'yes' }, ['kosher']],
     [{ 'diet:vegan': 'no', 'diet:vegetarian': 'limited' }, []],
     [{ amenity: 'ice_cream' }, ['dessert']],
@@ -53,5 +54,14 @@ describe('readCategoryTitles', () => {
     [undefined, ['Fast Food']],
   ])('formats the cuisine %j as %j', (cuisine, expectedTitles) => {
     expect(readCategoryTitles({ amenity: 'fast_food', cuisine })).toEqual(expectedTitles);
+  });
+
+  it.each([
+    ['only', ['Indian', 'Vegetarian']],
+    ['yes', ['Indian']],
+  ])('formats diet:vegetarian=%s as %j', (value, expectedTitles) => {
+    const tags = { cuisine: 'indian', 'diet:vegetarian': value };
+
+    expect(readCategoryTitles(tags)).toEqual(expectedTitles);
   });
 });

@@ -20,12 +20,16 @@ function readPlaceTypeValues(tags: Tags): string[] {
   return readPlaceTypes(tags).map(({ value }) => value);
 }
 
-/** Returns the cuisines, or else the place type, and then each diet that is tagged `only`. */
+/** Returns the title of each diet that is all that the restaurant serves. */
+export function readDietTitles(tags: Tags): string[] {
+  return DIETS.filter(diet => tags[`diet:${diet}`] === 'only').map(formatTitle);
+}
+
+/** Returns the cuisines, or else the place type, and then the diets. */
 export function readCategoryTitles(tags: Tags): string[] {
   const cuisines = readCuisines(tags);
   const tagValues = cuisines.length > 0 ? cuisines : readPlaceTypeValues(tags);
-  const exclusiveDiets = DIETS.filter(diet => tags[`diet:${diet}`] === 'only');
-  return [...new Set([...tagValues, ...exclusiveDiets].map(formatTitle))];
+  return [...new Set([...tagValues.map(formatTitle), ...readDietTitles(tags)])];
 }
 
 function findAliases(matchesRule: (rule: CategoryRule) => boolean | undefined): CategoryAlias[] {

@@ -1,7 +1,12 @@
 import { restaurantKindSchema, type RestaurantKind } from '@noshwheel/contract';
 
 import { readCuisines } from './cuisines';
-import { KITCHEN_PATTERN, MEAL_PATTERN, NON_FOOD_CUISINE_PATTERN, SPECIALTY_RULES } from './kindRules';
+import {
+  KITCHEN_PATTERN,
+  MEAL_PATTERN,
+  NON_FOOD_CUISINE_PATTERN,
+  SPECIALTY_RULES,
+} from './kindRules';
 import { readPlaceTypes } from './placeTypes';
 import { readTag, type Tags } from './readTag';
 import { normalizeName } from '../../names/normalizeName';
@@ -53,15 +58,22 @@ function servesMeals({ tags, name, cuisines, defaultKinds }: KindEvidence): bool
 
 /** Returns no kind for a place with no sign of food, such as most bars. */
 export function readKinds(tags: Tags): RestaurantKind[] {
+  const placeTypes = readPlaceTypes(tags);
+  if (placeTypes.length === 0) {
+    return [];
+  }
+
   const name = normalizeName(readTag(tags, 'name'));
   const cuisines = readCuisines(tags)
     .map(normalizeName)
     .filter(cuisine => !NON_FOOD_CUISINE_PATTERN.test(cuisine));
-  const defaultKinds = readPlaceTypes(tags).flatMap(({ defaultKind }) => defaultKind ?? []);
+  const defaultKinds = placeTypes.flatMap(({ defaultKind }) => defaultKind ?? []);
 
   // A name says little about a restaurant that has a cuisine, or about a bar.
   const isNameRelevant = defaultKinds.some(kind => kind !== 'meal' || cuisines.length === 0);
-  const specialtyKinds = (isNameRelevant ? [name, ...cuisines] : cuisines).flatMap(findSpecialtyKinds);
+  const specialtyKinds = (isNameRelevant ? [name, ...cuisines] : cuisines).flatMap(
+    findSpecialtyKinds,
+  );
 
   return restaurantKindSchema.options.filter(kind =>
     kind === 'meal'

@@ -1,21 +1,22 @@
-import { readWebsite } from './website';
+import { readMenuUrl, readWebsiteUrl } from './website';
 
-describe('readWebsite', () => {
+describe('readWebsiteUrl', () => {
   it.each([
     ['https://example.com/menu?page=1', 'https://example.com/menu?page=1'],
+    ['http://example.com', 'http://example.com/'],
     ['www.Example.com', 'https://www.example.com/'],
     ['https://example.com/lunch menu', 'https://example.com/lunch%20menu'],
     ['http://example.org; https://example.com', 'https://example.com/'],
   ])('reads %j as %j', (website, expectedUrl) => {
-    expect(readWebsite({ website })).toBe(expectedUrl);
+    expect(readWebsiteUrl({ website })).toBe(expectedUrl);
   });
 
   it('reads contact:website', () => {
-    expect(readWebsite({ 'contact:website': 'example.com' })).toBe('https://example.com/');
+    expect(readWebsiteUrl({ 'contact:website': 'example.com' })).toBe('https://example.com/');
   });
 
   it.each([
-    'http://example.com',
+    'ftp://example.com',
     'mailto:info@example.com',
     'info@example.com',
     'https://192.0.2.1/',
@@ -23,6 +24,12 @@ describe('readWebsite', () => {
     'see the door',
     undefined,
   ])('returns null for %j', website => {
-    expect(readWebsite({ website })).toBeNull();
+    expect(readWebsiteUrl({ website })).toBeNull();
+  });
+});
+
+describe('readMenuUrl', () => {
+  it('reads website:menu', () => {
+    expect(readMenuUrl({ 'website:menu': 'example.com/menu' })).toBe('https://example.com/menu');
   });
 });
