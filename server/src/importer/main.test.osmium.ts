@@ -125,7 +125,7 @@ describe('catalog:import with osmium', () => {
 
     await expectRefusal(
       [validPath, truncatedPath],
-      'truncated.osm.pbf: osmium fileinfo failed: PBF error',
+      'truncated.osm.pbf: osmium failed: PBF error',
     );
   });
 

@@ -57,9 +57,6 @@ async function runImport(): Promise<void> {
   console.log(formatSummary(counts));
 }
 
-// opening_hours evaluates in the process's time zone, whose clock changes would shift its times.
-process.env.TZ = 'UTC';
-
 runImport().catch((error: NodeJS.ErrnoException) => {
   // A refused connection to a host with several addresses has a code and no message.
   const [firstLine] = error.message.split('\n');

@@ -15,12 +15,13 @@ export interface Spool {
   terminalRows: string[];
 }
 
+const WRITE_BUFFER_BYTES = 1_000_000;
+
 function convertToRecordRow(record: ListingRecord | UnlocatedRecord): object {
   if (record.type === 'unlocated') {
     return { provider_id: record.providerId, omission_reason: 'noPosition' };
   }
-  return {
-    ...convertToRow(record.listing),
+  return Object.assign(convertToRow(record.listing), {
     dataset: record.dataset,
     omission_reason: record.omissionReason,
     is_confirming: record.isConfirming,
@@ -30,7 +31,7 @@ function convertToRecordRow(record: ListingRecord | UnlocatedRecord): object {
     has_hours_tag: record.hasHoursTag,
     mentions_terminal: record.mentionsTerminal,
     chain_keys: record.chainKeys,
-  };
+  });
 }
 
 function convertToTerminalRow({ rings }: TerminalRecord): object {
@@ -55,7 +56,7 @@ export async function spoolRecords(
     }
   }
 
-  await pipeline(generateLines, createWriteStream(recordsPath));
+  await pipeline(generateLines, createWriteStream(recordsPath, { highWaterMark: WRITE_BUFFER_BYTES }));
   return { recordsPath, terminalRows };
 }
 

@@ -14,6 +14,8 @@ interface FileInfo {
   data: { objects_ordered: boolean; multiple_versions?: boolean };
 }
 
+const HISTORY_MESSAGE = 'it is a history file; convert it to current data with "osmium time-filter"';
+
 const FILTER_EXPRESSIONS = [
   ...PLACE_TYPES.map(({ key, value }) => `${key}=${value}`),
   // Tags with several values, such as `amenity=bar;restaurant`.
@@ -33,19 +35,25 @@ export async function filterOsmFile(
   // osmium would read a relative path that starts with `-` as an option, and with `http:` as a URL.
   const input = ['--input-format=pbf', path.resolve(inputPath)];
 
-  const { header, data }: FileInfo = JSON.parse(
-    await runOsmium(['fileinfo', ...input, '--extended', '--no-crc', '--json']),
-  );
-  if (header.with_history || data.multiple_versions) {
-    throw new Error('it is a history file; convert it to current data with "osmium time-filter"');
+  const { header }: FileInfo = JSON.parse(await runOsmium(['fileinfo', ...input, '--json']));
+  if (header.with_history) {
+    throw new Error(HISTORY_MESSAGE);
   }
 
   const hasLocationsOnWays = Object.values(header.option).includes('LocationsOnWays');
   const output = ['--overwrite', `--output-format=pbf,locations_on_ways=${hasLocationsOnWays}`];
-
   const filteredPath = path.join(outputDirectory, 'filtered.osm.pbf');
   const filter = [...FILTER_EXPRESSIONS, '--remove-tags'];
-  await runOsmium(['tags-filter', ...input, ...filter, ...output, `--output=${filteredPath}`]);
+
+  // A header need not say that its file is unsorted or has a history, so the data is scanned too.
+  const [extendedInfo] = await Promise.all([
+    runOsmium(['fileinfo', ...input, '--json', '--extended', '--no-crc']),
+    runOsmium(['tags-filter', ...input, ...filter, ...output, `--output=${filteredPath}`]),
+  ]);
+  const { data }: FileInfo = JSON.parse(extendedInfo);
+  if (data.multiple_versions) {
+    throw new Error(HISTORY_MESSAGE);
+  }
   if (data.objects_ordered) {
     return { filePath: filteredPath, hasLocationsOnWays };
   }

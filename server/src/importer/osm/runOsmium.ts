@@ -18,7 +18,7 @@ export async function* readOsmiumLines(args: string[]): AsyncGenerator<string> {
     yield* createInterface({ input: osmium.stdout });
     const [message, [exitCode, signal]] = await closing;
     if (exitCode !== 0) {
-      throw new Error(`osmium ${args[0]} failed: ${signal ?? message.trim()}`);
+      throw new Error(`osmium failed: ${signal ?? message.trim()}`);
     }
   } finally {
     osmium.kill();

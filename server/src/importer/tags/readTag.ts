@@ -8,10 +8,9 @@ export function readTag(tags: Tags, key: string): string {
 
 /** Returns the semicolon-separated values of each of `keys`, in order. */
 export function readTagValues(tags: Tags, ...keys: string[]): string[] {
-  return keys
-    .map(key => readTag(tags, key))
-    .join(';')
-    .split(';')
-    .map(value => value.trim())
-    .filter(value => value !== '');
+  const values: string[] = [];
+  for (const key of keys.filter(candidate => tags[candidate])) {
+    values.push(...readTag(tags, key).split(/ ?; ?/));
+  }
+  return values.filter(value => value !== '');
 }
