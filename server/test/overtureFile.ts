@@ -2,7 +2,7 @@ import { parquetWriteFile, type SchemaElement } from 'hyparquet-writer';
 
 import type { OverturePlace } from '../src/importer/overture/place';
 
-const ROW_GROUP_SIZE = 20_000;
+const ROW_GROUP_SIZE = 10_000;
 
 /** A Parquet schema is a tree that is listed depth first. */
 type Field = SchemaElement[];

@@ -11,9 +11,10 @@ WITH comparisons AS (
     record.house_number = target.house_number AS has_same_number,
     record.phone = target.phone AS has_same_phone,
     record.kinds && target.kinds AS has_shared_kind,
-    -- "Gato Exotico" and "Gato Exotica".
+    -- "Banh Mi King" and "Bahn Mi King".
+    -- Allows one edit from 8 characters, and two from 10.
     levenshtein_less_equal(record.compact_name, target.compact_name, 2)
-      <= least(2, length(record.compact_name) / 8) AS has_close_spelling,
+      <= width_bucket(length(record.compact_name), '{8,10}'::integer[]) AS has_close_spelling,
     record.compact_name = target.compact_name AS has_same_name,
     -- "Tartine" and "Tartine Bakery".
     (record.words <@ target.words OR record.words @> target.words)
@@ -49,6 +50,7 @@ SELECT
       WHEN has_same_number OR has_same_phone THEN has_close_spelling OR has_shortened_name
       WHEN has_same_name THEN distance_meters <= 60 OR NOT is_chain
       WHEN NOT has_same_phone THEN false
+      WHEN distance_meters <= 10 THEN has_close_spelling OR has_related_name AND has_shared_kind
       ELSE has_shortened_name AND has_shared_kind AND distance_meters <= 40
     END
     WHEN has_same_number AND has_same_phone AND has_shared_word THEN true
@@ -63,6 +65,7 @@ FROM comparisons
 WHERE has_same_phone
   OR has_same_number AND (has_close_spelling OR has_related_name OR has_shared_word)
   OR (has_close_spelling OR has_shortened_name) AND (distance_meters <= 100 OR NOT is_chain)
-  OR has_related_name AND distance_meters <= 50;
+  OR has_related_name AND distance_meters <= 50
+  OR has_shared_word AND distance_meters <= 10;
 
 ANALYZE pairs;

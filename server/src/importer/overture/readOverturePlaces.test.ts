@@ -28,7 +28,7 @@ describe('readOverturePlaces', () => {
   });
 
   it('yields only food and drink places, from every row group', async () => {
-    const shops = Array(20_000).fill(
+    const shops = Array(10_000).fill(
       createOverturePlace({ taxonomy: { hierarchy: ['shopping'] } }),
     );
     const [first, last] = ['first', 'last'].map(id => createOverturePlace({ id }));

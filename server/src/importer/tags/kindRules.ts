@@ -31,6 +31,6 @@ export const MEAL_PATTERN =
 /** Words that show a meal unless the place has a specialty, as "Ice Cream & Pie Kitchen" does. */
 export const KITCHEN_PATTERN = /\b(bistro|eatery|gastropub|grille?|kitchen)\b/;
 
-/** Values of `cuisine` that name no food. */
+/** Values of `cuisine` that name no particular food. */
 export const NON_FOOD_CUISINE_PATTERN =
-  /^(beer|wine|beer and wine|cocktails?|((tiki|wine|sports|cocktail) )?bar|hookah|local|regional|organic)$/;
+  /^(beer|wine|beer and wine|cocktails?|((tiki|wine|sports|cocktail) )?bar|hookah|local|regional|international|organic)$/;
