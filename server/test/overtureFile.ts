@@ -2,8 +2,6 @@ import { parquetWriteFile, type SchemaElement } from 'hyparquet-writer';
 
 import type { OverturePlace } from '../src/importer/overture/place';
 
-const ROW_GROUP_SIZE = 10_000;
-
 /** A Parquet schema is a tree that is listed depth first. */
 type Field = SchemaElement[];
 
@@ -51,7 +49,7 @@ const FIELDS: Record<keyof OverturePlace, Field> = {
 export function writeOvertureFile(
   filePath: string,
   places: OverturePlace[],
-  columns = Object.keys(FIELDS) as (keyof OverturePlace)[],
+  { columns = Object.keys(FIELDS) as (keyof OverturePlace)[], rowGroupSize = 10_000 } = {},
 ): void {
   parquetWriteFile({
     filename: filePath,
@@ -60,6 +58,6 @@ export function writeOvertureFile(
       ...columns.flatMap(name => FIELDS[name]),
     ],
     columnData: columns.map(name => ({ name, data: places.map(place => place[name]) })),
-    rowGroupSize: ROW_GROUP_SIZE,
+    rowGroupSize,
   });
 }

@@ -24,7 +24,7 @@ const EXTRACT = [
   'n8 x-72.2 y42.3',
   'n9 x-72.2 y42.2 Tamenity=cafe,name=Airside',
   'n10 x-71.6 y42.6 Tamenity=bank,name=Bank',
-  'w1 Tshop=bakery,name=Outline Nn1,n2,n3,n4,n1',
+  'w1 Tshop=bakery,name=Line%2028%separator Nn1,n2,n3,n4,n1',
   'w2 Tamenity=cafe,name=Self-intersecting Nn1,n3,n2,n4,n1',
   'w3 Tbuilding=yes Nn1,n2,n3,n4,n1',
   'w4 Taeroway=terminal Nn6,n7,n8,n6',
@@ -123,10 +123,7 @@ describe('catalog:import with osmium', () => {
     const content = await readFile(validPath);
     const truncatedPath = await fixture.writeFile('truncated.osm.pbf', content.subarray(0, -10));
 
-    await expectRefusal(
-      [validPath, truncatedPath],
-      'truncated.osm.pbf: osmium failed: PBF error',
-    );
+    await expectRefusal([validPath, truncatedPath], 'truncated.osm.pbf: osmium failed: PBF error');
   });
 
   it('changes nothing when it is killed midway', async () => {

@@ -56,7 +56,10 @@ export async function spoolRecords(
     }
   }
 
-  await pipeline(generateLines, createWriteStream(recordsPath, { highWaterMark: WRITE_BUFFER_BYTES }));
+  await pipeline(
+    generateLines,
+    createWriteStream(recordsPath, { highWaterMark: WRITE_BUFFER_BYTES }),
+  );
   return { recordsPath, terminalRows };
 }
 

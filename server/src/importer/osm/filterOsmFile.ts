@@ -14,7 +14,8 @@ interface FileInfo {
   data: { objects_ordered: boolean; multiple_versions?: boolean };
 }
 
-const HISTORY_MESSAGE = 'it is a history file; convert it to current data with "osmium time-filter"';
+const HISTORY_MESSAGE =
+  'it is a history file; convert it to current data with "osmium time-filter"';
 
 const FILTER_EXPRESSIONS = [
   ...PLACE_TYPES.map(({ key, value }) => `${key}=${value}`),

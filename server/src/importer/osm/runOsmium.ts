@@ -1,12 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 
+import split from 'split2';
+
 const NOT_INSTALLED_MESSAGE = 'osmium is not on the PATH; install the package osmium-tool';
 
-/** Runs osmium and yields the lines of its output. Throws with osmium's message when it fails. */
+/** Runs osmium and yields the nonempty lines of its output, or throws with osmium's message. */
 export async function* readOsmiumLines(args: string[]): AsyncGenerator<string> {
   const osmium = spawn('osmium', args, { stdio: ['ignore', 'pipe', 'pipe'] });
   await once(osmium, 'spawn').catch((error: NodeJS.ErrnoException) => {
@@ -15,7 +16,8 @@ export async function* readOsmiumLines(args: string[]): AsyncGenerator<string> {
   const closing = Promise.all([text(osmium.stderr), once(osmium, 'close')]);
 
   try {
-    yield* createInterface({ input: osmium.stdout });
+    // Unlike readline in newer versions of Node, this does not end a line at a U+2028 in a tag.
+    yield* osmium.stdout.pipe(split(line => line || undefined));
     const [message, [exitCode, signal]] = await closing;
     if (exitCode !== 0) {
       throw new Error(`osmium failed: ${signal ?? message.trim()}`);

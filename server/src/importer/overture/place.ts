@@ -8,7 +8,7 @@ const namesSchema = z.object({ primary: textSchema }).nullish();
 export const overturePlaceSchema = z.object({
   id: z.string().regex(/^[\w-]+$/),
   geometry: z
-    .object({ coordinates: z.tuple([longitudeSchema, latitudeSchema]) })
+    .object({ type: z.literal('Point'), coordinates: z.tuple([longitudeSchema, latitudeSchema]) })
     .nullable()
     .catch(null),
   names: namesSchema,

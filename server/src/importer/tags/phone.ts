@@ -9,6 +9,6 @@ export function readPhone(tags: Tags, countryCode: string): string | null {
     // The library would read the digits after a comma as an extension.
     .flatMap(value => value.split(','))
     .map(value => parsePhoneNumberFromString(value, defaultCountry))
-.find(candidate => candidate?.isPossible());
+    .find(candidate => candidate?.isPossible());
   return phoneNumber?.number ?? null;
 }
