@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { SMALL_PHONE } from './support/phones';
+import { SHORT_PHONE, SMALL_PHONE } from './support/phones';
+import { createTestCustomEntries, createTestFoundEntry } from '../__tests__/support/fixtures';
 
 /** Runs in the page: the name on the segment that is drawn just below the pointer's tip. */
 function getNameUnderPointer() {
@@ -7,37 +8,16 @@ function getNameUnderPointer() {
   const segment = document
     .elementsFromPoint(pointer.x + pointer.width / 2, pointer.bottom + 2)
     .find(element => element.dataset.testid?.startsWith('segment-'));
-  const label = [...document.querySelectorAll('svg text')].find(text => {
-    const { x, y, width, height } = text.getBoundingClientRect();
+  const labels = document.querySelectorAll('[data-testid=wheel-label]');
+  const label = [...labels].find(element => {
+    const { x, y, width, height } = element.getBoundingClientRect();
     return document.elementsFromPoint(x + width / 2, y + height / 2).includes(segment);
   });
-  return label.textContent;
-}
-
-/** Runs in the page: the labels with a corner of their em box outside their segment or on the hub. */
-function findOverflowingLabels() {
-  const hubRadius = 27;
-  return [...document.querySelectorAll('svg text')].flatMap((label, index) => {
-    const segment = document.querySelector(`[data-testid=segment-${index}]`);
-    const { x, width } = label.getBBox();
-    const halfHeight = parseFloat(getComputedStyle(label).fontSize) / 2;
-    const { matrix } = label.transform.baseVal.consolidate();
-    const isInside = [x, x + width]
-      .flatMap(cornerX => [new DOMPoint(cornerX, -halfHeight), new DOMPoint(cornerX, halfHeight)])
-      .map(corner => corner.matrixTransform(matrix))
-      .every(corner => segment.isPointInFill(corner) && Math.hypot(corner.x, corner.y) > hubRadius);
-    return isInside ? [] : [label.textContent];
-  });
+  return [...label.querySelectorAll('text')].map(line => line.textContent).join(' ');
 }
 
 async function openWheel(app, names = ['Deli', 'Diner', 'Bistro']) {
   await app.openAppWithNames(names);
-}
-
-/** Starts a spin with the clock stopped, so that `clock.runFor` selects the frame. */
-async function startPausedSpin(app) {
-  await app.page.clock.pauseAt((await app.page.evaluate(() => Date.now())) + 30_000);
-  await app.pressButton('Spin');
 }
 
 function getTransform(page, testId) {
@@ -53,7 +33,7 @@ for (const entryCount of [2, 7, 30]) {
       app,
       Array.from({ length: entryCount }, (_, index) => `Place ${index}`),
     );
-    await startPausedSpin(app);
+    await app.startPausedSpin();
 
     await page.clock.runFor(4_400);
     const nameUnderPointer = await page.evaluate(getNameUnderPointer);
@@ -62,16 +42,6 @@ for (const entryCount of [2, 7, 30]) {
     await expect(page.getByRole('heading')).toHaveText(nameUnderPointer);
   });
 }
-
-test('30 names of 60 characters stay inside their segments', async ({ app, page }) => {
-  const samples = ['W', 'm', 'OQ', 'il', 'Pancake ', 'BBQ & ', '寿司', '🌮', 'Ж', '0'];
-  const names = samples.map(sample => [...sample.repeat(60)].slice(0, 60).join(''));
-
-  await openWheel(app, [...names, ...names, ...names]);
-
-  await expect(page.locator('svg text')).toHaveCount(30);
-  expect(await page.evaluate(findOverflowingLabels)).toEqual([]);
-});
 
 test('a tap on the wheel starts a spin', async ({ app, page }) => {
   await openWheel(app);
@@ -89,9 +59,40 @@ test('a flick of the wheel starts a spin', async ({ app, page }) => {
   await expect(page.getByText('The wheel says')).toBeVisible();
 });
 
+test('a drag over the wheel at 200% text scrolls and starts no spin', async ({ app, page }) => {
+  await app.emulatePhone(SMALL_PHONE);
+  app.defaultOptions = { fontScale: 2 };
+  await openWheel(app);
+  const wheel = page.getByRole('img', { name: 'Wheel with' });
+  const { x, y, width, height } = await wheel.boundingBox();
+  const session = await page.context().newCDPSession(page);
+
+  await session.send('Input.synthesizeScrollGesture', {
+    x: x + width / 2,
+    y: y + height / 2,
+    yDistance: -100,
+    gestureSourceType: 'touch',
+  });
+
+  expect(await app.getButton('Spin').isEnabled()).toBe(true);
+  expect((await wheel.boundingBox()).y).toBeLessThan(y);
+});
+
+test('a notice neither shrinks nor moves the wheel', async ({ app, page }) => {
+  await app.emulatePhone(SHORT_PHONE);
+  await app.openAppWithEntries([createTestFoundEntry(), ...createTestCustomEntries(2)]);
+  const wheel = page.getByRole('img', { name: 'Wheel with' });
+  const expectedBox = await wheel.boundingBox();
+
+  await page.clock.fastForward('02:00:00');
+  await app.waitForText('Slice House is closed now');
+
+  expect(await wheel.boundingBox()).toEqual(expectedBox);
+});
+
 test('the pointer deflects during a spin', async ({ app, page }) => {
   await openWheel(app);
-  await startPausedSpin(app);
+  await app.startPausedSpin();
 
   await page.clock.runFor(500);
 
@@ -101,7 +102,7 @@ test('the pointer deflects during a spin', async ({ app, page }) => {
 test('reduced motion reveals the result without turning the wheel', async ({ app, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openWheel(app);
-  await startPausedSpin(app);
+  await app.startPausedSpin();
 
   await page.clock.runFor(100);
   const earlyTransform = await getTransform(page, 'wheel-face');

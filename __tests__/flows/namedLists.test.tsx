@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestCustomEntry, createTestList, serializeLists } from '../support/fixtures';
-import { device, renderApp, restartApp } from '../support/testApp';
+import { MINUTE_MS } from '../../src/utils/hours/duration';
+import { createTestCustomEntry, createTestList } from '../support/fixtures';
+import { renderAppWithLists } from '../support/listActions';
+import { advanceTime, restartApp } from '../support/testApp';
 import {
   fillField,
   getButton,
@@ -13,8 +15,7 @@ import {
 } from '../support/userActions';
 
 async function openListsSheet(lists) {
-  device.storedItems.set('persist:wheel', serializeLists(lists));
-  await renderApp();
+  await renderAppWithLists(lists);
   await pressButton(/ · \d+ places?$/);
 }
 
@@ -65,14 +66,42 @@ it.each([
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
 });
 
-it('activates another list when the active one is deleted', async () => {
-  await openListsSheet([LUNCH, DINNER]);
+describe('after the active list is deleted', () => {
+  beforeEach(async () => {
+    await openListsSheet([LUNCH, DINNER]);
+    await pressButton('Delete Lunch');
+    await pressButton('Delete');
+  });
 
-  await pressButton('Delete Lunch');
-  await pressButton('Delete');
-  await pressButton('Close');
+  it('another list is on the wheel', async () => {
+    await pressButton('Close');
 
-  expect(getWheelNames()).toEqual(['Bistro']);
+    expect(getWheelNames()).toEqual(['Bistro']);
+  });
+
+  it('Undo puts it back on the wheel', async () => {
+    await pressButton('Undo');
+    await pressButton('Close');
+
+    expect(getWheelNames()).toEqual(['Deli']);
+  });
+
+  it('it can be restored to its position when the toast has gone', async () => {
+    await advanceTime(MINUTE_MS);
+
+    await pressButton('Restore Lunch');
+
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Lunch, 1 place');
+  });
+
+  it('it is restored under a free name when its own has been taken', async () => {
+    await pressButton('Rename Dinner');
+    await saveListName('Lunch');
+
+    await pressButton('Restore Lunch');
+
+    expect(screen.getByRole('radio', { name: 'Lunch 2, 1 place' })).toBeChecked();
+  });
 });
 
 it('does not offer to delete the only list', async () => {

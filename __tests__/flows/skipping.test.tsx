@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/hours/duration';
+import { DAY_MS, HOUR_MS } from '../../src/utils/hours/duration';
 import {
   createTestCustomEntries,
   createTestFoundEntry,
   createTestInterval,
 } from '../support/fixtures';
-import { advanceTime, backend, device, restartApp } from '../support/testApp';
+import { createTestClosedEntry, createTestUnlistedEntry } from '../support/listFixtures';
+import { backend, device, restartApp } from '../support/testApp';
 import {
   getButton,
   getHeadingText,
-  getRequestUrls,
   getWheelNames,
+  openList,
   pressButton,
   pullToRefresh,
   renderAppWithEntries,
@@ -19,36 +20,38 @@ import {
   spinWheel,
 } from '../support/userActions';
 
-describe('closed restaurants', () => {
-  const closedAtNine = createTestFoundEntry({
-    name: 'Early',
-    openIntervals: [
-      createTestInterval('08T11:00', '08T21:00'),
-      createTestInterval('09T11:00', '09T21:00'),
-    ],
-    fetchedAt: '2027-01-08T12:00:00-08:00',
-  });
-  const closedPermanently = createTestFoundEntry({ name: 'Gone', openIntervals: [] });
-
+describe('closed and unlisted restaurants', () => {
   beforeEach(async () => {
     device.setOffline(true);
-    await renderAppWithEntries([closedAtNine, closedPermanently, ...createTestCustomEntries(2)]);
+    await renderAppWithEntries([
+      createTestClosedEntry('Deli'),
+      createTestUnlistedEntry('Grill'),
+      ...createTestCustomEntries(2),
+    ]);
   });
 
-  it('are counted before a spin', () => {
-    expect(screen.getByText('2 places are closed now')).toBeVisible();
+  it('are named before a spin', () => {
+    expect(screen.getByText('Deli and Grill are closed now or no longer listed')).toBeVisible();
   });
 
-  it('show their next opening on My list', async () => {
-    await pressButton('My list');
-
-    expect(screen.getByText('Closed · opens 11 AM')).toBeVisible();
+  it('are marked on the wheel', () => {
+    expect(screen.getByRole('img')).toHaveAccessibleName(
+      /Deli \(closed\), Grill \(no longer listed\), Place 1, Place 2$/,
+    );
   });
 
   it('leave the wheel with one tap while offline', async () => {
     await pressButton('Skip them');
 
     expect(getWheelNames()).toEqual(['Place 1', 'Place 2']);
+  });
+
+  it('can be brought back from the wheel', async () => {
+    await pressButton('Skip them');
+
+    await pressButton('Bring back');
+
+    expect(getWheelNames()).toEqual(['Deli', 'Grill', 'Place 1', 'Place 2']);
   });
 
   it('are pointed out before a spin from Search', async () => {
@@ -64,11 +67,39 @@ describe('closed restaurants', () => {
 
     await restartApp({ afterMs: 14 * HOUR_MS });
 
-    expect(getWheelNames()).toEqual(['Early', 'Place 1', 'Place 2']);
+    expect(getWheelNames()).toEqual(['Deli', 'Place 1', 'Place 2']);
   });
 });
 
-it('ends the skip of a closed restaurant when a refresh shows that it is open', async () => {
+describe('when one entry of several is eligible', () => {
+  beforeEach(async () => {
+    device.setOffline(true);
+    await renderAppWithEntries([createTestClosedEntry('Deli'), createTestFoundEntry()]);
+    await pressButton('Skip it');
+  });
+
+  it('the wheel does not ask for more restaurants', () => {
+    expect(screen.queryByText('Add at least two restaurants to spin')).toBeNull();
+  });
+
+  it('Spin leads to that entry, with Directions', async () => {
+    await pressButton('Spin');
+
+    expect(getHeadingText()).toBe('Slice House');
+    expect(getButton('Directions')).toBeEnabled();
+  });
+});
+
+it('says which restaurant opens first when none is open', async () => {
+  await renderAppWithEntries([
+    createTestClosedEntry('Deli', '11:00'),
+    createTestClosedEntry('Diner', '06:30'),
+  ]);
+
+  expect(screen.getByText('Nothing is open now. Diner opens first, at 6:30 AM')).toBeVisible();
+});
+
+it('ends an open-ended skip for good when a refresh shows the restaurant open', async () => {
   const [{ providerId }] = await renderAppWithResults(3);
   async function refreshHours(openIntervals) {
     backend.overrideRestaurant(providerId, { openIntervals });
@@ -79,77 +110,63 @@ it('ends the skip of a closed restaurant when a refresh shows that it is open', 
   await refreshHours([]);
   await pressButton('Skip it');
 
-  await refreshHours([createTestInterval('08T11:00', '08T23:00')]);
+  await refreshHours([createTestInterval('08T11:00', '08T22:00')]);
+  await restartApp({ afterMs: HOUR_MS });
 
   expect(getWheelNames()).toHaveLength(3);
 });
 
-it('offers on the wheel to refresh expired hours', async () => {
-  await renderAppWithResults(3);
-  await restartApp({ afterMs: 9 * DAY_MS });
+it('takes a result off the wheel with "Skip today and spin again"', async () => {
+  await renderAppWithEntries(createTestCustomEntries(3));
+  await spinWheel();
+  const skippedName = getHeadingText();
 
-  await pressButton('Refresh');
+  await spinWheel('Skip today and spin again');
+  await pressButton('Close');
 
-  expect(getRequestUrls('/place')).toHaveLength(3);
+  expect(screen.getByText(`${skippedName} is sitting out`)).toBeVisible();
 });
 
-it('keeps a closing time current while the screen is open', async () => {
-  await renderAppWithEntries([createTestFoundEntry()]);
-  await pressButton('My list');
-
-  await advanceTime(60 * MINUTE_MS);
-
-  expect(screen.getByText('Closes in 20 min')).toBeVisible();
-});
-
-describe('Skip today', () => {
-  async function skipResult(entryCount) {
-    await renderAppWithEntries(createTestCustomEntries(entryCount));
-    await spinWheel();
-    const skippedName = getHeadingText();
-    await spinWheel('Skip today and spin again');
-    await pressButton('Close');
-    return skippedName;
-  }
-
-  it('takes the entry off the wheel', async () => {
-    const skippedName = await skipResult(3);
-
-    expect(getWheelNames()).not.toContain(skippedName);
-    expect(getButton('My list · 2 of 3 places')).toBeVisible();
+describe('a skip from a row of My list', () => {
+  beforeEach(async () => {
+    await openList(createTestCustomEntries(3));
+    await pressButton('Skip Place 2');
   });
 
-  it('keeps the entry on My list', async () => {
-    const skippedName = await skipResult(3);
+  it('takes the entry off the wheel', async () => {
+    await pressButton('Back');
 
-    await pressButton('My list');
+    expect(getWheelNames()).toEqual(['Place 1', 'Place 3']);
+  });
 
-    expect(getButton(`${skippedName}, My own, Skipped today`)).toBeVisible();
+  it('is counted on My list', () => {
+    expect(screen.getByText('3 of 30 places · 1 sitting out')).toBeVisible();
+  });
+
+  it('is counted above the wheel', async () => {
+    await pressButton('Back');
+
+    expect(getButton('My list · 2 of 3')).toBeVisible();
   });
 
   it('ends by the next day', async () => {
-    await skipResult(3);
-
     await restartApp({ afterMs: DAY_MS });
 
     expect(getWheelNames()).toHaveLength(3);
   });
 
-  it('can be ended from My list', async () => {
-    const skippedName = await skipResult(3);
-    await pressButton('My list');
+  it.each(['Bring back Place 2', 'Bring back'])('ends with "%s"', async buttonName => {
+    await pressButton(buttonName);
+    await pressButton('Back');
 
-    await pressButton(`Options for ${skippedName}`);
-    await pressButton('Bring back');
-
-    expect(screen.queryByText('Skipped today')).toBeNull();
+    expect(getWheelNames()).toHaveLength(3);
   });
 
-  it('can be ended from a wheel that it left with one entry', async () => {
-    await skipResult(2);
+  it('disables Spin once it applies to every entry', async () => {
+    await pressButton('Skip Place 1');
+    await pressButton('Skip Place 3');
+    await pressButton('Back');
 
-    await pressButton('Bring back');
-
-    expect(getButton('Spin')).toBeEnabled();
+    expect(getButton('Spin')).toBeDisabled();
   });
 });

@@ -68,10 +68,11 @@ export function createTestCustomEntries(count) {
 }
 
 export function createTestList(name, entries) {
+  const addedAt = '2027-01-01T12:00:00.000Z';
   return {
     id: name,
     name,
-    entries: entries.map((entry, sortIndex) => ({ ...entry, sortIndex })),
+    entries: entries.map((entry, sortIndex) => ({ ...entry, addedAt, sortIndex })),
     nextSortIndex: entries.length,
     takesTurns: false,
     lastPick: null,

@@ -1,33 +1,31 @@
-import { DAY_MS } from '../../src/utils/hours/duration';
+import { createTestFoundEntry } from '../../__tests__/support/fixtures';
+import {
+  createTestClosedEntry,
+  createTestExpiredEntry,
+  createTestMixedList,
+} from '../../__tests__/support/listFixtures';
 import { LONG_NAME } from '../support/fixtures';
 import { testScreenStates } from '../support/testScreenStates';
 
-async function openCustomResult(app) {
-  await app.openAppWithNames([LONG_NAME, `${LONG_NAME} II`]);
-  await app.spinWheel();
-}
+const CLOSED_ENTRIES = [createTestClosedEntry(LONG_NAME), createTestClosedEntry('Harbor Grill')];
 
 testScreenStates({
   'wheel-empty': app => app.openApp(),
-  'wheel-one-entry': app => app.openWheelWithResults(1),
+  'wheel-one-entry': app => app.openAppWithNames(['Slice House']),
   wheel: app => app.openWheelWithResults(8),
-  async 'wheel-closed-entries'(app) {
-    await app.openWheelWithResults(8);
-    await app.page.clock.fastForward('02:00:00');
-    await app.waitForText('closed now');
+  'wheel-marked-entries': app => app.openAppWithLists([createTestMixedList()]),
+  'wheel-nothing-open': app => app.openAppWithEntries(CLOSED_ENTRIES),
+  async 'wheel-one-eligible-entry'(app) {
+    await app.openAppWithEntries([createTestFoundEntry(), ...CLOSED_ENTRIES]);
+    await app.pressButton('Skip them');
   },
   async 'wheel-expired-hours'(app) {
-    await app.openWheelWithResults(3);
-    await app.page.clock.fastForward(9 * DAY_MS);
-    await app.waitForText('out of date');
+    app.backend.setScenario('rateLimited');
+    await app.openAppWithEntries(['Deli', 'Diner', 'Bistro'].map(createTestExpiredEntry));
+    await app.waitForText('Hours unknown');
   },
   async 'wheel-full'(app) {
-    const names = Array.from({ length: 27 }, (_, index) => `${LONG_NAME.slice(index)}`);
+    const names = Array.from({ length: 27 }, (_, index) => LONG_NAME.slice(index).trim());
     await app.openAppWithNames(['مطعم الشام', '🌮 Tacos', '全聚德烤鸭店', ...names]);
-  },
-  async 'wheel-skipped-entries'(app) {
-    await openCustomResult(app);
-    await app.pressButton('Skip today and spin again');
-    await app.pressButton('Close');
   },
 });

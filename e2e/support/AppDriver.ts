@@ -114,6 +114,12 @@ export class AppDriver {
     await this.waitForText('The wheel says');
   }
 
+  /** Starts a spin with the clock stopped, so that `clock.runFor` selects the frame. */
+  async startPausedSpin() {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 30_000);
+    await this.pressButton('Spin');
+  }
+
   async dragElement(element: Locator, distanceX: number, distanceY: number) {
     const box = await element.boundingBox();
     const startX = box.x + box.width / 2;
