@@ -27,7 +27,7 @@ it.each([
   ['precise', /mi from you$/],
   ['denied', /0\.5\smi from 02144$/],
 ])('with location permission %s, shows a distance that matches %s', async (permission, pattern) => {
-  device.locationPermission = permission;
+  device.permission = permission;
   const searchDistance = { meters: 820, originName: '02144' };
 
   await openList([{ ...createTestFoundEntry(), searchDistance }]);

@@ -20,6 +20,7 @@ import type { EntryState } from '../../utils/wheel/eligibility';
 import { getSegmentColors } from '../../utils/wheel/segmentColors';
 import { SourceAttribution } from '../Restaurant/SourceAttribution';
 import { StatusMessage } from '../UI/StatusMessage';
+import { useUserFix } from '../../hooks/restaurant/useUserFix';
 
 /** The scrolling part of My list. */
 export function EntryListContent(): ReactElement {
@@ -28,7 +29,7 @@ export function EntryListContent(): ReactElement {
   const { entryStates, eligibleStates, skippedStates } = eligibility;
   const removals = useAppSelector(selectEntryRemovals);
   const unit = useAppSelector(selectUnit);
-  const userFix = null;
+  const userFix = useUserFix(visitTime.now);
   const { refreshControl } = useRefreshControl(() => dispatch(refreshAllEntries()));
   const newEntries = useNewEntries(list.entries);
   const scrollView = useRef<ScrollView>(null);
