@@ -2,8 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../src/utils/hours/duration';
 import { createTestCustomEntries, createTestFoundEntry } from '../support/fixtures';
-import { addCustomEntry, renderAppWithLists, runRowAction } from '../support/listActions';
-import { createTestMixedList } from '../support/listFixtures';
+import {
+  addCustomEntry,
+  renderAppWithLists,
+  runRowAction,
+  storePlannedTime,
+} from '../support/listActions';
+import { createTestClosedEntry, createTestMixedList } from '../support/listFixtures';
 import { advanceTime, device } from '../support/testApp';
 import { getButton, getEntryNames, getField, openList, pressButton } from '../support/userActions';
 
@@ -42,6 +47,17 @@ it('keeps a closing time current while the screen is open', async () => {
 
   expect(screen.getByText('Closes in 20 min')).toBeVisible();
 });
+
+it.each(['Showing hours for Sat 12:30 PM', 'Open until 9 PM'])(
+  'shows "%s" while a lunch is planned',
+  async expectedText => {
+    storePlannedTime('2027-01-09T12:30:00-08:00');
+
+    await openList([createTestClosedEntry('Deli')]);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  },
+);
 
 it('marks only the entry that was just added', async () => {
   await openList([]);

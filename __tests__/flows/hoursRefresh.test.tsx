@@ -4,7 +4,7 @@ import { Profiler } from 'react';
 import { App } from '../../App';
 import { DAY_MS } from '../../src/utils/hours/duration';
 import { createTestFoundEntry, createTestList, serializeLists } from '../support/fixtures';
-import { renderAppWithLists } from '../support/listActions';
+import { renderAppWithLists, storePlannedTime } from '../support/listActions';
 import { createTestUnlistedEntry, getTimestampDaysAgo } from '../support/listFixtures';
 import { emitAppState } from '../support/systemEvents';
 import {
@@ -91,8 +91,7 @@ describe('at launch', () => {
   });
 
   it('hours that run out before the planned time are requested', async () => {
-    const spins = { spinRecords: [], plannedTime: '2027-01-14T12:30:00-08:00' };
-    device.storedItems.set('persist:spins', JSON.stringify({ ...spins, _persist: { version: 2 } }));
+    storePlannedTime('2027-01-14T12:30:00-08:00');
     const entries = await fetchEntries(2, 3);
 
     await renderAppWithEntries(entries);

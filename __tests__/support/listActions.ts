@@ -10,6 +10,12 @@ export async function renderAppWithLists(lists) {
   await renderApp();
 }
 
+/** Call it before the app is rendered. */
+export function storePlannedTime(plannedTime) {
+  const spins = { spinRecords: [], plannedTime, _persist: { version: 2 } };
+  device.storedItems.set('persist:spins', JSON.stringify(spins));
+}
+
 /** Runs a screen reader's action on a row of My list. */
 export async function runRowAction(entryName, actionName) {
   const row = getButton(new RegExp(`^${entryName},`));

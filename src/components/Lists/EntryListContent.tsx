@@ -7,6 +7,7 @@ import { EntryListToolbar } from './EntryListToolbar';
 import { EntryRow } from './EntryRow';
 import { RestoreButton } from './RestoreButton';
 import { useNewEntries } from '../../hooks/lists/useNewEntries';
+import { useUserFix } from '../../hooks/restaurant/useUserFix';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useWheelContent } from '../../hooks/wheel/useWheelContent';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -20,7 +21,6 @@ import type { EntryState } from '../../utils/wheel/eligibility';
 import { getSegmentColors } from '../../utils/wheel/segmentColors';
 import { SourceAttribution } from '../Restaurant/SourceAttribution';
 import { StatusMessage } from '../UI/StatusMessage';
-import { useUserFix } from '../../hooks/restaurant/useUserFix';
 
 /** The scrolling part of My list. */
 export function EntryListContent(): ReactElement {
@@ -55,7 +55,9 @@ export function EntryListContent(): ReactElement {
       onContentSizeChange={(_width, height) => setIsLaidOut(height > 0)}
       contentContainerStyle={styles.content}
     >
-      {entryStates.length > 0 && <EntryListToolbar list={list} skippedStates={skippedStates} />}
+      {entryStates.length > 0 && (
+        <EntryListToolbar list={list} skippedStates={skippedStates} visitTime={visitTime} />
+      )}
       {entryStates.map(entryState => (
         <EntryRow
           key={entryState.entry.id}

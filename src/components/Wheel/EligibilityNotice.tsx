@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Moon from 'lucide-react-native/icons/moon';
-import type { ReactElement } from 'react';
+import { type ReactElement, useTransition } from 'react';
 
 import { useAppDispatch } from '../../store/hooks';
 import { refreshAllEntries } from '../../store/thunks/refreshEntries';
@@ -22,9 +22,13 @@ export function EligibilityNotice({
   visitTime,
 }: EligibilityNoticeProps): ReactElement | null {
   const dispatch = useAppDispatch();
+  const [isRefreshing, startTransition] = useTransition();
   const notice = getWheelNotice(eligibility, visitTime);
   if (notice === null) {
     return null;
+  }
+  if (isRefreshing) {
+    return <Notice icon={Clock} message="Refreshing hours…" />;
   }
 
   const skippedIds = eligibility.skippedStates.map(({ entry }) => entry.id);
@@ -33,7 +37,10 @@ export function EligibilityNotice({
     label: eligibility.unavailableStates.length === 1 ? 'Skip it' : 'Skip them',
     onPress: () => dispatch(skipUnavailableEntries()),
   };
-  const refreshAction = { label: 'Refresh', onPress: () => dispatch(refreshAllEntries()) };
+  const refreshAction = {
+    label: 'Refresh',
+    onPress: () => startTransition(() => dispatch(refreshAllEntries())),
+  };
   const { icon, action } = {
     nothingOpen: { icon: Moon, action: skippedIds.length > 0 ? unskipAction : undefined },
     unavailable: { icon: Moon, action: skipAction },

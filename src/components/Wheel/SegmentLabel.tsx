@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Text as SvgText } from 'react-native-svg';
@@ -40,7 +40,10 @@ export function SegmentLabel({
 }: SegmentLabelProps): ReactElement {
   const { isUpright, fontSize, width, centerRadius } = layout;
   const Mark = SEGMENT_MARKS[availability]?.icon;
-  const { lines, isRightToLeft } = createWheelLabel(entry.name, Mark !== undefined, layout);
+  const { lines, isRightToLeft } = useMemo(
+    () => createWheelLabel(entry.name, Mark !== undefined, layout),
+    [entry.name, Mark, layout],
+  );
   const Lines = isRightToLeft ? NativeLines : SvgLines;
   const { x, y } = getPointAtAngle(centerAngle, centerRadius);
   const translation = [{ translateX: x }, { translateY: y }];

@@ -99,7 +99,7 @@ export function Wheel({
           >
             <Utensils color={colors.primary} size={hubDiameter / 2} />
           </View>
-          <WheelPointer angle={pointerAngle} size={hubDiameter * 0.72} />
+          <WheelPointer angle={pointerAngle} size={hubDiameter * 0.68} />
         </View>
       </GestureDetector>
     </View>

@@ -40,7 +40,7 @@ export function WheelActions({
     <View style={[styles.panel, isCompact && styles.compact, { backgroundColor, paddingBottom }]}>
       {isQuickSpinFirst ? quickSpinButton : spinButton}
       <AddEntryButtons customEntryVariant="outline" isDisabled={isSpinning} />
-      {isQuickSpinFirst ? spinButton : quickSpinButton}
+      {isQuickSpinFirst ? spinButton : <View style={styles.lastRow}>{quickSpinButton}</View>}
     </View>
   );
 }
@@ -53,5 +53,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
+  // It has no box, so its own height already separates it.
+  lastRow: { marginTop: -SPACING.sm },
   compact: { gap: SPACING.sm, paddingTop: SPACING.md },
 });

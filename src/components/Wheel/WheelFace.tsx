@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { Circle, Path } from 'react-native-svg';
 
@@ -41,7 +41,10 @@ export function WheelFace({
   const colors = useColors();
   const segmentCount = canSpin ? entryStates.length : PLACEHOLDER_SEGMENT_COUNT;
   const segmentAngle = getSegmentAngle(segmentCount);
-  const labelLayout = createLabelLayout(segmentCount, diameter);
+  const labelLayout = useMemo(
+    () => createLabelLayout(segmentCount, diameter),
+    [segmentCount, diameter],
+  );
 
   function getSegmentFill(index: number): string {
     if (index < entryStates.length) {

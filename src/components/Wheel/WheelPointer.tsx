@@ -19,7 +19,7 @@ export function WheelPointer({ angle, size }: WheelPointerProps): ReactElement {
   return (
     <Animated.View
       testID="wheel-pointer"
-      style={[styles.pointer, { top: -size * 0.4 }, deflectionStyle]}
+      style={[styles.pointer, { top: -size * 0.45 }, deflectionStyle]}
     >
       <Svg width={size} height={size} viewBox="0 0 44 44">
         <Path

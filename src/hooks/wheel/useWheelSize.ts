@@ -6,9 +6,9 @@ import { useBottomPadding } from '../useBottomPadding';
 import { useIsWindowShort } from '../useIsWindowShort';
 
 /** Points for the rest of the Wheel screen: the header, a notice, the last pick and the buttons. */
-const RESERVED_HEIGHTS = { regular: 390, short: 354 };
+const RESERVED_HEIGHTS = { regular: 376, short: 356 };
 /** The screen scrolls when less than this is left. */
-const MIN_DIAMETER = 212;
+const MIN_DIAMETER = 208;
 
 interface WheelSize {
   diameter: number;

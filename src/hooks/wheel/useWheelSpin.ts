@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
 
 import { useSpinNavigation } from './useSpinNavigation';
 import { useWheelAnimation, type WheelMotion } from './useWheelAnimation';
@@ -43,7 +44,8 @@ export function useWheelSpin(): WheelSpin {
   const { showPick } = useSpinNavigation();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
-  const settings = useAppSelector(selectSettings);
+  // Each write to storage copies the slice, which must not cause a render during a spin.
+  const settings = useAppSelector(selectSettings, shallowEqual);
   const restingAngle = useAppSelector(selectRestingAngle);
   const { motion, animateSpin } = useWheelAnimation(restingAngle, settings.haptics);
   const [spin, setSpin] = useState<Spin | null>(null);

@@ -16,7 +16,7 @@ const PREFERRED_RADIAL_WIDTH_EM = 10;
 /** About 10 letters. Radial text shrinks below `MIN_FONT_SIZE` only to keep this width. */
 const MIN_RADIAL_WIDTH_EM = 6;
 /** SVG units between a radial label and the rim or the hub. */
-const RADIAL_MARGIN = 7;
+const RADIAL_MARGIN = 8;
 
 /** The box and the text size that all labels of a wheel share. Lengths are in points. */
 export interface LabelLayout {

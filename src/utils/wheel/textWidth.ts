@@ -14,8 +14,9 @@ const GLYPH_WIDTHS = [
   { pattern: /^[\u0590-\u06FF\u0E00-\u0E7F]/, widthEm: 0.7 }, // Hebrew, Arabic, Thai
   { pattern: /^[α-ωа-я]/, widthEm: 0.8 },
   { pattern: /^[Α-ΩА-Я]/, widthEm: 1.06 },
+  { pattern: /^[\u3040-\u9FFF]/, widthEm: 1.05 }, // Chinese, Japanese
 ];
-/** Covers emoji, CJK and the other scripts that a system font draws. */
+/** Covers emoji and the other scripts that a system font draws. */
 const DEFAULT_GLYPH_WIDTH_EM = 1.4;
 
 /** SVG text cannot be measured before layout. */

@@ -17,6 +17,7 @@ it.each([
   ['🌮 Tacos', '🌮 Tacos'],
   ['The Original Pancake House', 'The Original Panc…'],
   ['Asaro Bakeries & Cafe', 'Asaro Bakeries…'],
+  ['Boston Burger Company', 'Boston Burger…'],
   ['Red Blossom Tea Company', 'Red Blossom Tea…'],
   ['a'.repeat(17) + FAMILY_EMOJI, 'a'.repeat(17) + FAMILY_EMOJI],
   [`${'a'.repeat(17)}${FAMILY_EMOJI}b`, `${'a'.repeat(17)}…`],
@@ -30,7 +31,7 @@ it.each([
   ['Taco Town', ['Taco', 'Town']],
   ['South Street Diner', ['South', 'Street', 'Diner']],
   ['Chick-fil-A', ['Chick-', 'fil-A']],
-  ['全聚德烤鸭店', ['全聚德', '烤鸭店']],
+  ['北京烤鸭', ['北京', '烤鸭']],
 ])('wraps the upright label "%s" as %j', (name, expectedLines) => {
   expect(getLines(name)).toEqual(expectedLines);
 });
@@ -61,7 +62,10 @@ it.each([
 describe('the label of any name', () => {
   function expectOfEveryLabel(assertText) {
     checkProperty(arbitraryText, fc.integer({ min: 1, max: 30 }), (providerName, segmentCount) => {
-      const { name } = createFoundSnapshot(createTestSearchResult({ name: providerName }), null);
+      const { name } = createFoundSnapshot(
+        createTestSearchResult({ providerId: 'r1', name: providerName }),
+        null,
+      );
       assertText(getLines(name, { segmentCount }).join(''));
     });
   }

@@ -7,12 +7,20 @@ const MAX_LINE_COUNT = 3;
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 /** A line can end after a space, a hyphen, a slash, or a Chinese or Japanese character. */
 const LINE_END_CHARACTERS = /[ \-/\u3040-\u9FFF](?![ …]|$)/g;
-/** What truncation leaves of a word when that is too little to read, as in "Taco Town & C…". */
-const WORD_FRAGMENT = /( &)?( [\w&-]{1,2})?…$/;
+/** Too little of a word to read, after enough text to stand without it: "Boston Burger Com…". */
+const TRAILING_FRAGMENT = /^(.{6,}) \S{1,3}…$/;
+const TRAILING_CONNECTOR = / [&+-]…$/;
 
 export interface WheelLabel {
   lines: string[];
   isRightToLeft: boolean;
+}
+
+function truncateName(name: string, maxLength: number): string {
+  const text = truncateText(name, maxLength);
+  const endsWithWholeWord = name.startsWith(`${text.slice(0, -1)} `);
+  const readableText = endsWithWholeWord ? text : text.replace(TRAILING_FRAGMENT, '$1…');
+  return readableText.replace(TRAILING_CONNECTOR, '…');
 }
 
 /** Returns every way to break `text` into at most `maxLineCount` lines. */
@@ -52,7 +60,7 @@ function fitText(text: string, hasMark: boolean, layout: LabelLayout): string[] 
 /** Shortens `name` until it fits. A mark takes one line's height, or as much width when radial. */
 export function createWheelLabel(name: string, hasMark: boolean, layout: LabelLayout): WheelLabel {
   for (let length = MAX_LABEL_LENGTH; length > 1; length--) {
-    const text = truncateText(name, length).replace(WORD_FRAGMENT, '…');
+    const text = truncateName(name, length);
     const lines = fitText(text, hasMark, layout);
     if (lines) {
       return { lines, isRightToLeft: RIGHT_TO_LEFT_CHARACTER.test(text) };
