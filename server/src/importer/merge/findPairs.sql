@@ -53,10 +53,9 @@ SELECT
       WHEN distance_meters <= 10 THEN has_close_spelling OR has_related_name AND has_shared_kind
       ELSE has_shortened_name AND has_shared_kind AND distance_meters <= 40
     END
-    WHEN has_same_number AND has_same_phone AND has_shared_word THEN true
-    WHEN has_same_number THEN has_close_spelling OR has_related_name
+    WHEN has_same_number AND has_same_phone AND (has_shared_word OR has_same_name) THEN true
     WHEN distance_meters > 100 THEN false
-    WHEN has_same_phone THEN has_close_spelling OR has_related_name
+    WHEN has_same_number OR has_same_phone THEN has_close_spelling OR has_related_name
     WHEN NOT has_same_number THEN has_same_name AND NOT is_chain
     WHEN NOT has_same_phone THEN has_close_spelling
     ELSE has_close_spelling OR has_shortened_name

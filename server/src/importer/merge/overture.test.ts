@@ -64,6 +64,12 @@ describe('an Overture match', () => {
     expect(restaurant.categoryTitles).toEqual(['Cafe']);
   });
 
+  it('is not a namesake with the same house number two blocks away', async () => {
+    const osmRecord = createOsmRecord(1, createAddressTags(5), { distanceMeters: 200 });
+
+    expect((await mergePlace(osmRecord, { phones: ['617-555-0199'] })).phone).toBeNull();
+  });
+
   it('is not another branch of the chain', async () => {
     const osmRecord = createOsmRecord(1, { brand: 'Tartine', ...createAddressTags(9) });
 

@@ -19,14 +19,17 @@ export const SPECIALTY_RULES: { pattern: RegExp; kinds: RestaurantKind[] }[] = [
   },
   {
     pattern:
-      /\b(desserts?|(cup)?cakes?|cookies?|chocolates?|churros?|pretzels?|taiyaki)\b|^(pie|snack)$/,
+      /\b(desserts?|(?<!crab )(cup)?cakes?|cookies?|chocolates?|churros?|pretzels?|taiyaki)\b|^(pie|snack)$/,
     kinds: ['dessert'],
   },
 ];
 
+/** In the name of a restaurant with a cuisine, such as "Tea Garden", these name no specialty. */
+export const AMBIGUOUS_NAME_PATTERN = /\b(tea(house)?|coffee shop|roasters)\b/g;
+
 /** Words that show a meal even beside a specialty, as in "Donuts & Burgers". */
 export const MEAL_PATTERN =
-  /burger|\b(sandwich(es)?|bagels?|panini|wraps?|deli(catessen)?|salads?|soups?|pizz(a|eria)|pasta|chicken|steaks?|bbq|barbecue|tacos?|burritos?|taqueria|empanadas?|kebab|sushi|poke|ramen|noodles?|pho|crepes?|brunch|lunch|diner|restaurante?)\b/;
+  /burger|\b(sandwich(es)?|bagels?|panini|wraps?|deli(catessen)?|salads?|soups?|pizz(a|eria)|pasta|chicken|seafood|dim sum|steaks?|bbq|barbecue|tacos?|burritos?|taqueria|empanadas?|kebab|sushi|poke|ramen|noodles?|pho|crepes?|brunch|lunch|diner|restaurante?)\b/;
 
 /** Words that show a meal unless the place has a specialty, as "Ice Cream & Pie Kitchen" does. */
 export const KITCHEN_PATTERN = /\b(bistro|eatery|gastropub|grille?|kitchen)\b/;

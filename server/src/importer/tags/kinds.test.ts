@@ -38,6 +38,7 @@ describe('readKinds', () => {
     [{ amenity: 'fast_food', name: 'Happy Donuts' }, ['coffee', 'dessert']],
     [{ amenity: 'fast_food', name: 'Donuts & Burgers' }, ['meal', 'coffee', 'dessert']],
     [{ amenity: 'fast_food', name: 'Mother Juice', cuisine: 'juice;salad' }, ['coffee']],
+    [{ amenity: 'restaurant', name: 'Bao Bao Bakery', cuisine: 'chinese' }, ['dessert']],
     [{ amenity: 'restaurant', name: 'Tea Garden', cuisine: 'chinese' }, ['meal']],
     [{ amenity: 'cafe', name: 'Koko Coffee', cuisine: 'japanese' }, ['coffee']],
     [

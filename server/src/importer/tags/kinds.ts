@@ -2,6 +2,7 @@ import { restaurantKindSchema, type RestaurantKind } from '@noshwheel/contract';
 
 import { readCuisines } from './cuisines';
 import {
+  AMBIGUOUS_NAME_PATTERN,
   KITCHEN_PATTERN,
   MEAL_PATTERN,
   NON_FOOD_CUISINE_PATTERN,
@@ -23,11 +24,19 @@ function findSpecialtyKinds(words: string): RestaurantKind[] {
   return SPECIALTY_RULES.filter(rule => rule.pattern.test(words)).flatMap(rule => rule.kinds);
 }
 
-function isSpecialty(words = ''): boolean {
-  return findSpecialtyKinds(words).length > 0;
+function findNameKinds({ name, cuisines, defaultKinds }: KindEvidence): RestaurantKind[] {
+  if (defaultKinds.includes('meal') && cuisines.length > 0) {
+    return findSpecialtyKinds(name.replace(AMBIGUOUS_NAME_PATTERN, ''));
+  }
+  // The name of a bar, such as "The Juice Joint", is no evidence.
+  return defaultKinds.length > 0 ? findSpecialtyKinds(name) : [];
 }
 
-function servesMeals({ tags, name, cuisines, defaultKinds }: KindEvidence): boolean {
+function servesMeals(evidence: KindEvidence): boolean {
+  const { tags, name, cuisines, defaultKinds } = evidence;
+  const hasSpecialtyName = findNameKinds(evidence).length > 0;
+  const hasSpecialtyCuisine = findSpecialtyKinds(cuisines[0] ?? '').length > 0;
+
   if (tags.food === 'no') {
     return false;
   }
@@ -37,23 +46,24 @@ function servesMeals({ tags, name, cuisines, defaultKinds }: KindEvidence): bool
 
   // A cafe with sandwiches serves meals. A doughnut shop or a coffee chain with them does not.
   const isIndependentCafe = defaultKinds.includes('coffee') && !tags.brand;
-  if (isSpecialty(name) && isSpecialty(cuisines[0]) && !isIndependentCafe) {
+  if (hasSpecialtyName && hasSpecialtyCuisine && !isIndependentCafe) {
     return false;
   }
   if (cuisines.some(cuisine => MEAL_PATTERN.test(cuisine))) {
     return true;
   }
-  if (defaultKinds.includes('meal')) {
-    // The cuisine outranks a name such as "Tea Garden".
-    return !isSpecialty(cuisines[0] ?? name);
-  }
 
-  // For these, cuisine=italian only says where the coffee or the pastry comes from.
-  if (defaultKinds.includes('dessert') || isSpecialty(name) || isSpecialty(cuisines[0])) {
+  // Beside a specialty, cuisine=italian only says where the coffee or the pastry comes from.
+  if (hasSpecialtyName || hasSpecialtyCuisine) {
     return false;
   }
-  const hasKitchenTag = Boolean(tags.food ?? tags['opening_hours:kitchen']);
-  return hasKitchenTag || cuisines.length > 0 || KITCHEN_PATTERN.test(name);
+  if (defaultKinds.includes('meal')) {
+    return true;
+  }
+
+  const hasKitchen =
+    Boolean(tags.food ?? tags['opening_hours:kitchen']) || KITCHEN_PATTERN.test(name);
+  return !defaultKinds.includes('dessert') && (hasKitchen || cuisines.length > 0);
 }
 
 /** Returns no kind for a place with no sign of food, such as most bars. */
@@ -69,15 +79,12 @@ export function readKinds(tags: Tags): RestaurantKind[] {
     .filter(cuisine => !NON_FOOD_CUISINE_PATTERN.test(cuisine));
   const defaultKinds = placeTypes.flatMap(({ defaultKind }) => defaultKind ?? []);
 
-  // A name says little about a restaurant that has a cuisine, or about a bar.
-  const isNameRelevant = defaultKinds.some(kind => kind !== 'meal' || cuisines.length === 0);
-  const specialtyKinds = (isNameRelevant ? [name, ...cuisines] : cuisines).flatMap(
-    findSpecialtyKinds,
-  );
+  const evidence = { tags, name, cuisines, defaultKinds };
+  const specialtyKinds = [...cuisines.flatMap(findSpecialtyKinds), ...findNameKinds(evidence)];
 
   return restaurantKindSchema.options.filter(kind =>
     kind === 'meal'
-      ? servesMeals({ tags, name, cuisines, defaultKinds })
+      ? servesMeals(evidence)
       : defaultKinds.includes(kind) || specialtyKinds.includes(kind),
   );
 }

@@ -30,4 +30,8 @@ describe('readOmissionReason', () => {
   ])('keeps a place with %j', tags => {
     expect(readOmissionReason(tags)).toBeNull();
   });
+
+  it('reads a bakery for dogs as no restaurant', () => {
+    expect(readOmissionReason({ name: 'Three Dog Bakery' })).toBe('notRestaurant');
+  });
 });

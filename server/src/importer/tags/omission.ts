@@ -12,6 +12,7 @@ interface OmissionRule {
 const FREE_TEXT_KEYS = ['note', 'description', 'opening_hours'];
 
 const OMISSION_RULES: OmissionRule[] = [
+  { reason: 'notRestaurant', keys: ['name'], value: /\b((dog|pet) bakery|for dogs)\b/i },
   { reason: 'closed', keys: ['disused', 'abandoned'], value: /^yes$/ },
   { reason: 'closed', keys: ['shop'], value: /^vacant$/ },
   { reason: 'closed', keys: FREE_TEXT_KEYS, value: /^"?(temporar(il)?y|permanently) closed/i },
