@@ -61,7 +61,7 @@ export const restaurantSchema = z.object({
   menuUrl: webUrlSchema.nullable(),
   imageUrl: httpsUrlSchema.nullable(),
   isUnconfirmed: z.boolean().describe('The listing is over 3 years old and nothing confirms it.'),
-  isClosed: z.boolean().describe('Known to be closed at fetchedAt, by its hours or permanently.'),
+  isClosed: z.boolean().describe('Known to be closed at fetchedAt, by its hours or by a closure.'),
   openIntervals: z
     .array(openIntervalSchema)
     .nullable()
