@@ -12,10 +12,18 @@ function selectNames(overridesList, criteria) {
 describe('selectCandidates', () => {
   it.each([
     ['a name in another spelling', { name: "Dunkin'" }, { name: 'DUNKIN’' }],
+    ['a name with more words', { name: 'Life Alive' }, { name: 'Life Alive Organic Cafe' }],
+    ['a name with fewer words', { name: 'Life Alive Organic Cafe' }, { name: 'Life Alive' }],
     ['a brand', { name: 'Tatte Pier 4', brand: 'Tatte' }, { name: 'Tatte Cafe', brand: 'Tatte' }],
     ['a brand as its name', { name: 'Tatte Pier 4', brand: 'Tatte' }, { name: 'Tatte' }],
   ])('omits a restaurant that repeats %s', (_case, nearer, farther) => {
     expect(selectNames([nearer, farther])).toEqual([nearer.name]);
+  });
+
+  it('keeps restaurants whose names only begin alike', () => {
+    const names = ['Cafe', 'Cafe Luna', 'Cafe Sushi', 'Thai Basil', 'Thai Spice'];
+
+    expect(selectNames(names.map(name => ({ name })))).toEqual(names);
   });
 
   it('omits an unconfirmed restaurant', () => {

@@ -3,10 +3,19 @@ import { CANDIDATE_OPEN_MINUTES, MAX_CANDIDATE_COUNT } from '@noshwheel/contract
 import type { Listing, NearbyListing } from './listing';
 import { matchesCriteria } from './matchesCriteria';
 import type { SearchCriteria } from './RestaurantSource';
-import { normalizeName } from '../names/normalizeName';
+import { extendsName, type ParsedName, parseName } from '../names/parseName';
 import { getScheduleState } from '../openingHours/evaluateSchedule';
 
 type NamedRestaurant = Pick<Listing, 'name' | 'brand'>;
+
+/** A branch's name often extends the chain's, as "Life Alive Organic Cafe" does "Life Alive". */
+function isSameChain(first: ParsedName, second: ParsedName): boolean {
+  return (
+    first.compactName === second.compactName ||
+    extendsName(first, second) ||
+    extendsName(second, first)
+  );
+}
 
 /**
  * Returns the first `MAX_CANDIDATE_COUNT` that repeat no name or brand. A name also counts as a
@@ -16,13 +25,13 @@ export function selectDistinctCandidates<Candidate extends NamedRestaurant>(
   nearestFirst: Iterable<Candidate>,
 ): Candidate[] {
   const candidates: Candidate[] = [];
-  const usedKeys = new Set<string>();
+  const usedNames: ParsedName[] = [];
   for (const candidate of nearestFirst) {
     const { name, brand } = candidate;
-    const keys = [name, brand ?? name].map(normalizeName);
-    if (!keys.some(key => usedKeys.has(key))) {
+    const names = (brand ? [name, brand] : [name]).map(parseName);
+    if (!names.some(newName => usedNames.some(usedName => isSameChain(newName, usedName)))) {
       candidates.push(candidate);
-      keys.forEach(key => usedKeys.add(key));
+      usedNames.push(...names);
     }
     if (candidates.length === MAX_CANDIDATE_COUNT) {
       break;

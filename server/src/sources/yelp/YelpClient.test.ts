@@ -65,6 +65,15 @@ describe('the pace of Yelp calls', () => {
     expect((await api.getPlaces(IDS)).json().results).toHaveLength(3);
   });
 
+  it('is named in the log when it makes a request time out', async () => {
+    await startApi({ callsPerSecond: 1, timeoutMs: 100 });
+    api.yelp.intercept = () => new Promise(() => {});
+
+    await api.getPlaces(IDS);
+
+    expect(api.logLines.join()).toContain('2 calls held by YELP_CALLS_PER_SECOND');
+  });
+
   it('sends a search before the waiting calls of /places', async () => {
     await startApi({ callsPerSecond: 1 });
     const placesResponse = api.getPlaces(IDS.slice(0, 2));

@@ -105,7 +105,7 @@ export class YelpClient {
       const startCall = (): Promise<Value> => this.quota.countCall(context, fetchValue());
       const value = await Promise.race([cache.forceFetch(key, { context: startCall }), deadline]);
       if (!value) {
-        throw new SourceUnavailableError('Yelp request failed: timeout');
+        throw this.createTimeoutError();
       }
       return value;
     };
@@ -143,13 +143,18 @@ export class YelpClient {
   private async sendRequest(path: string, priority: number): ReturnType<SendRequest> {
     const { apiUrl, apiKey, timeoutMs } = this.options;
     try {
+      // The task is empty because the queue's signal would also cancel a call that was sent.
       await this.queue.add(() => {}, { priority, signal: AbortSignal.timeout(timeoutMs) });
     } catch {
-      throw new SourceUnavailableError(
-        'Yelp request failed: more calls than YELP_CALLS_PER_SECOND',
-      );
+      throw this.createTimeoutError();
     }
     return sendYelpRequest(new URL(path, apiUrl), apiKey, AbortSignal.timeout(2 * timeoutMs));
+  }
+
+  private createTimeoutError(): Error {
+    return new SourceUnavailableError(
+      `Yelp request failed: timeout, with ${this.queue.size} calls held by YELP_CALLS_PER_SECOND`,
+    );
   }
 
   private addSpecialDays(listing: Listing): Listing {
