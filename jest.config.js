@@ -12,6 +12,7 @@ const UNTRANSPILED_APP_PACKAGES = [
   'p-queue',
   'p-timeout',
   'react-redux',
+  'saxen',
 ];
 
 const appProject = {

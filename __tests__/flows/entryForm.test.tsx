@@ -34,6 +34,7 @@ it('saves the trimmed fields', async () => {
   await pressButton('Save');
 
   expect(getStoredState('wheel').lists[0].entries[0]).toMatchObject({
+    name: 'Taco Norte',
     categoryTitles: ['Street food'],
     address: '5 Elm St',
     notes: 'Cash only',
@@ -109,8 +110,18 @@ it('edits an entry in its position', async () => {
 
   await fillField('Name', "Mom's kitchen");
   await pressButton('Save');
+  await pressButton('Back');
 
   expect(getEntryNames()).toEqual(["Mom's kitchen", 'Diner']);
+});
+
+it('returns from an edit to the screen that opened it', async () => {
+  await openEditForm();
+
+  await fillField('Address (optional)', '5 Elm St');
+  await pressButton('Save');
+
+  expect(getButton('Directions')).toBeEnabled();
 });
 
 it('does not report an edited entry as its own duplicate', async () => {
@@ -142,6 +153,7 @@ describe('leaving with changes', () => {
 
   it('leaves the entry unchanged on "Discard"', async () => {
     await pressButton('Discard');
+    await pressButton('Back');
 
     expect(getEntryNames()).toEqual(['Home', 'Diner']);
   });

@@ -1,50 +1,81 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestCustomEntries, createTestCustomEntry } from '../support/fixtures';
-import { device } from '../support/testApp';
-import { fillField, getButton, getEntryNames, openList, pressButton } from '../support/userActions';
+import { getStoredEntries, reviewText } from '../support/listImportActions';
+import { device, restartApp, runEvent, setScenario } from '../support/testApp';
+import { getEntryNames, pressButton, renderAppWithResults } from '../support/userActions';
 
-async function pasteText(text) {
+let restaurants;
+
+// The friend has a fresh install, no connection and no location permission.
+beforeEach(async () => {
+  restaurants = await renderAppWithResults(2);
+  await pressButton('My list');
+  await pressButton('Share');
+  await restartApp();
+  device.storedItems.clear();
+  device.permission = 'denied';
+  device.isOffline = true;
+  await restartApp();
+  await pressButton('Add my own');
   await pressButton('Add several');
-  await fillField('Names, one on each line', text);
+  await reviewText(device.sharedTexts[0]);
+});
+
+function expectSameRestaurants() {
+  expect(getStoredEntries()).toMatchObject(
+    restaurants.map(({ providerId, openIntervals }) => ({ providerId, openIntervals })),
+  );
 }
 
-it('adds pasted names in their order', async () => {
-  await openList([]);
+it('gives the same places offline', async () => {
+  await pressButton('Add 2 places');
 
-  await pasteText('1. 7-Eleven\r\n\r\n2) 5 Guys\r\n• Taco Norte');
-  await pressButton('Add 3 places');
-
-  expect(getEntryNames()).toEqual(['7-Eleven', '5 Guys', 'Taco Norte']);
+  expect(getEntryNames()).toEqual(restaurants.map(({ name }) => name));
 });
 
-it('says what does not fit before it adds anything', async () => {
-  await openList(createTestCustomEntries(29));
+it('gives Directions offline', async () => {
+  const [{ name, latitude, longitude }] = restaurants;
+  await pressButton('Add 2 places');
 
-  await pasteText('First\nSecond\nThird');
+  await pressButton(new RegExp(`^${name}, `));
+  await pressButton('Directions');
 
-  expect(screen.getByText('Will be added (1)')).toBeVisible();
-  expect(screen.getByText("Didn't fit (2)")).toBeVisible();
+  expect(device.openedUrls).toEqual([expect.stringContaining(`=${latitude},${longitude}`)]);
 });
 
-it('rejects more than 5,000 characters', async () => {
-  await openList([]);
+describe('one tap on Review', () => {
+  beforeEach(async () => {
+    await runEvent(() => device.setOffline(false));
+    await pressButton('Find these restaurants');
+    await pressButton('Add 2 places');
+  });
 
-  await pasteText('Diner\n'.repeat(1_000));
+  it('restores the hours', () => {
+    expectSameRestaurants();
+  });
 
-  expect(screen.getByText('Paste 5,000 characters or fewer')).toBeVisible();
-  expect(getButton('Add places')).toBeDisabled();
+  it("stores no distance from a place's own coordinates", () => {
+    expect(getStoredEntries().map(entry => entry.searchDistance)).toEqual([null, null]);
+  });
 });
 
-it('pastes a shared list back with the same names', async () => {
-  const names = ['1. Stock', '- Dash', 'Open late:', '🌮 Tacos'];
-  await openList(names.map(name => createTestCustomEntry(name)));
-  await pressButton('Share');
-  await pressButton('Clear all');
-  await pressButton('Clear all');
+describe('one tap on My list, once online', () => {
+  beforeEach(async () => {
+    await pressButton('Add 2 places');
+    await runEvent(() => device.setOffline(false));
+  });
 
-  await pasteText(device.sharedTexts[0]);
-  await pressButton('Add 4 places');
+  it('restores the hours', async () => {
+    await pressButton('Look up hours for 2 places');
 
-  expect(getEntryNames()).toEqual(names);
+    expectSameRestaurants();
+  });
+
+  it('shows a failure', async () => {
+    setScenario('unavailable');
+
+    await pressButton('Look up hours for 2 places');
+
+    expect(screen.getByText("Search isn't available right now")).toBeVisible();
+  });
 });

@@ -9,7 +9,7 @@ export interface DiscardPrompt {
   onCancel: () => void;
 }
 
-interface DiscardConfirmation {
+export interface DiscardConfirmation {
   /** The props of a `DiscardDialog`, while one is due. */
   discardPrompt: DiscardPrompt | null;
   /** Call it before navigating away from changes that are saved. */

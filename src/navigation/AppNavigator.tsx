@@ -8,6 +8,8 @@ import { useColors } from '../hooks/useColors';
 import { EntryFormScreen } from '../screens/EntryFormScreen';
 import { EntryListScreen } from '../screens/EntryListScreen';
 import { FindByNameScreen } from '../screens/FindByNameScreen';
+import { ImportReviewScreen } from '../screens/ImportReviewScreen';
+import { ImportRowFormScreen } from '../screens/ImportRowFormScreen';
 import { PasteEntriesScreen } from '../screens/PasteEntriesScreen';
 import { RestaurantDetailsScreen } from '../screens/RestaurantDetailsScreen';
 import { RestaurantSearchScreen } from '../screens/RestaurantSearchScreen';
@@ -39,7 +41,10 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="ReviewPage" component={ReviewPageScreen} />
         <Stack.Screen name="EntryList" component={EntryListScreen} />
         <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+        <Stack.Screen name="FindEntry" component={EntryFormScreen} />
         <Stack.Screen name="PasteEntries" component={PasteEntriesScreen} />
+        <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
+        <Stack.Screen name="ImportRowForm" component={ImportRowFormScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -21,7 +21,15 @@ export type RouteParams = {
   /** The custom entry's form, which opens with a search for its name. */
   FindEntry: { entryId: string };
   PasteEntries: undefined;
+  ImportReview: undefined;
+  ImportRowForm: { rowId: number };
   Settings: undefined;
+};
+
+/** For `navigation.reset`: My list above the wheel, with every other screen closed. */
+export const LIST_NAVIGATION_STATE = {
+  index: 1,
+  routes: [{ name: 'Wheel' as const }, { name: 'EntryList' as const }],
 };
 
 export type RouteProps<Route extends keyof RouteParams> = NativeStackScreenProps<

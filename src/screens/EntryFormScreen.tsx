@@ -1,107 +1,78 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
 
-import { EntryFields } from '../components/Lists/EntryFields';
-import { DiscardDialog } from '../components/Popups/DiscardDialog';
-import { CategorySheet } from '../components/Sheets/CategorySheet';
-import { Button } from '../components/UI/Button';
-import { FormLayout } from '../components/UI/FormLayout';
+import { PlaceForm } from '../components/Lists/PlaceForm';
 import { Notice } from '../components/UI/Notice';
-import { Screen } from '../components/UI/Screen';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
-import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
+import { usePlaceForm } from '../hooks/lists/usePlaceForm';
 import { useLastDefined } from '../hooks/useLastDefined';
-import type { RouteProps } from '../navigation/routes';
-import { useServices } from '../services/ServicesContext';
+import { LIST_NAVIGATION_STATE, type RouteParams, type RouteProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { editCustomEntry, selectEntries } from '../store/slices/listsSlice';
-import { addEntry } from '../store/thunks/additions';
+import { selectEntries } from '../store/slices/listsSlice';
 import { removeEntriesWithUndo } from '../store/thunks/removals';
+import { saveEntryForm } from '../store/thunks/saveEntryForm';
 import { LIST_FULL_MESSAGE, MAX_ENTRY_COUNT } from '../utils/lists/entryList';
-import { entryFormSchema } from '../utils/lists/formSchemas';
-import {
-  createCustomEntry,
-  type CustomEntryInput,
-  type WheelEntry,
-} from '../utils/lists/wheelEntry';
+import type { CustomEntryInput, WheelEntry } from '../utils/lists/wheelEntry';
+import type { FoundSnapshot } from '../utils/restaurant/restaurantSnapshot';
 
-export function EntryFormScreen({ navigation, route }: RouteProps<'EntryForm'>): ReactElement {
-  const entries = useAppSelector(selectEntries);
-  const editedEntry = useLastDefined(entries.find(({ id }) => id === route.params?.entryId));
-  const { getRandomBytes } = useServices();
+const EDIT_TITLES = { custom: 'Edit place', found: 'Edit notes' };
+
+export function EntryFormScreen({
+  navigation,
+  route,
+}: RouteProps<'EntryForm' | 'FindEntry'>): ReactElement {
+  const { entryId, name = '' }: RouteParams['EntryForm'] = route.params ?? {};
   const dispatch = useAppDispatch();
-  const otherEntries = entries.filter(({ id }) => id !== editedEntry?.id);
-  const [isPickingCategory, setIsPickingCategory] = useState(false);
-  const form = useForm<CustomEntryInput>({
-    resolver: zodResolver(entryFormSchema),
-    mode: 'onChange',
-    defaultValues: {
-      name: editedEntry?.name ?? route.params?.name ?? '',
-      category: editedEntry?.categoryTitles[0] ?? '',
-      address: editedEntry?.address ?? '',
-      notes: editedEntry?.notes ?? '',
-    },
+  const entries = useAppSelector(selectEntries);
+  const editedEntry = useLastDefined(entries.find(({ id }) => id === entryId));
+  const customEntry = editedEntry?.source === 'custom' ? editedEntry : null;
+  const otherEntries = entries.filter(({ id }) => id !== entryId);
+  const formState = usePlaceForm({
+    name: editedEntry?.name ?? name,
+    category: customEntry?.categoryTitles[0] ?? '',
+    address: customEntry?.address ?? '',
+    notes: editedEntry?.notes ?? '',
   });
-  const { discardPrompt, allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
 
-  function showList(): void {
-    allowLeaving();
-    navigation.popTo('EntryList');
-  }
-
-  function saveEntry(input: CustomEntryInput): void {
-    // Validation is asynchronous, so a second tap on Save can get here after the first has left.
-    if (!navigation.isFocused()) {
+  function saveEntry(input: CustomEntryInput, restaurant: FoundSnapshot | null): void {
+    if (!dispatch(saveEntryForm(editedEntry?.id, input, restaurant))) {
       return;
     }
+    formState.allowLeaving();
     if (editedEntry) {
-      dispatch(editCustomEntry({ id: editedEntry.id, input }));
-      showList();
-    } else if (dispatch(addEntry(createCustomEntry(input, getRandomBytes)))) {
-      showList();
+      navigation.goBack();
+    } else {
+      navigation.popTo('EntryList');
     }
   }
 
   function deleteEntry(entry: WheelEntry): void {
     dispatch(removeEntriesWithUndo([entry]));
-    allowLeaving();
+    formState.allowLeaving();
     // Also closes the entry's Details and Result screens.
-    navigation.reset({ index: 1, routes: [{ name: 'Wheel' }, { name: 'EntryList' }] });
+    navigation.reset(LIST_NAVIGATION_STATE);
   }
 
-  const categorySheet = isPickingCategory && (
-    <CategorySheet
-      selectedLabel={form.getValues('category')}
-      onSelect={label => {
-        form.setValue('category', label, { shouldDirty: true, shouldValidate: true });
-        setIsPickingCategory(false);
-      }}
-      onClose={() => setIsPickingCategory(false)}
+  const header = editedEntry ? (
+    <ScreenHeader
+      title={EDIT_TITLES[editedEntry.source]}
+      actions={[{ label: 'Delete', onPress: () => deleteEntry(editedEntry) }]}
+    />
+  ) : (
+    <ScreenHeader
+      title="Add my own"
+      actions={[{ label: 'Add several', onPress: () => navigation.replace('PasteEntries') }]}
     />
   );
 
   return (
-    <Screen overlay={discardPrompt ? <DiscardDialog {...discardPrompt} /> : categorySheet}>
-      <ScreenHeader
-        title={editedEntry ? 'Edit place' : 'Add my own'}
-        actions={[
-          editedEntry
-            ? { label: 'Delete', onPress: () => deleteEntry(editedEntry) }
-            : { label: 'Add several', onPress: () => navigation.replace('PasteEntries') },
-        ]}
-      />
-      <FormLayout
-        submitButton={<Button label="Save" isLarge onPress={form.handleSubmit(saveEntry)} />}
-      >
-        {otherEntries.length >= MAX_ENTRY_COUNT && <Notice message={LIST_FULL_MESSAGE} />}
-        <EntryFields
-          form={form}
-          otherEntries={otherEntries}
-          shouldFocusName={!editedEntry}
-          onPickCategory={() => setIsPickingCategory(true)}
-        />
-      </FormLayout>
-    </Screen>
+    <PlaceForm
+      state={formState}
+      header={header}
+      notice={otherEntries.length >= MAX_ENTRY_COUNT && <Notice message={LIST_FULL_MESSAGE} />}
+      foundRestaurant={editedEntry?.source === 'found' ? editedEntry : null}
+      otherEntries={otherEntries}
+      startsWithSearch={route.name === 'FindEntry'}
+      onSave={saveEntry}
+    />
   );
 }

@@ -1,5 +1,3 @@
-import Locate from 'lucide-react-native/icons/locate';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,22 +5,20 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
 import { NameSearch } from '../components/Search/NameSearch';
+import { NameSearchCenterChip, NameSearchCenterSheet } from '../components/Search/NameSearchCenter';
 import { SearchFooter } from '../components/Search/SearchFooter';
 import { SearchResultRow } from '../components/Search/SearchResultRow';
-import { AreaSheet } from '../components/Sheets/AreaSheet';
 import { Button } from '../components/UI/Button';
-import { Chip } from '../components/UI/Chip';
 import { Screen } from '../components/UI/Screen';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { SearchField } from '../components/UI/SearchField';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import type { RouteProps } from '../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { chooseNameSearchCenter, selectNameSearchCenter } from '../store/slices/searchSlice';
+import { useAppSelector } from '../store/hooks';
+import { selectNameSearchCenter } from '../store/slices/searchSlice';
 import { SPACING } from '../theme';
 import { MAX_NAME_LENGTH } from '../utils/restaurant/restaurantSnapshot';
-import { type CenterChoice, formatAreaChoice } from '../utils/search/areaChoice';
 import { parseQueryName } from '../utils/search/queryName';
 import { normalizeLine, truncateText } from '../utils/text/text';
 
@@ -31,7 +27,6 @@ const DEBOUNCE_MS = 500;
 
 export function FindByNameScreen({ navigation, route }: RouteProps<'FindByName'>): ReactElement {
   const { initialName = '' } = route.params ?? {};
-  const dispatch = useAppDispatch();
   const now = useCurrentTime();
   const centerChoice = useAppSelector(selectNameSearchCenter);
   const [isChoosingCity, setIsChoosingCity] = useState(false);
@@ -40,22 +35,9 @@ export function FindByNameScreen({ navigation, route }: RouteProps<'FindByName'>
   const typedName = parseQueryName(text);
   const [requestedName, flushName] = useDebouncedValue(typedName, DEBOUNCE_MS);
 
-  function chooseCenter(choice: CenterChoice): void {
-    dispatch(chooseNameSearchCenter(choice));
-    setIsChoosingCity(false);
-  }
-
   return (
     <Screen
-      overlay={
-        isChoosingCity && (
-          <AreaSheet
-            title="Where to look"
-            onSelect={chooseCenter}
-            onClose={() => setIsChoosingCity(false)}
-          />
-        )
-      }
+      overlay={isChoosingCity && <NameSearchCenterSheet onClose={() => setIsChoosingCity(false)} />}
     >
       <ScreenHeader title="Find by name" />
       <View style={styles.field}>
@@ -75,15 +57,9 @@ export function FindByNameScreen({ navigation, route }: RouteProps<'FindByName'>
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.content}
         >
-          <Chip
-            role="button"
-            icon={centerChoice.kind === 'near' ? Locate : MapPin}
-            label={formatAreaChoice(centerChoice)}
-            accessibilityLabel={`Where to look: ${formatAreaChoice(centerChoice)}`}
-            isSelected={centerChoice.kind !== 'near'}
-            onPress={() => setIsChoosingCity(true)}
-            style={styles.control}
-          />
+          <View style={styles.control}>
+            <NameSearchCenterChip onPress={() => setIsChoosingCity(true)} />
+          </View>
           <View>
             <NameSearch
               centerChoice={centerChoice}

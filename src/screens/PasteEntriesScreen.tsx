@@ -1,83 +1,94 @@
-import { type ReactElement, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FileUp from 'lucide-react-native/icons/file-up';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { PastedNameList } from '../components/Lists/PastedNameList';
+import { NameColumnSheet } from '../components/ListImport/NameColumnSheet';
 import { DiscardDialog } from '../components/Popups/DiscardDialog';
+import { AppText } from '../components/UI/AppText';
 import { Button } from '../components/UI/Button';
+import { ButtonRow } from '../components/UI/ButtonRow';
 import { FormLayout } from '../components/UI/FormLayout';
 import { Screen } from '../components/UI/Screen';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { TextField } from '../components/UI/TextField';
+import { useListInput } from '../hooks/listImport/useListInput';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
-import type { RouteProps } from '../navigation/routes';
-import { useServices } from '../services/ServicesContext';
-import { showToast } from '../services/toast';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { addEntries, selectEntries } from '../store/slices/listsSlice';
-import {
-  classifyPastedNames,
-  isAccepted,
-  MAX_PASTE_LENGTH,
-  parsePastedNames,
-} from '../utils/listImport/pastedNames';
-import { createCustomEntry } from '../utils/lists/wheelEntry';
-import { formatCount, formatPlaceCount } from '../utils/text/countText';
+import { SPACING } from '../theme';
+import { formatPlaceCount } from '../utils/text/countText';
 
-export function PasteEntriesScreen({ navigation }: RouteProps<'PasteEntries'>): ReactElement {
-  const { getRandomBytes } = useServices();
-  const dispatch = useAppDispatch();
-  const existingNames = useAppSelector(selectEntries).map(entry => entry.name);
-  const [text, setText] = useState('');
-  const { discardPrompt, allowLeaving } = useDiscardConfirmation(text.trim() !== '');
+/** Of the window's height. The whole field then fits above the keyboard. */
+const FIELD_HEIGHT_SHARE = 0.32;
 
-  const isTooLong = text.length > MAX_PASTE_LENGTH;
-  const pastedNames = isTooLong ? [] : classifyPastedNames(parsePastedNames(text), existingNames);
-  const acceptedNames = pastedNames.filter(isAccepted);
-  const rejectedNames = pastedNames.filter(pastedName => !isAccepted(pastedName));
-  const acceptedCountLabel = formatPlaceCount(acceptedNames.length);
+function getSubmitLabel(placeCount: number): string {
+  return placeCount > 0 ? `Review ${formatPlaceCount(placeCount)}` : 'Review';
+}
 
-  function addAcceptedNames(): void {
-    // A second tap can arrive while the screen is closing.
-    if (!navigation.isFocused()) {
-      return;
-    }
-    const entries = acceptedNames.map(({ name }) =>
-      createCustomEntry({ name, category: '', address: '', notes: '' }, getRandomBytes),
-    );
-    dispatch(addEntries(entries));
-    const rejectedSuffix = rejectedNames.length > 0 ? `, ${rejectedNames.length} didn't fit` : '';
-    showToast(`${acceptedCountLabel} added${rejectedSuffix}`);
-    allowLeaving();
-    navigation.popTo('EntryList');
-  }
+export function PasteEntriesScreen(): ReactElement {
+  const input = useListInput();
+  const hasText = input.text.trim() !== '';
+  // Behind Review, this screen closes only after its places are added.
+  const { discardPrompt } = useDiscardConfirmation(useIsFocused() && hasText);
+  const fieldHeight = useWindowDimensions().height * FIELD_HEIGHT_SHARE;
+
+  const overlay = discardPrompt ? (
+    <DiscardDialog {...discardPrompt} />
+  ) : (
+    input.nameColumnPrompt && <NameColumnSheet {...input.nameColumnPrompt} />
+  );
 
   return (
-    <Screen overlay={discardPrompt && <DiscardDialog {...discardPrompt} />}>
+    <Screen overlay={overlay}>
       <ScreenHeader title="Add several" />
       <FormLayout
         submitButton={
           <Button
-            label={acceptedNames.length > 0 ? `Add ${acceptedCountLabel}` : 'Add places'}
+            label={getSubmitLabel(input.placeCount)}
             isLarge
-            isDisabled={acceptedNames.length === 0}
-            onPress={addAcceptedNames}
+            isDisabled={!hasText}
+            onPress={input.submitText}
           />
         }
       >
-        <TextField
-          label="Names, one on each line"
-          placeholder="Type them, or paste a list from a message"
-          value={text}
-          onChangeText={setText}
-          errorMessage={
-            isTooLong ? `Paste ${formatCount(MAX_PASTE_LENGTH)} characters or fewer` : undefined
-          }
-          autoFocus
-          autoCapitalize="words"
-          multiline
-        />
-        <PastedNameList title="Didn't fit" pastedNames={rejectedNames} />
-        <PastedNameList title="Will be added" pastedNames={acceptedNames} />
+        <View style={styles.content}>
+          <AppText color="mutedText">Paste a message, a note or a shared list.</AppText>
+          <TextField
+            label="Places"
+            isLabelHidden
+            placeholder="Or type names, one on each line"
+            value={input.text}
+            onChangeText={input.changeText}
+            errorMessage={input.errorMessage}
+            autoCapitalize="words"
+            autoCorrect={false}
+            multiline
+            inputStyle={{ minHeight: fieldHeight, maxHeight: fieldHeight }}
+          />
+          <ButtonRow>
+            <Button
+              label="Paste"
+              icon={ClipboardPaste}
+              variant="outline"
+              onPress={input.pasteText}
+            />
+            <Button
+              label="Choose a file"
+              icon={FileUp}
+              variant="outline"
+              onPress={input.pickFile}
+            />
+          </ButtonRow>
+          <AppText variant="caption" color="mutedText">
+            Files: Google Maps saved lists, spreadsheets (CSV), map bookmarks (KML, GPX) and
+            Noshwheel backups.
+          </AppText>
+        </View>
       </FormLayout>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+});

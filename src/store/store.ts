@@ -9,6 +9,7 @@ import {
 
 import { createPersistence, type UserData, type WriteControls } from './persistence';
 import { deviceSlice, reportWriteEnd } from './slices/deviceSlice';
+import { listImportSlice } from './slices/listImportSlice';
 import { listsSlice } from './slices/listsSlice';
 import { quickSpinSlice } from './slices/quickSpinSlice';
 import type { SearchCacheState } from './slices/searchCacheSlice';
@@ -27,6 +28,7 @@ export interface RootState {
   settings: ReturnType<typeof settingsSlice.reducer>;
   quickSpin: ReturnType<typeof quickSpinSlice.reducer>;
   searchCache: SearchCacheState;
+  listImport: ReturnType<typeof listImportSlice.reducer>;
   device: ReturnType<typeof deviceSlice.reducer>;
   api: ReturnType<typeof restaurantApi.reducer>;
 }
@@ -53,6 +55,7 @@ export function createPersistedStore(services: Services, userData: UserData): Pe
       settings: persistence.persistUserData(settingsSlice),
       quickSpin: persistence.persistUserData(quickSpinSlice),
       searchCache: persistence.searchCacheReducer,
+      listImport: listImportSlice.reducer,
       device: deviceSlice.reducer,
       api: restaurantApi.reducer,
     }),

@@ -1,14 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { type Control, type UseFormReturn, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { SPACING } from '../../theme';
-import { MAX_NOTES_LENGTH } from '../../utils/lists/formSchemas';
+import { MAX_FIELD_LENGTHS } from '../../utils/lists/formSchemas';
 import type { CustomEntryInput, WheelEntry } from '../../utils/lists/wheelEntry';
+import { parseQueryName } from '../../utils/search/queryName';
 import { findByName } from '../../utils/text/nameMatching';
 import { AppText } from '../UI/AppText';
+import { Button } from '../UI/Button';
 import { FormField } from '../UI/FormField';
 import { IconButton } from '../UI/IconButton';
 import { Notice } from '../UI/Notice';
@@ -18,17 +21,17 @@ interface EntryFieldsProps {
   form: UseFormReturn<CustomEntryInput>;
   /** The entries whose names count as duplicates. */
   otherEntries: WheelEntry[];
-  shouldFocusName: boolean;
   onPickCategory: () => void;
+  onSearch: () => void;
 }
 
 export function EntryFields({
-  form: { control, setFocus },
+  form: { control, formState, setFocus },
   otherEntries,
-  shouldFocusName,
   onPickCategory,
+  onSearch,
 }: EntryFieldsProps): ReactElement {
-  const [name, notes] = useWatch({ control, name: ['name', 'notes'] });
+  const name = useWatch({ control, name: 'name' });
   const duplicate = findByName(otherEntries, name);
 
   function getReturnKeyProps(nextField: keyof CustomEntryInput): Partial<TextFieldProps> {
@@ -46,11 +49,19 @@ export function EntryFields({
           control={control}
           name="name"
           label="Name"
-          autoFocus={shouldFocusName}
+          autoFocus={formState.defaultValues?.name === ''}
           autoCapitalize="words"
           {...getReturnKeyProps('category')}
         />
         {duplicate && <Notice message={`${duplicate.name} is already on the wheel`} />}
+        <Button
+          label="Find this restaurant"
+          icon={Search}
+          variant="text"
+          isDisabled={parseQueryName(name) === null}
+          onPress={onSearch}
+          style={styles.searchButton}
+        />
       </View>
       <FormField
         control={control}
@@ -75,17 +86,24 @@ export function EntryFields({
         autoCapitalize="words"
         {...getReturnKeyProps('notes')}
       />
-      <View>
-        <FormField control={control} name="notes" label="Notes (optional)" multiline />
-        <AppText variant="caption" color="mutedText" style={styles.counter}>
-          {`${countGraphemes(notes)} / ${MAX_NOTES_LENGTH}`}
-        </AppText>
-      </View>
     </>
+  );
+}
+
+export function NotesField({ control }: { control: Control<CustomEntryInput> }): ReactElement {
+  const notes = useWatch({ control, name: 'notes' });
+  return (
+    <View>
+      <FormField control={control} name="notes" label="Notes (optional)" multiline />
+      <AppText variant="caption" color="mutedText" style={styles.counter}>
+        {`${countGraphemes(notes)} / ${MAX_FIELD_LENGTHS.notes}`}
+      </AppText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
+  searchButton: { alignSelf: 'flex-start', maxWidth: '100%', marginVertical: -SPACING.sm },
   counter: { alignSelf: 'flex-end' },
 });

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { EntryListToolbar } from './EntryListToolbar';
 import { EntryRow } from './EntryRow';
+import { FindHoursButton } from './FindHoursButton';
 import { RestoreButton } from './RestoreButton';
 import { useNewEntries } from '../../hooks/lists/useNewEntries';
 import { useUserFix } from '../../hooks/restaurant/useUserFix';
@@ -76,6 +77,7 @@ export function EntryListContent(): ReactElement {
             description="Find restaurants that are open now, or add your own favorites."
           />
         )}
+        <FindHoursButton />
         <RestoreButton removals={removals} />
         {list.entries.some(isFoundEntry) && <SourceAttribution />}
       </View>

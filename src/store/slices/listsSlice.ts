@@ -9,6 +9,7 @@ import {
   createEntryList,
   type EntryList,
   entryListSchema,
+  findEntry,
   getInsertionFailure,
   MAX_LIST_COUNT,
 } from '../../utils/lists/entryList';
@@ -21,7 +22,7 @@ import {
   updateCustomEntry,
   type WheelEntry,
 } from '../../utils/lists/wheelEntry';
-import { updateSnapshot } from '../../utils/restaurant/restaurantSnapshot';
+import { type FoundSnapshot, updateSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { findByName } from '../../utils/text/nameMatching';
 
 export const listsStateSchema = z.object({
@@ -79,10 +80,24 @@ export const listsSlice = createSlice({
         }
       }
     },
-    editCustomEntry(state, { payload }: PayloadAction<{ id: string; input: CustomEntryInput }>) {
-      const entry = getActiveList(state).entries.find(({ id }) => id === payload.id);
+    /** Of a found entry, only the notes change. */
+    editEntry(state, { payload }: PayloadAction<{ id: string; input: CustomEntryInput }>) {
+      const entry = findEntry(getActiveList(state).entries, { entryId: payload.id });
       if (entry?.source === 'custom') {
         Object.assign(entry, updateCustomEntry(entry, payload.input));
+      } else if (entry) {
+        entry.notes = payload.input.notes || null;
+      }
+    },
+    /** The entry keeps its id, notes, position and skip. */
+    convertToFoundEntry(
+      state,
+      { payload }: PayloadAction<{ id: string; restaurant: FoundSnapshot }>,
+    ) {
+      const { entries } = getActiveList(state);
+      const entry = findEntry(entries, { entryId: payload.id });
+      if (entry?.source === 'custom' && !findEntry(entries, payload.restaurant)) {
+        Object.assign(entry, payload.restaurant);
       }
     },
     skipEntries(state, { payload: skips }: PayloadAction<{ entryId: string; skip: Skip }[]>) {
@@ -162,7 +177,8 @@ export const {
   addEntries,
   removeEntries,
   restoreEntries,
-  editCustomEntry,
+  editEntry,
+  convertToFoundEntry,
   skipEntries,
   endSkips,
   recordPick,

@@ -6,9 +6,8 @@ import { MAX_LIST_NAME_LENGTH } from './entryList';
 import { MAX_NAME_LENGTH } from '../restaurant/restaurantSnapshot';
 import { normalizeLine } from '../text/text';
 
-export const MAX_NOTES_LENGTH = 200;
-const MAX_ADDRESS_LENGTH = 200;
-const MAX_CATEGORY_LENGTH = 40;
+/** In graphemes. */
+export const MAX_FIELD_LENGTHS = { name: MAX_NAME_LENGTH, category: 40, address: 200, notes: 200 };
 
 function limitLength(schema: z.ZodString, maxGraphemeCount: number): z.ZodString {
   return schema.refine(
@@ -21,10 +20,10 @@ const lineSchema = z.string().overwrite(normalizeLine);
 const nameSchema = lineSchema.min(1, 'Enter a name');
 
 export const entryFormSchema = z.object({
-  name: limitLength(nameSchema, MAX_NAME_LENGTH),
-  category: limitLength(lineSchema, MAX_CATEGORY_LENGTH),
-  address: limitLength(lineSchema, MAX_ADDRESS_LENGTH),
-  notes: limitLength(z.string().trim(), MAX_NOTES_LENGTH),
+  name: limitLength(nameSchema, MAX_FIELD_LENGTHS.name),
+  category: limitLength(lineSchema, MAX_FIELD_LENGTHS.category),
+  address: limitLength(lineSchema, MAX_FIELD_LENGTHS.address),
+  notes: limitLength(z.string().trim(), MAX_FIELD_LENGTHS.notes),
 });
 
 export const listNameFormSchema = z.object({ name: limitLength(nameSchema, MAX_LIST_NAME_LENGTH) });

@@ -86,6 +86,16 @@ export function createCustomEntry(
   return { ...createEntryFields(getRandomBytes), ...parseInput(input), ...input.coordinates };
 }
 
+/** With `restaurant`, only the notes of `input` are used. */
+export function createEntry(
+  input: CustomEntryInput & { coordinates?: Coordinates | null },
+  restaurant: FoundSnapshot | null,
+  getRandomBytes: RandomByteSource,
+): WheelEntry {
+  const entry = createCustomEntry(input, getRandomBytes);
+  return restaurant ? { ...entry, ...restaurant } : entry;
+}
+
 /** A new address replaces the entry's coordinates, which Directions would otherwise prefer. */
 export function updateCustomEntry(entry: CustomEntry, input: CustomEntryInput): CustomEntry {
   const updatedEntry = { ...entry, ...parseInput(input) };

@@ -54,12 +54,10 @@ function getMapsUrlPrefixes(platform: PlatformInfo): MapsUrlPrefixes {
   return major > 18 || (major === 18 && minor >= 4) ? APPLE_MAPS : APPLE_MAPS_BEFORE_IOS_18_4;
 }
 
-/** Returns null when the destination has neither coordinates nor an address. */
-export function createDirectionsUrl(
+function createMapsUrl(
   { name, address, latitude, longitude }: Destination,
-  platform: PlatformInfo,
+  prefixes: MapsUrlPrefixes,
 ): string | null {
-  const prefixes = getMapsUrlPrefixes(platform);
   if (latitude !== null && longitude !== null) {
     return `${prefixes.directions}${latitude},${longitude}`;
   }
@@ -67,4 +65,17 @@ export function createDirectionsUrl(
     return null;
   }
   return prefixes.search + encodeURIComponent(normalizeLine(`${name}, ${address}`));
+}
+
+/** Returns null when the destination has neither coordinates nor an address. */
+export function createDirectionsUrl(
+  destination: Destination,
+  platform: PlatformInfo,
+): string | null {
+  return createMapsUrl(destination, getMapsUrlPrefixes(platform));
+}
+
+/** A link to share: it shows the place on any phone. Null when `createDirectionsUrl` is. */
+export function createMapLink(destination: Destination): string | null {
+  return createMapsUrl(destination, { ...GOOGLE_MAPS, directions: GOOGLE_MAPS.search });
 }

@@ -9,5 +9,5 @@ export function formatReviewCount(count: number): string {
 }
 
 export function formatPlaceCount(count: number): string {
-  return count === 1 ? '1 place' : `${count} places`;
+  return count === 1 ? '1 place' : `${formatCount(count)} places`;
 }

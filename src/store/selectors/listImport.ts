@@ -1,0 +1,72 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { type ClassifiedRow, classifyRows } from '../../utils/listImport/reviewRow';
+import { MAX_ENTRY_COUNT, MAX_LIST_COUNT } from '../../utils/lists/entryList';
+import type { WheelEntry } from '../../utils/lists/wheelEntry';
+import {
+  selectCheckedOverrides,
+  selectReviewRows,
+  selectTargetListName,
+} from '../slices/listImportSlice';
+import { selectActiveList, selectLists } from '../slices/listsSlice';
+
+interface TargetList {
+  /** Null for a list that does not exist yet. */
+  id: string | null;
+  name: string;
+  entries: WheelEntry[];
+}
+
+export const selectTargetList = createSelector(
+  [selectLists, selectActiveList, selectTargetListName],
+  (lists, activeList, name): TargetList =>
+    name === null
+      ? activeList
+      : (lists.find(list => list.name === name) ?? { id: null, name, entries: [] }),
+);
+
+/** How many entries fit on the target list, and on it together with every possible new list. */
+export const selectImportCapacity = createSelector(
+  [selectLists, selectTargetList],
+  (lists, targetList) => {
+    const targetCapacity = MAX_ENTRY_COUNT - targetList.entries.length;
+    const freeListCount = MAX_LIST_COUNT - lists.length - (targetList.id === null ? 1 : 0);
+    return { targetCapacity, totalCapacity: targetCapacity + freeListCount * MAX_ENTRY_COUNT };
+  },
+);
+
+export const selectClassifiedRows = createSelector(
+  [selectReviewRows, selectTargetList],
+  (rows, targetList) => classifyRows(rows, targetList.entries),
+);
+
+export function isRowChecked(
+  { row, omissionReason, isAddable }: ClassifiedRow,
+  checkedOverrides: Record<number, boolean>,
+): boolean {
+  return isAddable && (checkedOverrides[row.id] ?? omissionReason === null);
+}
+
+export const selectCheckedRows = createSelector(
+  [selectClassifiedRows, selectCheckedOverrides],
+  (classifiedRows, checkedOverrides) =>
+    classifiedRows.filter(item => isRowChecked(item, checkedOverrides)).map(({ row }) => row),
+);
+
+/** The checked rows that have no answer from the server. */
+export const selectRowsToMatch = createSelector([selectCheckedRows], rows =>
+  rows.filter(({ matchStatus }) => matchStatus === 'notRequested' || matchStatus === 'failed'),
+);
+
+/** When most places bring coordinates, one of them is the center, and no position is needed. */
+export const selectImportedCenter = createSelector([selectReviewRows], rows => {
+  const places = rows.map(row => row.place).filter(place => place.nonPlaceKind === null);
+  const positions = places.flatMap(place => place.coordinates ?? []);
+  return positions.length >= places.length / 2 ? (positions[0] ?? null) : null;
+});
+
+export const selectMatchCounts = createSelector([selectReviewRows], rows => {
+  const foundCount = rows.filter(row => row.restaurant || row.matchStatus === 'ambiguous').length;
+  const unmatchedCount = rows.filter(row => row.matchStatus === 'unmatched').length;
+  return { foundCount, answeredCount: foundCount + unmatchedCount };
+});
