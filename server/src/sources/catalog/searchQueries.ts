@@ -18,8 +18,8 @@ import type { PageCriteria, SearchCriteria } from '../RestaurantSource';
 type CandidateEntry = Pick<NearbyRow, 'provider_id' | 'name' | 'brand'>;
 
 /** Enough for `MAX_CANDIDATE_COUNT` distinct names, except where a few chains are most of what is open. */
-const INITIAL_SCAN_SIZE = 250;
-const SCAN_GROWTH_FACTOR = 10;
+const INITIAL_SCAN_SIZE = 2 * MAX_CANDIDATE_COUNT;
+const SCAN_GROWTH_FACTOR = 5;
 
 export async function queryPage(
   pool: Pool,
