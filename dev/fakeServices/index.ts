@@ -16,6 +16,7 @@ function createFakeStorage(items: Map<string, string>): KeyValueStorage {
     async removeItem(key) {
       items.delete(key);
     },
+    getAllKeys: async () => [...items.keys()],
   };
 }
 

@@ -20,6 +20,7 @@ export function createPreviewServices(options: PreviewOptions): Services {
       getItem: async key => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
       removeItem: async key => localStorage.removeItem(key),
+      getAllKeys: async () => Object.keys(localStorage),
     },
     files: browserFiles,
     clipboard: { readText: () => navigator.clipboard.readText().catch(() => '') },

@@ -17,6 +17,7 @@ import { ReviewPageScreen } from '../screens/ReviewPageScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SpinResultScreen } from '../screens/SpinResultScreen';
 import { WheelScreen } from '../screens/WheelScreen';
+import { AboutScreen } from '../screens/AboutScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -46,6 +47,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
         <Stack.Screen name="ImportRowForm" component={ImportRowFormScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -24,6 +24,7 @@ export type RouteParams = {
   ImportReview: undefined;
   ImportRowForm: { rowId: number };
   Settings: undefined;
+  About: undefined;
 };
 
 /** For `navigation.reset`: My list above the wheel, with every other screen closed. */

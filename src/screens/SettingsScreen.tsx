@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { restaurantApi } from '../api/restaurantApi';
 import { AppText } from '../components/UI/AppText';
@@ -24,21 +24,33 @@ import {
 } from '../store/slices/settingsSlice';
 import { SPACING } from '../theme';
 import type { DistanceUnit } from '../utils/restaurant/distance';
+import Download from 'lucide-react-native/icons/download';
+import Upload from 'lucide-react-native/icons/upload';
+import Info from 'lucide-react-native/icons/info';
+import { KeptCopySections } from '../components/Lists/KeptCopySections';
+import { useBackup } from '../hooks/lists/useBackup';
+import { useWriteControls } from '../hooks/useWriteControls';
+import type { RouteProps } from '../navigation/routes';
+import { useServices } from '../services/ServicesContext';
 
 const UNIT_OPTIONS: SegmentOption<DistanceUnit>[] = [
   { value: 'mi', label: 'Miles' },
   { value: 'km', label: 'Kilometers' },
 ];
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactElement {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
+  const { appVersion } = useServices();
+  const { flushSearchCache } = useWriteControls();
+  const { saveBackupFile, restoreBackupFile } = useBackup();
   const paddingBottom = useBottomPadding();
 
-  function clearSearchCache(): void {
+  async function clearSearchCache(): Promise<void> {
     dispatch(clearSearches());
     dispatch(restaurantApi.util.resetApiState());
-    showToast('Search cache cleared');
+    const isCleared = await flushSearchCache();
+    showToast(isCleared ? 'Search cache cleared' : "Couldn't clear the search cache. Try again.");
   }
 
   return (
@@ -53,7 +65,7 @@ export function SettingsScreen(): ReactElement {
             onSelect={unit => dispatch(setDistanceUnit(unit))}
           />
         </Section>
-        <Section title="Spin">
+        <Section title="Spin"><View>
           <SwitchRow
             icon={Volume2}
             label="Sound"
@@ -65,13 +77,20 @@ export function SettingsScreen(): ReactElement {
             label="Haptics"
             isOn={settings.haptics}
             onChange={isOn => dispatch(setHapticsEnabled(isOn))}
-          />
+          /></View>
         </Section>
-        <Section title="Data">
+        <Section title="Your lists">
+          <View>
+          <ListRow icon={Download} label="Back up" description="Save all your lists in one file, for a new phone" onPress={saveBackupFile} />
+          <ListRow icon={Upload} label="Restore" description="Add the lists from a backup to the ones you have" onPress={restoreBackupFile} />
+          </View>
+        </Section>
+        <KeptCopySections />
+        <Section title="App">
+          <View>
           <ListRow icon={Trash} label="Clear search cache" onPress={clearSearchCache} />
-          <AppText variant="caption" color="mutedText">
-            Your lists stay on this phone. A search sends only the area and your filters.
-          </AppText>
+          <ListRow icon={Info} label="About" value={`Version ${appVersion}`} onPress={() => navigation.navigate('About')} />
+          </View>
         </Section>
       </ScrollView>
     </Screen>

@@ -6,6 +6,7 @@ import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../services/toast';
 import { type ReadFailure, replaceUnreadableState } from '../../store/persistence';
 import { Dialog } from '../Popups/Dialog';
+import { joinParts } from '../../utils/text/text';
 
 const FAILURE_DESCRIPTIONS: Record<ReadFailure['reason'], string> = {
   slowRead:
@@ -15,6 +16,14 @@ const FAILURE_DESCRIPTIONS: Record<ReadFailure['reason'], string> = {
   corrupt: 'They look damaged. Nothing has been deleted.',
   newerVersion: 'They were saved by a newer version of Noshwheel. Update the app to get them back.',
 };
+
+const KEPT_COPY_NOTE = 'A copy stays on this phone. In Settings, you can try it again or save it as a file.';
+const MAX_LISTED_LOSS_COUNT = 10;
+
+function formatLosses(losses: string[]): string {
+  const unlistedCount = losses.length - MAX_LISTED_LOSS_COUNT;
+  return joinParts(["What's missing:", ...losses.slice(0, MAX_LISTED_LOSS_COUNT), unlistedCount > 0 && `and ${unlistedCount} more`], '\n');
+}
 
 interface ReadFailureScreenProps {
   readFailure: ReadFailure;
@@ -26,6 +35,7 @@ export function ReadFailureScreen({ readFailure, onRetry }: ReadFailureScreenPro
   const [isConfirming, setIsConfirming] = useState(false);
   const subject = readFailure.format.storageName === 'wheel' ? 'lists' : 'settings';
   const retryAction = { label: 'Try again', onPress: onRetry };
+  const startOverAction = { label: 'Start over', onPress: () => setIsConfirming(true) };
 
   function replaceState(): void {
     setIsConfirming(false);
@@ -34,12 +44,12 @@ export function ReadFailureScreen({ readFailure, onRetry }: ReadFailureScreenPro
     );
   }
 
-  if (readFailure.recoveredState) {
+  if (readFailure.repairedState) {
     return (
       <MessageScreen
         icon={Database}
         title="Part of your saved lists couldn't be opened"
-        description="You can go on with the rest. A copy of everything stays on this phone."
+        description={`${formatLosses(readFailure.repairedState.losses)}\n\n${KEPT_COPY_NOTE}`}
         actions={[{ label: 'Continue with the rest', onPress: replaceState }, retryAction]}
       />
     );
@@ -50,12 +60,13 @@ export function ReadFailureScreen({ readFailure, onRetry }: ReadFailureScreenPro
       icon={Database}
       title={`Your saved ${subject} couldn't be opened`}
       description={FAILURE_DESCRIPTIONS[readFailure.reason]}
-      actions={[retryAction, { label: 'Start over', onPress: () => setIsConfirming(true) }]}
+      // A slow read says nothing about the data, which is most likely intact.
+ actions={readFailure.reason === 'slowRead' ? [retryAction] : [retryAction, startOverAction]}
       overlay={
         isConfirming && (
           <Dialog
             title="Start over?"
-            message={`Your old ${subject} stay on this phone, but Noshwheel won't open them again.`}
+            message={subject === 'lists' ? KEPT_COPY_NOTE : 'Those settings are reset. Your lists stay.'}
             confirmAction={{ label: 'Start over', onPress: replaceState }}
             onCancel={() => setIsConfirming(false)}
           />

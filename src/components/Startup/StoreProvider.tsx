@@ -11,6 +11,7 @@ import { setOffline } from '../../store/slices/deviceSlice';
 import { deleteExpiredSearches } from '../../store/slices/searchCacheSlice';
 import type { PersistedStore } from '../../store/store';
 import { Screen } from '../UI/Screen';
+import { WriteControlsContext } from '../../hooks/useWriteControls';
 
 interface StoreProviderProps {
   children: ReactNode;
@@ -26,15 +27,15 @@ export function StoreProvider({ children }: StoreProviderProps): ReactElement {
     case 'failed':
       return <ReadFailureScreen readFailure={loadState.readFailure} onRetry={retryLoad} />;
     case 'ready':
-      return <LoadedStoreProvider {...loadState.persistedStore}>{children}</LoadedStoreProvider>;
+      return <LoadedStoreProvider persistedStore={loadState.persistedStore}>{children}</LoadedStoreProvider>;
   }
 }
 
 function LoadedStoreProvider({
-  store,
-  flushUserData,
+  persistedStore,
   children,
-}: PersistedStore & StoreProviderProps): ReactElement {
+}: StoreProviderProps & { persistedStore: PersistedStore }): ReactElement {
+  const { store, flushUserData } = persistedStore;
   const { network } = useServices();
 
   useEffect(
@@ -50,7 +51,7 @@ function LoadedStoreProvider({
 
   return (
     <Provider store={store}>
-      {children}
+      <WriteControlsContext value={persistedStore}>{children}</WriteControlsContext>
       <WriteFailureNotice onRetry={flushUserData} />
     </Provider>
   );

@@ -1,3 +1,5 @@
 export { createPersistence, type WriteControls } from './createPersistence';
-export { type ReadFailure, replaceUnreadableState } from './storedState';
+export { parseKeptCopy, readKeptCopyKeys, replaceUnreadableState } from './keptCopies';
+export { canStoreState } from './stateWriter';
+export type { ReadFailure } from './storedState';
 export { readUserData, type UserData } from './userData';

@@ -25,6 +25,10 @@ export function serializeState(state: object): string {
   return text;
 }
 
+export function canStoreState(state: object): boolean {
+  return countUtf8Bytes(JSON.stringify(state)) <= MAX_STORED_VALUE_BYTES;
+}
+
 /** Writes one key at a time, in the order of queueing, and stops at the first failure. */
 export function createStateWriter(
   storage: KeyValueStorage,

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { recoverListsState } from './recoverListsState';
+import { type RepairedState, repairListsState } from './repairState';
 import {
   type JsonObject,
   migrateLists,
@@ -8,12 +8,12 @@ import {
   migrateSearchCache,
   migrateSpins,
 } from './version1Migrations';
-import { listsStateSchema } from '../slices/listsSlice';
-import { storedQuickSpinSchema } from '../slices/quickSpinSlice';
-import { searchCacheStateSchema } from '../slices/searchCacheSlice';
-import { searchStateSchema } from '../slices/searchSlice';
-import { settingsStateSchema } from '../slices/settingsSlice';
-import { storedSpinsSchema } from '../slices/spinsSlice';
+import { listsSlice, listsStateSchema } from '../slices/listsSlice';
+import { quickSpinSlice, storedQuickSpinSchema } from '../slices/quickSpinSlice';
+import { searchCacheSlice, searchCacheStateSchema } from '../slices/searchCacheSlice';
+import { searchSlice, searchStateSchema } from '../slices/searchSlice';
+import { settingsSlice, settingsStateSchema } from '../slices/settingsSlice';
+import { spinsSlice, storedSpinsSchema } from '../slices/spinsSlice';
 
 /** A change to any schema below needs a higher version, and a migration to it. */
 export const STORAGE_VERSION = 2;
@@ -23,39 +23,40 @@ export interface StoredFormat {
   storageName: string;
   /** The fields of the slice that are stored. */
   schema: z.ZodObject;
+  getInitialState: () => object;
   /** The `storageName` of the value that held this slice's fields in version 1. */
   version1StorageName?: string;
   migrateVersion1?: (value: JsonObject) => JsonObject;
-  /** Extracts the valid part, if any, of a value that `schema` rejects. */
-  recoverState?: (value: unknown) => object | undefined;
+  /** Repairs a value that `schema` rejects. Without it, invalid fields get their initial values. */
+  repairState?: (value: unknown) => RepairedState | undefined;
 }
 
 /** By slice name. */
 export const USER_DATA_FORMATS = {
   lists: {
     storageName: 'wheel',
-    schema: listsStateSchema,
+    schema: listsStateSchema, getInitialState: listsSlice.getInitialState,
     migrateVersion1: migrateLists,
-    recoverState: recoverListsState,
+    repairState: repairListsState,
   },
-  settings: { storageName: 'settings', schema: settingsStateSchema },
+  settings: { storageName: 'settings', schema: settingsStateSchema, getInitialState: settingsSlice.getInitialState },
   spins: {
     storageName: 'spins',
-    schema: storedSpinsSchema,
+    schema: storedSpinsSchema, getInitialState: spinsSlice.getInitialState,
     version1StorageName: 'wheel',
     migrateVersion1: migrateSpins,
   },
   search: {
     storageName: 'search',
-    schema: searchStateSchema,
+    schema: searchStateSchema, getInitialState: searchSlice.getInitialState,
     version1StorageName: 'settings',
     migrateVersion1: migrateSearch,
   },
-  quickSpin: { storageName: 'quickSpin', schema: storedQuickSpinSchema },
+  quickSpin: { storageName: 'quickSpin', schema: storedQuickSpinSchema, getInitialState: quickSpinSlice.getInitialState },
 } satisfies Record<string, StoredFormat>;
 
 export const SEARCH_CACHE_FORMAT: StoredFormat = {
   storageName: 'searchCache',
-  schema: searchCacheStateSchema,
+  schema: searchCacheStateSchema, getInitialState: searchCacheSlice.getInitialState,
   migrateVersion1: migrateSearchCache,
 };

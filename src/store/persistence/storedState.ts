@@ -1,7 +1,7 @@
-import { KEY_PREFIX } from 'redux-persist';
 import { z } from 'zod';
 
-import { serializeState } from './stateWriter';
+import { type RepairedState, repairFields } from './repairState';
+import { readStorageKey } from './storageKeys';
 import { STORAGE_VERSION, type StoredFormat } from './storedFormats';
 import type { KeyValueStorage } from '../../services/Services';
 
@@ -18,40 +18,40 @@ export interface StoredState {
 export interface ReadFailure {
   reason: 'slowRead' | 'readFailed' | 'corrupt' | 'newerVersion';
   format: StoredFormat;
-  recoveredState?: object;
+  /** What remains of a corrupt value. */
+  repairedState?: RepairedState;
 }
 
-export function getDefaultStorageKey(storageName: string): string {
-  return KEY_PREFIX + storageName;
+function validateState(value: unknown, format: StoredFormat): RepairedState | undefined {
+  const validState = format.schema.safeParse(value).data;
+  if (!validState && format.repairState) {
+    return format.repairState(value);
+  }
+  const state = validState ?? repairFields(format.schema, value, format.getInitialState());
+  return state && { state, losses: [] };
 }
 
-/** Holds the value's storage key after `replaceUnreadableState`. */
-function getPointerKey(storageName: string): string {
-  return `storageKey:${storageName}`;
-}
-
-async function readStorageKey(storage: KeyValueStorage, storageName: string): Promise<string> {
-  return (await storage.getItem(getPointerKey(storageName))) ?? getDefaultStorageKey(storageName);
-}
-
-function parseState(
+/** A value opens without a question when its repair loses nothing that the user would miss. */
+export function parseState(
   text: string | null,
   format: StoredFormat,
 ): Omit<StoredState, 'storageKey'> | ReadFailure {
   if (text === null) {
     return { state: undefined, isMigrated: false };
   }
-  let value: unknown;
   try {
     const envelope = envelopeSchema.parse(JSON.parse(text));
     const { version } = envelope._persist;
     if (version > STORAGE_VERSION) {
       return { reason: 'newerVersion', format };
     }
-    value = version === 1 && format.migrateVersion1 ? format.migrateVersion1(envelope) : envelope;
-    return { state: format.schema.parse(value), isMigrated: version < STORAGE_VERSION };
+    const value = version === 1 && format.migrateVersion1 ? format.migrateVersion1(envelope) : envelope;
+    const repairedState = validateState(value, format);
+    return repairedState?.losses.length === 0
+      ? { state: repairedState.state, isMigrated: version < STORAGE_VERSION }
+      : { reason: 'corrupt', format, repairedState };
   } catch {
-    return { reason: 'corrupt', format, recoveredState: format.recoverState?.(value) };
+    return { reason: 'corrupt', format };
   }
 }
 
@@ -76,19 +76,4 @@ export async function readStoredState(
   } catch {
     return { reason: 'readFailed', format };
   }
-}
-
-/**
- * Moves the slice to a new storage key, with the recovered state or empty. The unreadable value
- * stays under the old key, since a value that cannot be read cannot be copied either.
- */
-export async function replaceUnreadableState(
-  storage: KeyValueStorage,
-  { format, recoveredState }: ReadFailure,
-): Promise<void> {
-  const storageKey = `${getDefaultStorageKey(format.storageName)}:${Date.now()}`;
-  if (recoveredState) {
-    await storage.setItem(storageKey, serializeState(recoveredState));
-  }
-  await storage.setItem(getPointerKey(format.storageName), storageKey);
 }

@@ -132,6 +132,12 @@ export const listsSlice = createSlice({
         state.lists.splice(index, 0, list);
       }
     },
+    applyMergedLists(state, { payload: [firstList, ...otherLists] }: PayloadAction<EntryList[]>) {
+      if (firstList) {
+        state.lists = [firstList, ...otherLists];
+        state.activeListId = getActiveList(state).id;
+      }
+    },
     renameList(state, { payload }: PayloadAction<{ id: string; name: string }>) {
       const list = findList(state, payload.id);
       if (list) {
@@ -168,6 +174,7 @@ export const listsSlice = createSlice({
   },
   selectors: {
     selectLists: (state): EntryList[] => state.lists,
+    selectIsUnused: ({ lists }) => lists.every(list => list.name === initialList.name && list.entries.length === 0),
     selectActiveList: getActiveList,
     selectEntries: state => getActiveList(state).entries,
   },
@@ -185,9 +192,10 @@ export const {
   withdrawLastPick,
   setTakesTurns,
   addList,
+  applyMergedLists,
   renameList,
   activateList,
   deleteList,
 } = listsSlice.actions;
 
-export const { selectLists, selectActiveList, selectEntries } = listsSlice.selectors;
+export const { selectLists, selectIsUnused, selectActiveList, selectEntries } = listsSlice.selectors;
