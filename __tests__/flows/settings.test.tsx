@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestCustomEntries } from '../support/fixtures';
-import { device, renderApp, restartApp } from '../support/testApp';
+import { device, renderApp, restartApp, services } from '../support/testApp';
 import {
   getButton,
   getStoredState,
@@ -56,4 +56,31 @@ it('clears the cached searches and nothing else', async () => {
 
   expect(getStoredState('searchCache').searches).toEqual([]);
   expect([getStoredState('wheel'), getStoredState('settings')]).toEqual(userData);
+});
+
+it('reports a search cache that could not be cleared', async () => {
+  await renderAppWithResults(2);
+  await pressButton('Settings');
+  jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+
+  await pressButton('Clear search cache');
+
+  expect(screen.getByText(/Couldn't clear the search cache/)).toBeVisible();
+});
+
+describe('About', () => {
+  beforeEach(async () => {
+    services.appVersion = '9.8.7';
+    await renderApp();
+    await pressButton('Settings');
+    await pressButton(/^About/);
+  });
+
+  it('shows the version', () => {
+    expect(screen.getByText('Version 9.8.7')).toBeVisible();
+  });
+
+  it("credits the server's source", () => {
+    expect(screen.getByText('Sample data')).toBeVisible();
+  });
 });

@@ -1,5 +1,10 @@
 import { testScreenStates } from '../support/testScreenStates';
 
+const PARTLY_CORRUPT_TEXT = JSON.stringify({
+  lists: [{ name: 'Work lunch', entries: [null, { name: 'Pho 88', address: null, notes: 5 }] }],
+  _persist: { version: 2 },
+});
+
 async function openWithStoredText(app, text) {
   await app.page.addInitScript(value => localStorage.setItem('persist:wheel', value), text);
   await app.openApp();
@@ -10,6 +15,20 @@ testScreenStates({
   async settings(app) {
     await app.openApp();
     await app.pressButton('Settings');
+  },
+  async about(app) {
+    await app.openApp();
+    await app.pressButton('Settings');
+    await app.pressButton(/^About/);
+    await app.waitForText('Sample data');
+  },
+  'storage-partly-corrupt': app => openWithStoredText(app, PARTLY_CORRUPT_TEXT),
+  async 'settings-kept-copy'(app) {
+    await openWithStoredText(app, PARTLY_CORRUPT_TEXT);
+    await app.pressButton('Continue with the rest');
+    await app.pressButton('Settings');
+    await app.pressButton('Try again');
+    await app.waitForText('still damaged');
   },
   'storage-corrupt': app => openWithStoredText(app, '{"lists":['),
   async 'storage-write-failed'(app) {

@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 
 import type { RouteParams } from './routes';
 import { useColors } from '../hooks/useColors';
+import { AboutScreen } from '../screens/AboutScreen';
 import { EntryFormScreen } from '../screens/EntryFormScreen';
 import { EntryListScreen } from '../screens/EntryListScreen';
 import { FindByNameScreen } from '../screens/FindByNameScreen';
@@ -17,7 +18,6 @@ import { ReviewPageScreen } from '../screens/ReviewPageScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SpinResultScreen } from '../screens/SpinResultScreen';
 import { WheelScreen } from '../screens/WheelScreen';
-import { AboutScreen } from '../screens/AboutScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 

@@ -82,7 +82,11 @@ export function AboutScreen(): ReactElement {
         <Section title="Credits">
           <View>
             {sourceInfo && (
-              <CreditRow label="Restaurants" description={sourceInfo.attributionText} url={sourceInfo.attributionUrl} />
+              <CreditRow
+                label="Restaurants"
+                description={sourceInfo.attributionText}
+                url={sourceInfo.attributionUrl}
+              />
             )}
             {CREDITS.map(credit => (
               <CreditRow key={credit.label} {...credit} />

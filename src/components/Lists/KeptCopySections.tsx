@@ -11,7 +11,10 @@ export function KeptCopySections(): ReactElement[] {
   const { storageKeys, retryCopy, saveCopy } = useKeptCopies();
 
   return storageKeys.map((storageKey, index) => (
-    <Section key={storageKey} title={`Lists that couldn't be opened${index > 0 ? ` (${index + 1})` : ''}`}>
+    <Section
+      key={storageKey}
+      title={`Lists that couldn't be opened${index > 0 ? ` (${index + 1})` : ''}`}
+    >
       <View>
         <ListRow
           icon={RotateCw}

@@ -5,8 +5,8 @@ import { MessageScreen } from './MessageScreen';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../services/toast';
 import { type ReadFailure, replaceUnreadableState } from '../../store/persistence';
-import { Dialog } from '../Popups/Dialog';
 import { joinParts } from '../../utils/text/text';
+import { Dialog } from '../Popups/Dialog';
 
 const FAILURE_DESCRIPTIONS: Record<ReadFailure['reason'], string> = {
   slowRead:
@@ -17,12 +17,20 @@ const FAILURE_DESCRIPTIONS: Record<ReadFailure['reason'], string> = {
   newerVersion: 'They were saved by a newer version of Noshwheel. Update the app to get them back.',
 };
 
-const KEPT_COPY_NOTE = 'A copy stays on this phone. In Settings, you can try it again or save it as a file.';
+const KEPT_COPY_NOTE =
+  'A copy stays on this phone. In Settings, you can try it again or save it as a file.';
 const MAX_LISTED_LOSS_COUNT = 10;
 
 function formatLosses(losses: string[]): string {
   const unlistedCount = losses.length - MAX_LISTED_LOSS_COUNT;
-  return joinParts(["What's missing:", ...losses.slice(0, MAX_LISTED_LOSS_COUNT), unlistedCount > 0 && `and ${unlistedCount} more`], '\n');
+  return joinParts(
+    [
+      "What's missing:",
+      ...losses.slice(0, MAX_LISTED_LOSS_COUNT),
+      unlistedCount > 0 && `and ${unlistedCount} more`,
+    ],
+    '\n',
+  );
 }
 
 interface ReadFailureScreenProps {
@@ -61,12 +69,14 @@ export function ReadFailureScreen({ readFailure, onRetry }: ReadFailureScreenPro
       title={`Your saved ${subject} couldn't be opened`}
       description={FAILURE_DESCRIPTIONS[readFailure.reason]}
       // A slow read says nothing about the data, which is most likely intact.
- actions={readFailure.reason === 'slowRead' ? [retryAction] : [retryAction, startOverAction]}
+      actions={readFailure.reason === 'slowRead' ? [retryAction] : [retryAction, startOverAction]}
       overlay={
         isConfirming && (
           <Dialog
             title="Start over?"
-            message={subject === 'lists' ? KEPT_COPY_NOTE : 'Those settings are reset. Your lists stay.'}
+            message={
+              subject === 'lists' ? KEPT_COPY_NOTE : 'Those settings are reset. Your lists stay.'
+            }
             confirmAction={{ label: 'Start over', onPress: replaceState }}
             onCancel={() => setIsConfirming(false)}
           />

@@ -6,12 +6,12 @@ import { ReadFailureScreen } from './ReadFailureScreen';
 import { WriteFailureNotice } from './WriteFailureNotice';
 import { useAppForeground } from '../../hooks/useAppForeground';
 import { useStoreLoader } from '../../hooks/useStoreLoader';
+import { WriteControlsContext } from '../../hooks/useWriteControls';
 import { useServices } from '../../services/ServicesContext';
 import { setOffline } from '../../store/slices/deviceSlice';
 import { deleteExpiredSearches } from '../../store/slices/searchCacheSlice';
 import type { PersistedStore } from '../../store/store';
 import { Screen } from '../UI/Screen';
-import { WriteControlsContext } from '../../hooks/useWriteControls';
 
 interface StoreProviderProps {
   children: ReactNode;
@@ -27,7 +27,11 @@ export function StoreProvider({ children }: StoreProviderProps): ReactElement {
     case 'failed':
       return <ReadFailureScreen readFailure={loadState.readFailure} onRetry={retryLoad} />;
     case 'ready':
-      return <LoadedStoreProvider persistedStore={loadState.persistedStore}>{children}</LoadedStoreProvider>;
+      return (
+        <LoadedStoreProvider persistedStore={loadState.persistedStore}>
+          {children}
+        </LoadedStoreProvider>
+      );
   }
 }
 

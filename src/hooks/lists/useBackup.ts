@@ -1,3 +1,4 @@
+import type { FileFailure } from '../../services/Services';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../services/toast';
 import { useAppStore } from '../../store/hooks';
@@ -6,7 +7,6 @@ import { restoreBackup } from '../../store/thunks/backups';
 import { formatBackupFileName, serializeBackup } from '../../utils/backup/backupFile';
 import { MAX_IMPORT_BYTE_COUNT } from '../../utils/listImport/importedPlace';
 import { useFileSaving } from '../useFileSaving';
-import type { FileFailure } from '../../services/Services';
 
 const FILE_FAILURE_MESSAGES: Record<FileFailure, string> = {
   tooLarge: "That file is over 5 MB, so it isn't a Noshwheel backup",

@@ -47,6 +47,9 @@ export function useKeptCopies(): KeptCopies {
     storageKeys,
     retryCopy: storageKey => restoreCopy(storageKey).catch(showStorageFailure),
     saveCopy: storageKey =>
-      readCopy(storageKey).then(text => saveFile('Noshwheel old lists.txt', text), showStorageFailure),
+      readCopy(storageKey).then(
+        text => saveFile('Noshwheel old lists.txt', text),
+        showStorageFailure,
+      ),
   };
 }

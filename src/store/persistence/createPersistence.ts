@@ -9,6 +9,7 @@ import { persistStore } from 'redux-persist';
 
 import { persistSlice } from './persistSlice';
 import { createStateWriter } from './stateWriter';
+import { getDefaultStorageKey } from './storageKeys';
 import { SEARCH_CACHE_FORMAT, USER_DATA_FORMATS } from './storedFormats';
 import { readStoredState } from './storedState';
 import type { UserData, UserDataSliceName } from './userData';
@@ -18,7 +19,6 @@ import {
   searchCacheSlice,
   type SearchCacheState,
 } from '../slices/searchCacheSlice';
-import { getDefaultStorageKey } from './storageKeys';
 
 /** A slice precedes the value that held it in version 1, so no interruption loses it. */
 const WRITE_ORDER: UserDataSliceName[] = ['spins', 'lists', 'search', 'settings', 'quickSpin'];

@@ -17,7 +17,10 @@ export async function replaceUnreadableState(
   { format, repairedState }: ReadFailure,
 ): Promise<void> {
   const storageKey = `${getDefaultStorageKey(format.storageName)}:${Date.now()}`;
-  await storage.setItem(storageKey, serializeState(repairedState?.state ?? format.getInitialState()));
+  await storage.setItem(
+    storageKey,
+    serializeState(repairedState?.state ?? format.getInitialState()),
+  );
   await storage.setItem(getPointerKey(format.storageName), storageKey);
 }
 

@@ -56,7 +56,8 @@ function repairEntry(value: unknown, defaultId: string, losses: string[]): Wheel
 function repairList(value: unknown, index: number, losses: string[]): EntryList {
   const fields = objectSchema.parse(value);
   const defaultList = createEntryList(`repaired-${index}`, `List ${index + 1}`);
-  const list = repairFields(entryListSchema, { ...fields, entries: [] }, defaultList) ?? defaultList;
+  const list =
+    repairFields(entryListSchema, { ...fields, entries: [] }, defaultList) ?? defaultList;
   if (list.name !== fields.name) {
     losses.push(`The name of ${list.name}`);
   }

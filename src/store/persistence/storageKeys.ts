@@ -12,14 +12,20 @@ export function getPointerKey(storageName: string): string {
 }
 
 /** Returns every key that holds a value of `storageName`, oldest first. */
-export async function readValueKeys(storage: KeyValueStorage, storageName: string): Promise<string[]> {
+export async function readValueKeys(
+  storage: KeyValueStorage,
+  storageName: string,
+): Promise<string[]> {
   const defaultKey = getDefaultStorageKey(storageName);
   const keys = await storage.getAllKeys();
   return keys.filter(key => key === defaultKey || key.startsWith(`${defaultKey}:`)).sort();
 }
 
 /** A pointer to a missing key yields the newest value, which would otherwise be abandoned. */
-export async function readStorageKey(storage: KeyValueStorage, storageName: string): Promise<string> {
+export async function readStorageKey(
+  storage: KeyValueStorage,
+  storageName: string,
+): Promise<string> {
   const pointedKey = await storage.getItem(getPointerKey(storageName));
   if (pointedKey === null) {
     return getDefaultStorageKey(storageName);

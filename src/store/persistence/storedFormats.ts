@@ -35,28 +35,40 @@ export interface StoredFormat {
 export const USER_DATA_FORMATS = {
   lists: {
     storageName: 'wheel',
-    schema: listsStateSchema, getInitialState: listsSlice.getInitialState,
+    schema: listsStateSchema,
+    getInitialState: listsSlice.getInitialState,
     migrateVersion1: migrateLists,
     repairState: repairListsState,
   },
-  settings: { storageName: 'settings', schema: settingsStateSchema, getInitialState: settingsSlice.getInitialState },
+  settings: {
+    storageName: 'settings',
+    schema: settingsStateSchema,
+    getInitialState: settingsSlice.getInitialState,
+  },
   spins: {
     storageName: 'spins',
-    schema: storedSpinsSchema, getInitialState: spinsSlice.getInitialState,
+    schema: storedSpinsSchema,
+    getInitialState: spinsSlice.getInitialState,
     version1StorageName: 'wheel',
     migrateVersion1: migrateSpins,
   },
   search: {
     storageName: 'search',
-    schema: searchStateSchema, getInitialState: searchSlice.getInitialState,
+    schema: searchStateSchema,
+    getInitialState: searchSlice.getInitialState,
     version1StorageName: 'settings',
     migrateVersion1: migrateSearch,
   },
-  quickSpin: { storageName: 'quickSpin', schema: storedQuickSpinSchema, getInitialState: quickSpinSlice.getInitialState },
+  quickSpin: {
+    storageName: 'quickSpin',
+    schema: storedQuickSpinSchema,
+    getInitialState: quickSpinSlice.getInitialState,
+  },
 } satisfies Record<string, StoredFormat>;
 
 export const SEARCH_CACHE_FORMAT: StoredFormat = {
   storageName: 'searchCache',
-  schema: searchCacheStateSchema, getInitialState: searchCacheSlice.getInitialState,
+  schema: searchCacheStateSchema,
+  getInitialState: searchCacheSlice.getInitialState,
   migrateVersion1: migrateSearchCache,
 };

@@ -45,7 +45,8 @@ export function parseState(
     if (version > STORAGE_VERSION) {
       return { reason: 'newerVersion', format };
     }
-    const value = version === 1 && format.migrateVersion1 ? format.migrateVersion1(envelope) : envelope;
+    const value =
+      version === 1 && format.migrateVersion1 ? format.migrateVersion1(envelope) : envelope;
     const repairedState = validateState(value, format);
     return repairedState?.losses.length === 0
       ? { state: repairedState.state, isMigrated: version < STORAGE_VERSION }

@@ -174,7 +174,8 @@ export const listsSlice = createSlice({
   },
   selectors: {
     selectLists: (state): EntryList[] => state.lists,
-    selectIsUnused: ({ lists }) => lists.every(list => list.name === initialList.name && list.entries.length === 0),
+    selectIsUnused: ({ lists }) =>
+      lists.every(list => list.name === initialList.name && list.entries.length === 0),
     selectActiveList: getActiveList,
     selectEntries: state => getActiveList(state).entries,
   },
@@ -198,4 +199,5 @@ export const {
   deleteList,
 } = listsSlice.actions;
 
-export const { selectLists, selectIsUnused, selectActiveList, selectEntries } = listsSlice.selectors;
+export const { selectLists, selectIsUnused, selectActiveList, selectEntries } =
+  listsSlice.selectors;

@@ -40,7 +40,10 @@ function restoreLists(restoredLists: EntryList[]): AppThunk<RestoreOutcome> {
       return { isRestored: false, message: "That's more than Noshwheel can keep on a phone" };
     }
     dispatch(applyMergedLists(mergedLists.lists));
-    return { isRestored: mergedLists.omittedEntryCount === 0, message: formatMergeMessage(mergedLists) };
+    return {
+      isRestored: mergedLists.omittedEntryCount === 0,
+      message: formatMergeMessage(mergedLists),
+    };
   };
 }
 

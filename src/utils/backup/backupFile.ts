@@ -1,7 +1,12 @@
 import dayjs from 'dayjs';
 import { z } from 'zod';
 
-import { type EntryList, entryListSchema, MAX_ENTRY_COUNT, MAX_LIST_COUNT } from '../lists/entryList';
+import {
+  type EntryList,
+  entryListSchema,
+  MAX_ENTRY_COUNT,
+  MAX_LIST_COUNT,
+} from '../lists/entryList';
 
 const FORMAT_NAME = 'noshwheel-backup';
 

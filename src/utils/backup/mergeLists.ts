@@ -22,7 +22,9 @@ export interface MergedLists {
 /** The list with the same name or else, for a list that was renamed, with one of its entries. */
 function findCounterpart(lists: EntryList[], { name, entries }: EntryList): EntryList | undefined {
   const entryIds = new Set(entries.map(entry => entry.id));
-  return findByName(lists, name) ?? lists.find(list => list.entries.some(({ id }) => entryIds.has(id)));
+  return (
+    findByName(lists, name) ?? lists.find(list => list.entries.some(({ id }) => entryIds.has(id)))
+  );
 }
 
 function findSameRestaurant(entries: WheelEntry[], entry: WheelEntry): WheelEntry | undefined {
@@ -61,7 +63,11 @@ export function mergeLists(
 
   function addList(list: EntryList): void {
     if (lists.length < MAX_LIST_COUNT) {
-      lists.push({ ...list, id: createId(getRandomBytes), name: findFreeListName(lists, list.name) });
+      lists.push({
+        ...list,
+        id: createId(getRandomBytes),
+        name: findFreeListName(lists, list.name),
+      });
     } else {
       omittedEntryCount += list.entries.length;
     }
@@ -77,7 +83,9 @@ export function mergeLists(
       addList(restoredList);
       continue;
     }
-    lists[lists.indexOf(list)] = appendEntries(fillMissingNotes(list, restoredList), missingEntries);
+    const mergedList = fillMissingNotes(list, restoredList);
+    appendEntries(mergedList, missingEntries);
+    lists[lists.indexOf(list)] = mergedList;
     const overflowEntries = missingEntries.slice(MAX_ENTRY_COUNT - list.entries.length);
     if (overflowEntries.length > 0) {
       addList(createEntryList(list.id, list.name, overflowEntries));
