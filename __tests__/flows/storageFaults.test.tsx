@@ -1,10 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  createTestCustomEntries,
-  createTestList,
-  serializeLists,
-} from '../support/fixtures';
+import { createTestCustomEntries, createTestList, serializeLists } from '../support/fixtures';
 import { emitAppState } from '../support/systemEvents';
 import { advanceTime, device, renderApp, restartApp, runEvent, services } from '../support/testApp';
 import {
