@@ -130,7 +130,12 @@ export class AppDriver {
     await this.page.mouse.up();
   }
 
-  /** Lets sheets, toasts and the confetti come to rest. */
+  /** From here on, time passes only through `page.clock` and between taps. */
+  async pauseClock() {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 30_000);
+  }
+
+  /** Lets sheets and the confetti come to rest. */
   async finishAnimations() {
     await this.page.clock.runFor(1_600);
     await this.page.waitForFunction(

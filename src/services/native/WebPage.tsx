@@ -65,6 +65,8 @@ export function WebPage({
       originWhitelist={ALL_ORIGINS}
       // A popup window would open in another app.
       setSupportMultipleWindows={false}
+      // A preview loads its link without asking `shouldStartLoad`.
+      allowsLinkPreview={false}
       allowsBackForwardNavigationGestures
       onShouldStartLoadWithRequest={shouldStartLoad}
       onNavigationStateChange={({ canGoBack }) => onCanGoBackChange(canGoBack)}

@@ -1,0 +1,32 @@
+import { expect, test } from './support/fixtures';
+
+test('the second click of a double click does not close the dialog that the first one opened', async ({
+  app,
+}) => {
+  await app.openAppWithNames(['Deli', 'Diner']);
+  await app.pressButton('My list');
+  await app.pauseClock();
+
+  await app.getButton('Clear all').dblclick();
+  await app.finishAnimations();
+
+  await expect(app.getButton('Cancel')).toBeVisible();
+});
+
+test('the end of a toast moves neither the wheel nor Spin', async ({ app, page }) => {
+  const elements = [page.getByRole('img', { name: /wheel/i }), app.getButton('Spin')];
+  const getBoxes = () => Promise.all(elements.map(element => element.boundingBox()));
+  await app.openAppWithNames(['Deli', 'Diner']);
+  await app.pressButton('Settings');
+  await app.pauseClock();
+  await app.pressButton('Clear search cache');
+  await app.pressButton('Back');
+  await app.finishAnimations();
+  await expect(page.getByTestId('toast')).toBeVisible();
+  const boxesWithToast = await getBoxes();
+
+  await page.clock.runFor(4_000);
+
+  await expect(page.getByTestId('toast')).toBeHidden();
+  expect(await getBoxes()).toEqual(boxesWithToast);
+});
