@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestCustomEntries } from '../support/fixtures';
 import { advanceTime, device } from '../support/testApp';
-import { getButton, getWheelNames, openList, pressButton, queryButton } from '../support/userActions';
+import {
+  getButton,
+  getWheelNames,
+  openList,
+  pressButton,
+  queryButton,
+} from '../support/userActions';
 
 async function showPlainMessage() {
   await pressButton('Settings');

@@ -136,8 +136,8 @@ export class AppDriver {
   }
 
   /** Lets sheets and the confetti come to rest. */
-  async finishAnimations() {
-    await this.page.clock.runFor(1_600);
+  async finishAnimations(durationMs = 1_600) {
+    await this.page.clock.runFor(durationMs);
     await this.page.waitForFunction(
       () => !document.querySelector('[role=dialog]')?.getAnimations().length,
     );

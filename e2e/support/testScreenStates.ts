@@ -5,9 +5,11 @@ import { expect, test } from './fixtures';
 import { CONTROL_SELECTOR, findCoveredControls, findSizeFaults } from './layoutFaults';
 import { REGULAR_PHONE, SMALL_PHONE } from './phones';
 
+const REDUCED_MOTION_DURATION_MS = 300;
+
 /** Saves a screenshot for review under test-results/screens/. */
 async function saveScreenshot(app: AppDriver, fileName: string) {
-  await app.finishAnimations();
+  await app.finishAnimations(REDUCED_MOTION_DURATION_MS);
   await app.page.screenshot({ path: `test-results/screens/${fileName}.png` });
 }
 
@@ -36,17 +38,22 @@ export function testScreenStates(states: Record<string, (app: AppDriver) => Prom
       await openState(app);
 
       await saveScreenshot(app, `light/${stateName}`);
-      await expectNoSeriousViolations(new AxeBuilder({ page }));
       await expectNoLayoutFaults(app);
 
-      await page.emulateMedia({ colorScheme: 'dark' });
-      await saveScreenshot(app, `dark/${stateName}`);
-      await expectNoSeriousViolations(new AxeBuilder({ page }).withRules('color-contrast'));
-
-      await page.emulateMedia({ colorScheme: 'light' });
       await app.emulatePhone(SMALL_PHONE);
       await saveScreenshot(app, `small-1x/${stateName}`);
       await expectNoLayoutFaults(app);
+
+      await app.emulatePhone(REGULAR_PHONE);
+      await page.emulateMedia({ colorScheme: 'dark' });
+      await saveScreenshot(app, `dark/${stateName}`);
+
+      // axe-core needs running timers, and a state may have paused the clock.
+      await page.clock.resume();
+      await expectNoSeriousViolations(new AxeBuilder({ page }).withRules('color-contrast'));
+      await page.emulateMedia({ colorScheme: 'light' });
+      await app.finishAnimations(REDUCED_MOTION_DURATION_MS);
+      await expectNoSeriousViolations(new AxeBuilder({ page }));
     });
 
     test(`${stateName} fits a 320 pt phone at font scale 2`, async ({ app }) => {
