@@ -83,7 +83,7 @@ it("lists the week's hours, with the whole of today", async () => {
   await openEntryDetails(createTestFoundEntry({ endedIntervals }));
 
   expect(getHoursRows()).toEqual([
-    ['Today', '7 – 10 AM\n11 AM – 11 PM'],
+    ['Today', '7 – 10 AM,', '11 AM – 11 PM'],
     ['Sat', '11 AM – 11 PM'],
     ['Sun – Thu', 'Closed'],
   ]);

@@ -46,14 +46,14 @@ it.each([
 it('offers only Reviews for a restaurant with no phone number or website', async () => {
   await openCatalogDetails({ phone: null });
 
-  expect(getButton('Reviews: Maps')).toBeVisible();
+  expect(getButton('Reviews in Maps')).toBeVisible();
   expect(queryButton(/^(Call|Menu|Website|Open review page)/)).toBeNull();
 });
 
 it('opens Reviews by name in the maps app without a review page', async () => {
   await openCatalogDetails();
 
-  await pressButton('Reviews: Maps');
+  await pressButton('Reviews in Maps');
 
   expect(device.openedUrls).toEqual([
     'https://maps.apple.com/search?query=Slice%20House%2C%201%20Main%20St&center=34.0712345,-118.4054321',

@@ -1,4 +1,5 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -22,15 +23,22 @@ interface DetailRowsProps {
 }
 
 export function DetailRows({ restaurant, savedEntry, visitTime }: DetailRowsProps): ReactElement {
-  const { reviewPage } = useRestaurantLinks(restaurant);
+  const { website, reviewPage } = useRestaurantLinks(restaurant);
   const isFound = restaurant.source === 'found';
 
   return (
     <View>
       {restaurant.address !== null && <ListRow icon={MapPin} label={restaurant.address} />}
       {isFound && restaurant.phone !== null && <PhoneRow phone={restaurant.phone} />}
-      {savedEntry && <NotesRow entry={savedEntry} />}
       {isFound && <OpeningHoursRows hours={restaurant} visitTime={visitTime} />}
+      {website && (
+        <ListRow
+          icon={Globe}
+          label={website.targetName}
+          labelColor="linkText"
+          onPress={website.open}
+        />
+      )}
       {reviewPage && (
         <ListRow
           icon={ExternalLink}
@@ -40,6 +48,7 @@ export function DetailRows({ restaurant, savedEntry, visitTime }: DetailRowsProp
           onPress={reviewPage.open}
         />
       )}
+      {savedEntry && <NotesRow entry={savedEntry} />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OPEN_STATUS_COLORS } from './openStatusColors';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { ICON_SIZES, SPACING } from '../../theme';
 import { getOpenStatus, getVisitOpenStatus, type OpeningHours } from '../../utils/hours/openStatus';
 import { formatPlannedTime, type VisitTime } from '../../utils/hours/visitTime';
@@ -45,22 +46,35 @@ export function OpeningHoursRows({ hours, visitTime }: OpeningHoursRowsProps): R
 }
 
 function DayRow({ dayLabel, rangeLabels, isCurrent }: HoursRow): ReactElement {
+  const hasLargeText = useHasLargeText();
   const variant = isCurrent ? 'bodyStrong' : 'body';
   const color = isCurrent ? 'text' : 'mutedText';
   return (
-    <View accessible testID="hours-row" style={styles.day}>
+    <View accessible testID="hours-row" style={!hasLargeText && styles.day}>
       <AppText variant={variant} color={color}>
         {dayLabel}
       </AppText>
-      <AppText variant={variant} color={color} style={styles.ranges}>
-        {rangeLabels.join('\n')}
-      </AppText>
+      <View style={styles.ranges}>
+        {rangeLabels.map((label, index) => (
+          <AppText key={label} variant={variant} color={color} style={styles.range}>
+            {index < rangeLabels.length - 1 ? `${label},` : label}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   week: { gap: 6, paddingLeft: ICON_SIZES.medium + SPACING.md, paddingBottom: SPACING.md },
-  day: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
-  ranges: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  day: { flexDirection: 'row', columnGap: SPACING.md },
+  ranges: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.xs,
+  },
+  range: { flexShrink: 1, textAlign: 'right' },
 });

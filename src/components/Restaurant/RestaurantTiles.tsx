@@ -5,26 +5,15 @@ import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 
-import { type RestaurantLink, useRestaurantLinks } from '../../hooks/restaurant/useRestaurantLinks';
+import { useRestaurantLinks } from '../../hooks/restaurant/useRestaurantLinks';
 import { useAppNavigation } from '../../navigation/routes';
 import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { ActionTiles, type TileAction } from '../UI/ActionTiles';
-import type { IconComponent } from '../UI/Icon';
 
 interface RestaurantTilesProps {
   restaurant: RestaurantSnapshot;
   savedEntry: WheelEntry | undefined;
-}
-
-function createTile(
-  label: string,
-  icon: IconComponent,
-  link: RestaurantLink | null,
-): TileAction | null {
-  return (
-    link && { label, icon, accessibilityLabel: `${label}: ${link.targetName}`, onPress: link.open }
-  );
 }
 
 /** Call, Menu, Website and Reviews, as far as the restaurant has them. */
@@ -33,14 +22,24 @@ export function RestaurantTiles({
   savedEntry,
 }: RestaurantTilesProps): ReactElement | null {
   const navigation = useAppNavigation();
-  const links = useRestaurantLinks(restaurant);
+  const { phone, menu, website, reviewPage, mapsSearch } = useRestaurantLinks(restaurant);
   const actions = [
-    createTile('Call', Phone, links.phone),
-    createTile('Menu', BookOpen, links.menu),
-    createTile('Website', Globe, links.website),
-    createTile('Reviews', Star, links.reviewPage ?? links.mapsSearch),
-  ].filter(action => action !== null);
+    { label: 'Call', icon: Phone, link: phone },
+    { label: 'Menu', icon: BookOpen, link: menu },
+    { label: 'Website', icon: Globe, link: website },
+    { label: 'Reviews', icon: Star, link: reviewPage },
+  ].flatMap<TileAction>(({ label, icon, link }) =>
+    link
+      ? { label, icon, accessibilityLabel: `${label}: ${link.targetName}`, onPress: link.open }
+      : [],
+  );
 
+  if (!reviewPage && mapsSearch) {
+    const accessibilityLabel = `Reviews in ${mapsSearch.targetName}`;
+    // The whole label fits only a row of one or two tiles.
+    const label = actions.length < 2 ? accessibilityLabel : 'Reviews';
+    actions.push({ label, icon: Star, accessibilityLabel, onPress: mapsSearch.open });
+  }
   if (savedEntry?.latitude === null) {
     actions.push({
       label: 'Find this restaurant',

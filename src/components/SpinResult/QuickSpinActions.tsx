@@ -34,7 +34,7 @@ export function QuickSpinActions({ pick, restaurant }: QuickSpinActionsProps): R
       />
       {pick.canReject && (
         <Button
-          label="Remove from wheel and spin again"
+          label={'Remove from wheel\nand spin again'}
           variant="quiet"
           onPress={() => pick.spinAgain(() => dispatch(removeQuickSpinEntry(pick.entryId)))}
         />

@@ -22,12 +22,12 @@ export function SavedWheelActions({ pick, entry }: SavedWheelActionsProps): Reac
   return (
     <ActionRow>
       <Button
-        label="Skip today and spin again"
+        label={'Skip today\nand spin again'}
         variant="quiet"
         onPress={() => pick.spinAgain(() => dispatch(skipEntryForDay(entry.id)))}
       />
       <Button
-        label="Remove from wheel and spin again"
+        label={'Remove from wheel\nand spin again'}
         variant="quiet"
         onPress={() => pick.spinAgain(() => dispatch(removeEntriesWithUndo([entry])))}
       />

@@ -32,7 +32,7 @@ const LABEL_STYLES: Record<ButtonVariant, { color: ColorToken; textVariant: Text
   outline: { color: 'linkText', textVariant: 'bodyStrong' },
   accent: { color: 'onAccent', textVariant: 'bodyStrong' },
   secondary: { color: 'onSecondary', textVariant: 'bodyMedium' },
-  quiet: { color: 'mutedText', textVariant: 'bodyMedium' },
+  quiet: { color: 'mutedText', textVariant: 'captionMedium' },
   text: { color: 'linkText', textVariant: 'bodyMedium' },
 };
 

@@ -103,6 +103,12 @@ describe('with hours that are not definite from Saturday 18:00 to midnight', () 
   });
 });
 
+it('names no opening time for a whole day without definite hours', () => {
+  const hours = createHours([], [createTestPeriod('09T00:00', '10T00:00')]);
+
+  expect(getOpenStatus(hours, Date.parse(FETCHED_AT)).label).toBe('Closed · may open Sat');
+});
+
 describe('at a planned time', () => {
   it.each([
     ['09T11:00', '09T22:00', '09T12:30', 'Open until 10 PM'],

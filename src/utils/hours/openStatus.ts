@@ -69,8 +69,10 @@ function getStatusBeforeOpening(
   const openingTime = parseLocalTime(opensAt);
   const weekday = Date.parse(opensAt) - instant < DAY_MS ? '' : openingTime.format('ddd ');
   const state = adverb === 'now' ? 'Closed' : 'Closed then';
-  const label = `${state} · ${verb} ${weekday}${formatTimeOfDay(openingTime)}`;
-  return { kind: 'closed', label, opensAt };
+  // Midnight is only where a day without definite hours begins.
+  const hasTime = verb === 'opens' || openingTime.isAfter(openingTime.startOf('day'));
+  const openingText = hasTime ? weekday + formatTimeOfDay(openingTime) : openingTime.format('ddd');
+  return { kind: 'closed', label: `${state} · ${verb} ${openingText}`, opensAt };
 }
 
 function getStatusDuringInterval(

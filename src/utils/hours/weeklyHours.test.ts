@@ -79,6 +79,23 @@ it.each([
   expect(getLines({ unknownPeriods })[1]).toBe(expectedLine);
 });
 
+describe('with an open end after Saturday 8:30 PM', () => {
+  const fields = {
+    openIntervals: [createTestInterval('09T17:30', '09T20:30')],
+    unknownPeriods: [createTestPeriod('09T20:30', '10T04:00')],
+  };
+
+  it('lists one range', () => {
+    expect(getLines(fields)[1]).toBe('Sat: 5:30 – 8:30 PM or later');
+  });
+
+  it('lists that range on Sunday while it may be in progress', () => {
+    const [firstLine] = getLines(fields, '10T00:20', FRIDAY_EVENING);
+
+    expect(firstLine).toBe('Since yesterday: 5:30 – 8:30 PM or later');
+  });
+});
+
 it('omits the days after the stored hours run out', () => {
   const openIntervals = [createTestInterval('15T11:00', '15T23:00')];
 

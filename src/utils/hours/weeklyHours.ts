@@ -19,6 +19,8 @@ interface LocalRange {
   start: Dayjs;
   end: Dayjs;
   isDefinite: boolean;
+  /** The end of an unknown period that directly follows. */
+  latestEnd?: Dayjs;
 }
 
 /**
@@ -39,11 +41,13 @@ export function getWeeklyHours(hours: OpeningHours, now: number): HoursRow[] {
     return [];
   }
 
-  const ranges = periods.map(({ startsAt, endsAt, isDefinite }) => ({
-    start: parseLocalTime(startsAt),
-    end: parseLocalTime(endsAt),
-    isDefinite,
-  }));
+  const ranges = joinOpenEnds(
+    periods.map(({ startsAt, endsAt, isDefinite }) => ({
+      start: parseLocalTime(startsAt),
+      end: parseLocalTime(endsAt),
+      isDefinite,
+    })),
+  );
   const localNow = convertToLocalTime(now, nearestPeriod.startsAt);
   const expiry = convertToLocalTime(getHoursExpiry(hours), nearestPeriod.startsAt);
   const [today, ...laterDays] = Array.from({ length: DAY_COUNT }, (_, dayIndex) =>
@@ -53,21 +57,35 @@ export function getWeeklyHours(hours: OpeningHours, now: number): HoursRow[] {
   return today ? [...createTodayRows(ranges, localNow), ...groupEqualDays(ranges, laterDays)] : [];
 }
 
+/** Folds an unknown period into the range that it continues, when both fit in 24 hours. */
+function joinOpenEnds(ranges: LocalRange[]): LocalRange[] {
+  const joinedRanges: LocalRange[] = [];
+  for (const range of ranges) {
+    const lastRange = joinedRanges.at(-1);
+    const isOpenEnd = !range.isDefinite && lastRange && lastRange.end.isSame(range.start);
+    if (isOpenEnd && range.end.diff(lastRange.start) < DAY_MS) {
+      lastRange.latestEnd = range.end;
+    } else {
+      joinedRanges.push({ ...range });
+    }
+  }
+  return joinedRanges;
+}
+
 function createTodayRows(ranges: LocalRange[], localNow: Dayjs): HoursRow[] {
   const today = localNow.startOf('day');
   const overnightRange = ranges.find(
-    range => !spansWholeDay(range) && range.start.isBefore(today) && localNow.isBefore(range.end),
+    range =>
+      !spansWholeDay(range) &&
+      range.start.isBefore(today) &&
+      localNow.isBefore(range.latestEnd ?? range.end),
   );
   if (!overnightRange) {
     return [{ dayLabel: 'Today', rangeLabels: formatDay(ranges, today), isCurrent: true }];
   }
   return [
     { dayLabel: 'Since yesterday', rangeLabels: [formatRange(overnightRange)], isCurrent: true },
-    {
-      dayLabel: 'Later today',
-      rangeLabels: formatDay(ranges, today),
-      isCurrent: false,
-    },
+    { dayLabel: 'Later today', rangeLabels: formatDay(ranges, today), isCurrent: false },
   ];
 }
 
@@ -113,5 +131,9 @@ function formatRange(range: LocalRange): string {
   if (spansWholeDay(range)) {
     return range.isDefinite ? 'Open 24 hours' : 'Hours unclear';
   }
-  return formatTimeRange(range.start, range.end) + (range.isDefinite ? '' : ' (unclear)');
+  const times = formatTimeRange(range.start, range.end);
+  if (!range.isDefinite) {
+    return `${times} (unclear)`;
+  }
+  return range.latestEnd ? `${times} or later` : times;
 }

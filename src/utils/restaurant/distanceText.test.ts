@@ -41,9 +41,9 @@ describe('formatDistanceWithOrigin', () => {
 
 describe('formatWalkingTime', () => {
   it.each([
-    [10, 'about 1\u00A0min walk'],
-    [644, 'about 10\u00A0min walk'],
-    [1600, 'about 25\u00A0min walk'],
+    [10, 'about\u00A01\u00A0min\u00A0walk'],
+    [644, 'about\u00A010\u00A0min\u00A0walk'],
+    [1600, 'about\u00A025\u00A0min\u00A0walk'],
     [1620, null],
   ])('formats %d meters as %s', (meters, expectedText) => {
     expect(formatWalkingTime(createEntryNorthOfDowntown(meters), PRECISE_FIX)).toBe(expectedText);

@@ -46,5 +46,5 @@ export function formatWalkingTime(
     return null;
   }
   const minuteCount = Math.max(1, Math.round(meters / STRAIGHT_METERS_PER_WALKING_MINUTE));
-  return `about ${minuteCount}\u00A0min walk`;
+  return `about\u00A0${minuteCount}\u00A0min\u00A0walk`;
 }
