@@ -10,6 +10,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 
+// In development, React captures a stack for every element. Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
 // Jest loads gesture-handler's compiled Swipeable, whose callbacks the worklets plugin does not
 // recognize. Metro loads its source, so this error does not occur on a phone.
 const logError = console.error;

@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
-import { getBoundingRegion, getStillRegion, PIN_CLEARANCE } from '../../src/services/mapBounds';
+import { getStillRegion, PIN_CLEARANCE } from '../../src/services/mapBounds';
 import type { PinMapProps } from '../../src/services/PlatformComponents';
 import { USER_DOT_STYLE } from '../../src/theme';
 
@@ -34,10 +34,7 @@ export function FakePinMap({
     (width - margin) / region.longitudeDelta,
   );
 
-  useImperativeHandle(ref, () => ({
-    showRegion: setRegion,
-    fitCoordinates: points => points[0] && setRegion(getBoundingRegion(points)),
-  }));
+  useImperativeHandle(ref, () => ({ showRegion: setRegion }));
   const reportCenter = useEffectEvent((center: Coordinates) => onCenterChange?.(center));
   const { latitude, longitude } = region;
   useEffect(() => {

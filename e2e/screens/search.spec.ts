@@ -59,7 +59,9 @@ testScreenStates({
   },
   async 'search-load-more-failed'(app) {
     await app.openSearch();
-    await app.getButton('Load more').waitFor();
+    // The list renders 10 rows at first. The next 10 move the button, even in the middle of a click.
+    await app.getButton('Load more').scrollIntoViewIfNeeded();
+    await app.page.getByTestId('restaurant-row').nth(19).waitFor();
     app.backend.setScenario('rateLimited');
     await app.pressButton('Load more');
     await app.waitForText('Too many searches');

@@ -29,9 +29,8 @@ export interface PinMapProps {
 
 /** The last request that is made before the map is ready is applied when it is. */
 export interface PinMapHandle {
+  /** Leaves room for a whole pin at every point of `region`. */
   showRegion(region: MapRegion): void;
-  /** Shows a whole pin at each of `points`. Does nothing when `points` is empty. */
-  fitCoordinates(points: Coordinates[]): void;
 }
 
 export interface WebPageProps {

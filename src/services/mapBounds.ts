@@ -10,8 +10,8 @@ const STILL_MAP_SCALE = 3;
 /** In points. A pin is drawn above its coordinates. */
 export const PIN_CLEARANCE = { top: 48, right: 28, bottom: 16, left: 28 };
 
-/** Returns the region that contains all of `points`, enlarged by `scale`. */
-export function getBoundingRegion(points: Coordinates[], scale = 1): MapRegion {
+export function getStillRegion(pins: Coordinates[], userPosition?: Coordinates | null): MapRegion {
+  const points = userPosition ? [...pins, userPosition] : pins;
   const latitudes = points.map(point => point.latitude);
   const longitudes = points.map(point => point.longitude);
   const [south, north] = [Math.min(...latitudes), Math.max(...latitudes)];
@@ -19,11 +19,7 @@ export function getBoundingRegion(points: Coordinates[], scale = 1): MapRegion {
   return {
     latitude: (south + north) / 2,
     longitude: (west + east) / 2,
-    latitudeDelta: Math.min(Math.max((north - south) * scale, MIN_DELTA_DEGREES), 60),
-    longitudeDelta: Math.min(Math.max((east - west) * scale, MIN_DELTA_DEGREES), 180),
+    latitudeDelta: Math.min(Math.max((north - south) * STILL_MAP_SCALE, MIN_DELTA_DEGREES), 60),
+    longitudeDelta: Math.min(Math.max((east - west) * STILL_MAP_SCALE, MIN_DELTA_DEGREES), 180),
   };
-}
-
-export function getStillRegion(pins: Coordinates[], userPosition?: Coordinates | null): MapRegion {
-  return getBoundingRegion(userPosition ? [...pins, userPosition] : pins, STILL_MAP_SCALE);
 }

@@ -110,6 +110,12 @@ it('centers a still map between its pin and the user', () => {
   expect(getMapView().props.region).toMatchObject(createCloseCoordinates(42.36, -71.06));
 });
 
+it('shows the streets around the only pin of a still map', () => {
+  renderPinMap({ isStill: true });
+
+  expect(getMapView().props.region).toMatchObject({ latitudeDelta: 0.004, longitudeDelta: 0.004 });
+});
+
 describe('camera requests', () => {
   it.each(['mapReady', 'layout'])('are withheld after only the %s event', eventName => {
     const { ref, mapView } = renderPinMap();
@@ -122,34 +128,23 @@ describe('camera requests', () => {
 
   it('are reduced to the last one, which is applied when the map is ready', () => {
     const { ref, mapView } = renderPinMap();
+    act(() => ref.current.showRegion({ ...REGION, latitude: 40 }));
     act(() => ref.current.showRegion(REGION));
-    act(() => ref.current.fitCoordinates([PIN, USER_POSITION]));
 
     emitMapEvents('layout', 'mapReady');
 
     expect(mapView.fitToCoordinates.mock.calls.map(([corners]) => corners)).toEqual([
-      [createCloseCoordinates(42.35, -71.07), createCloseCoordinates(42.37, -71.05)],
+      [createCloseCoordinates(42.31, -71.11), createCloseCoordinates(42.41, -71.01)],
     ]);
   });
 
-  it('show the streets around a single point', () => {
+  it('move the map again for the same region', () => {
     const { ref, mapView } = renderPinMap();
     emitMapEvents('layout', 'mapReady');
 
-    act(() => ref.current.fitCoordinates([PIN]));
+    act(() => ref.current.showRegion(REGION));
+    act(() => ref.current.showRegion(REGION));
 
-    expect(mapView.fitToCoordinates.mock.lastCall[0]).toEqual([
-      createCloseCoordinates(42.348, -71.052),
-      createCloseCoordinates(42.352, -71.048),
-    ]);
-  });
-
-  it('are ignored without points, on which Android throws', () => {
-    const { ref, mapView } = renderPinMap();
-    emitMapEvents('layout', 'mapReady');
-
-    act(() => ref.current.fitCoordinates([]));
-
-    expect(mapView.fitToCoordinates).not.toHaveBeenCalled();
+    expect(mapView.fitToCoordinates).toHaveBeenCalledTimes(2);
   });
 });

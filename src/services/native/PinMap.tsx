@@ -6,7 +6,7 @@ import MapView, { Marker } from 'react-native-maps';
 
 import { USER_DOT_STYLE } from '../../theme';
 import type { MapRegion } from '../../utils/search/mapRegion';
-import { getBoundingRegion, getStillRegion, PIN_CLEARANCE } from '../mapBounds';
+import { getStillRegion, PIN_CLEARANCE } from '../mapBounds';
 import type { PinMapProps } from '../PlatformComponents';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -41,7 +41,6 @@ export function PinMap({
   useImperativeHandle(ref, () => ({
     // The copy makes a repeated request move the map again.
     showRegion: region => setRequestedRegion({ ...region }),
-    fitCoordinates: points => setRequestedRegion(points[0] ? getBoundingRegion(points) : null),
   }));
 
   // Android drops a camera command before the map is ready, and throws on one while it has no size.
