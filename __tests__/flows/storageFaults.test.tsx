@@ -167,7 +167,7 @@ describe('a failed write', () => {
 it('writes an edit before any timer fires', async () => {
   await openSearch();
 
-  await act(async () => fireEvent.press(screen.getAllByRole('checkbox')[0]));
+  await act(async () => fireEvent.press(screen.getAllByRole('checkbox', { name: /^On wheel/ })[0]));
 
   expect(getStoredState('wheel').lists[0].entries).toHaveLength(3);
 });

@@ -91,8 +91,8 @@ export function createPersistence(
   }
 
   function startPersisting(store: Store): WriteControls {
-    for (const { storageKey, state, isMigrated } of WRITE_ORDER.map(name => userData[name])) {
-      if (isMigrated && state) {
+    for (const { storageKey, state, version1Text } of WRITE_ORDER.map(name => userData[name])) {
+      if (version1Text !== null && state) {
         userDataWriter.writeState(storageKey, state);
       }
     }

@@ -24,8 +24,8 @@ export interface StoredFormat {
   /** The fields of the slice that are stored. */
   schema: z.ZodObject;
   getInitialState: () => object;
-  /** The `storageName` of the value that held this slice's fields in version 1. */
-  version1StorageName?: string;
+  /** The slice, read before this one, that held its fields in version 1. */
+  version1SliceName?: string;
   migrateVersion1?: (value: JsonObject) => JsonObject;
   /** Repairs a value that `schema` rejects. Without it, invalid fields get their initial values. */
   repairState?: (value: unknown) => RepairedState | undefined;
@@ -49,14 +49,14 @@ export const USER_DATA_FORMATS = {
     storageName: 'spins',
     schema: storedSpinsSchema,
     getInitialState: spinsSlice.getInitialState,
-    version1StorageName: 'wheel',
+    version1SliceName: 'lists',
     migrateVersion1: migrateSpins,
   },
   search: {
     storageName: 'search',
     schema: searchStateSchema,
     getInitialState: searchSlice.getInitialState,
-    version1StorageName: 'settings',
+    version1SliceName: 'settings',
     migrateVersion1: migrateSearch,
   },
   quickSpin: {

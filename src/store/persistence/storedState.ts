@@ -11,8 +11,8 @@ export interface StoredState {
   storageKey: string;
   /** Undefined when nothing is stored. */
   state: object | undefined;
-  /** Whether `state` is still stored in an older format. */
-  isMigrated: boolean;
+  /** The text that `state` was migrated from, if any. */
+  version1Text: string | null;
 }
 
 export interface ReadFailure {
@@ -37,7 +37,7 @@ export function parseState(
   format: StoredFormat,
 ): Omit<StoredState, 'storageKey'> | ReadFailure {
   if (text === null) {
-    return { state: undefined, isMigrated: false };
+    return { state: undefined, version1Text: null };
   }
   try {
     const envelope = envelopeSchema.parse(JSON.parse(text));
@@ -49,7 +49,7 @@ export function parseState(
       version === 1 && format.migrateVersion1 ? format.migrateVersion1(envelope) : envelope;
     const repairedState = validateState(value, format);
     return repairedState?.losses.length === 0
-      ? { state: repairedState.state, isMigrated: version < STORAGE_VERSION }
+      ? { state: repairedState.state, version1Text: version === 1 ? text : null }
       : { reason: 'corrupt', format, repairedState };
   } catch {
     return { reason: 'corrupt', format };
@@ -63,16 +63,7 @@ export async function readStoredState(
 ): Promise<StoredState | ReadFailure> {
   try {
     const storageKey = await readStorageKey(storage, format.storageName);
-    const text = await storage.getItem(storageKey);
-    if (text === null && format.version1StorageName) {
-      const version1Key = await readStorageKey(storage, format.version1StorageName);
-      const version1State = parseState(await storage.getItem(version1Key), format);
-      // The slice that still owns that value reports its faults.
-      if (!('reason' in version1State) && version1State.isMigrated) {
-        return { ...version1State, storageKey };
-      }
-    }
-    const parsedState = parseState(text, format);
+    const parsedState = parseState(await storage.getItem(storageKey), format);
     return 'reason' in parsedState ? parsedState : { ...parsedState, storageKey };
   } catch {
     return { reason: 'readFailed', format };
