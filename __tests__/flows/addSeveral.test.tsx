@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { serializeBackup } from '../../src/utils/backup/backupFile';
+import { createTestCustomEntry, createTestList } from '../support/fixtures';
 import {
   createNameLines,
   getCheckedNames,
@@ -9,7 +11,7 @@ import {
   reviewText,
 } from '../support/listImportActions';
 import { device } from '../support/testApp';
-import { fillField, getButton, getField, pressButton } from '../support/userActions';
+import { fillField, getButton, getEntryNames, getField, pressButton } from '../support/userActions';
 
 beforeEach(() => openAddSeveral());
 
@@ -17,6 +19,8 @@ describe.each([
   { source: 'pasted text', openSource: reviewText },
   { source: 'a picked file', openSource: pickFile },
 ])('$source', ({ openSource }) => {
+  const backupText = serializeBackup([createTestList('My list', [createTestCustomEntry('Deli')])]);
+
   it('adds each place with its fields', async () => {
     await openSource('Name,Address,Lat,Lng,Notes\nCafé Norte,5 Elm St,42.36,-71.06,Cash only');
     await pressButton('Add 1 place');
@@ -43,6 +47,18 @@ describe.each([
     await openSource(createNameLines(5_001));
 
     expect(screen.getByText(/^That's over 5,000 places/)).toBeVisible();
+  });
+
+  it('restores a backup', async () => {
+    await openSource(backupText);
+
+    expect(getEntryNames()).toEqual(['Deli']);
+  });
+
+  it('refuses a backup of a newer version', async () => {
+    await openSource(backupText.replace('"version":1', '"version":99'));
+
+    expect(screen.getByText(/from a newer Noshwheel/)).toBeVisible();
   });
 });
 

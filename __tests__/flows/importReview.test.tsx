@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createTestCustomEntries,
   createTestCustomEntry,
+  createTestFoundEntry,
   createTestList,
   serializeLists,
 } from '../support/fixtures';
@@ -62,6 +63,15 @@ it.each([
   const row = screen.getByRole('checkbox', { name, checked: false });
   expect(row).toHaveTextContent(expectedReason);
 });
+
+it.each(['tatte', 'The Tatte Bakery and Café'])(
+  'takes %s for the found entry Tatte Bakery & Cafe',
+  async name => {
+    await openReview(name, [createTestFoundEntry({ name: 'Tatte Bakery & Cafe' })]);
+
+    expect(getRow(name)).toHaveTextContent(/Already on My list/);
+  },
+);
 
 it('checks another branch of a place that is on the list', async () => {
   await openReview('Deli, 7 Oak Ave', [createTestCustomEntry('Deli', { address: '5 Elm St' })]);

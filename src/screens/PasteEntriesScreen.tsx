@@ -15,22 +15,44 @@ import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { TextField } from '../components/UI/TextField';
 import { useListInput } from '../hooks/listImport/useListInput';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
+import type { RouteProps } from '../navigation/routes';
+import { showToast } from '../services/toast';
+import { useAppDispatch } from '../store/hooks';
+import { restoreBackup } from '../store/thunks/backups';
 import { SPACING } from '../theme';
+import { isBackupText } from '../utils/backup/backupFile';
 import { formatPlaceCount } from '../utils/text/countText';
 
 /** Of the window's height. The whole field then fits above the keyboard. */
 const FIELD_HEIGHT_SHARE = 0.32;
 
-function getSubmitLabel(placeCount: number): string {
+function getSubmitLabel(text: string, placeCount: number): string {
+  if (isBackupText(text)) {
+    return 'Restore this backup';
+  }
   return placeCount > 0 ? `Review ${formatPlaceCount(placeCount)}` : 'Review';
 }
 
-export function PasteEntriesScreen(): ReactElement {
-  const input = useListInput();
+export function PasteEntriesScreen({ navigation }: RouteProps<'PasteEntries'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const input = useListInput(handleBackup);
   const hasText = input.text.trim() !== '';
   // Behind Review, this screen closes only after its places are added.
-  const { discardPrompt } = useDiscardConfirmation(useIsFocused() && hasText);
+  const { discardPrompt, allowLeaving } = useDiscardConfirmation(useIsFocused() && hasText);
   const fieldHeight = useWindowDimensions().height * FIELD_HEIGHT_SHARE;
+
+  function handleBackup(backupText: string): string | undefined {
+    const { isRestored, message } = dispatch(restoreBackup(backupText));
+    if (!isRestored) {
+      return message;
+    }
+    showToast(message);
+    if (!hasText || backupText === input.text) {
+      allowLeaving();
+      navigation.popTo('EntryList');
+    }
+    return undefined;
+  }
 
   const overlay = discardPrompt ? (
     <DiscardDialog {...discardPrompt} />
@@ -44,7 +66,7 @@ export function PasteEntriesScreen(): ReactElement {
       <FormLayout
         submitButton={
           <Button
-            label={getSubmitLabel(input.placeCount)}
+            label={getSubmitLabel(input.text, input.placeCount)}
             isLarge
             isDisabled={!hasText}
             onPress={input.submitText}

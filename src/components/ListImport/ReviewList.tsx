@@ -49,6 +49,7 @@ export function ReviewList({ onChooseCity, onChooseBranch }: ReviewListProps): R
       )}
       ListHeaderComponent={<MatchPanel onChooseCity={onChooseCity} />}
       ListFooterComponent={foundCount > 0 ? <SourceAttribution /> : null}
+      ListFooterComponentStyle={styles.attribution}
       contentContainerStyle={styles.content}
     />
   );
@@ -56,5 +57,6 @@ export function ReviewList({ onChooseCity, onChooseBranch }: ReviewListProps): R
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  attribution: { marginTop: SPACING.sm },
   heading: { marginTop: SPACING.lg },
 });

@@ -40,7 +40,8 @@ function ReviewListRowContent({
   const source = row.restaurant ? 'found' : 'custom';
   const isDecided = row.matchStatus === 'matched' || row.matchStatus === 'unmatched';
   const hasBranches = row.branches.length > 0;
-  const branchLabel = isDecided ? 'Change' : 'Choose one';
+  const choiceLabel = row.branches.length === 1 ? 'Check' : 'Choose one';
+  const branchLabel = isDecided ? 'Change' : choiceLabel;
 
   return (
     <View style={[styles.container, !hasLargeText && styles.row, { borderColor: colors.border }]}>

@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { startReview } from '../../store/slices/listImportSlice';
+import { isBackupText } from '../../utils/backup/backupFile';
 import { MAX_IMPORT_BYTE_COUNT } from '../../utils/listImport/importedPlace';
 import { IMPORT_FAILURE_MESSAGES } from '../../utils/listImport/importMessages';
 import { type NameColumn, readList } from '../../utils/listImport/readList';
@@ -33,8 +34,8 @@ interface ListInput {
   pickFile: () => Promise<void>;
 }
 
-/** The input of Add several. */
-export function useListInput(): ListInput {
+/** The input of Add several. `onBackup` handles a backup's text, and returns an error message. */
+export function useListInput(onBackup: (text: string) => string | undefined): ListInput {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { clipboard, files } = useServices();
@@ -51,6 +52,10 @@ export function useListInput(): ListInput {
   function openSource(source: string, nameColumn?: NameColumn): void {
     Keyboard.dismiss();
     setNameColumnPrompt(null);
+    if (isBackupText(source)) {
+      setErrorMessage(onBackup(source));
+      return;
+    }
     const reading = readList(source, nameColumn);
     setErrorMessage(
       reading.status === 'failure' ? IMPORT_FAILURE_MESSAGES[reading.failure] : undefined,

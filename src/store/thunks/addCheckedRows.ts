@@ -25,6 +25,9 @@ export function addCheckedRows(): AppThunk<void> {
     for (let start = targetCapacity; start < entries.length; start += MAX_ENTRY_COUNT) {
       dispatch(addListWithEntries(name, entries.slice(start, start + MAX_ENTRY_COUNT)));
     }
-    showToast(`${formatPlaceCount(entries.length)} added`);
+    const overflowCount = entries.length - targetCapacity;
+    const listsText = overflowCount > MAX_ENTRY_COUNT ? 'new lists' : 'a new list';
+    const overflowText = overflowCount > 0 ? `, ${overflowCount} to ${listsText}` : '';
+    showToast(`${formatPlaceCount(entries.length)} added${overflowText}`);
   };
 }

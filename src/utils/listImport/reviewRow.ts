@@ -39,11 +39,7 @@ function getHouseNumber(address: string | null): string | undefined {
 }
 
 /** Places with one name are the same, unless their locations show two branches. */
-function isSameBranch(
-  address: string,
-  coordinates: Coordinates | null,
-  entry: WheelEntry,
-): boolean {
+function isSameBranch({ address, coordinates }: ImportedPlace, entry: WheelEntry): boolean {
   const entryCoordinates = getCoordinates(entry);
   if (coordinates && entryCoordinates) {
     return calculateDistanceMeters(coordinates, entryCoordinates) <= SAME_BRANCH_METERS;
@@ -52,35 +48,44 @@ function isSameBranch(
   return !houseNumber || !entryHouseNumber || houseNumber === entryHouseNumber;
 }
 
+/** Ends with a space, so that a prefix of it consists of whole words. */
+function getWordsKey(name: string): string {
+  return `${getNameKey(name.replace(/^the | and |[-&+.,!]/gi, ' '))} `;
+}
+
 /** `entries` are those of the list that would receive the rows. */
 export function classifyRows(rows: ReviewRow[], entries: WheelEntry[]): ClassifiedRow[] {
-  const entryNameKeys = entries.map(entry => getNameKey(entry.name));
+  const keyedEntries = entries.map(entry => ({ entry, entryKey: getWordsKey(entry.name) }));
   const earlierKeys = new Set<string>();
+
+  // A found entry has the listing's full name, such as "Tatte Bakery" for a typed "Tatte".
+  function isTypedPlaceOnList({ place, branches }: ReviewRow, wordsKey: string): boolean {
+    return keyedEntries.some(({ entry, entryKey }) => {
+      const hasSameName =
+        entry.source === 'custom'
+          ? entryKey === wordsKey
+          : entryKey.startsWith(wordsKey) ||
+            branches.some(branch => branch.providerId === entry.providerId);
+      return hasSameName && isSameBranch(place, entry);
+    });
+  }
 
   return rows.map(row => {
     const { place, restaurant } = row;
     if (place.nonPlaceKind && !restaurant) {
       return { row, omissionReason: place.nonPlaceKind, isAddable: true };
     }
-    const { name, address, coordinates } = place;
-    const nameKey = getNameKey(name);
-    const isOnList = restaurant
-      ? findEntry(entries, restaurant) !== undefined
-      : entries.some(
-          (entry, index) =>
-            entryNameKeys[index] === nameKey && isSameBranch(address, coordinates, entry),
-        );
-    const typedKey = JSON.stringify([nameKey, getNameKey(address), coordinates]);
+    const wordsKey = getWordsKey(place.name);
+    const typedKey = JSON.stringify([wordsKey, getNameKey(place.address), place.coordinates]);
     const key = restaurant?.providerId ?? typedKey;
     const isRepeated = earlierKeys.has(key);
     earlierKeys.add(key).add(typedKey);
-    if (isOnList || isRepeated) {
-      return {
-        row,
-        omissionReason: isOnList ? 'alreadyOnList' : 'repeated',
-        isAddable: !restaurant,
-      };
+
+    if (restaurant ? findEntry(entries, restaurant) : isTypedPlaceOnList(row, wordsKey)) {
+      return { row, omissionReason: 'alreadyOnList', isAddable: !restaurant };
     }
-    return { row, omissionReason: null, isAddable: true };
+    return isRepeated
+      ? { row, omissionReason: 'repeated', isAddable: !restaurant }
+      : { row, omissionReason: null, isAddable: true };
   });
 }
