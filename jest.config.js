@@ -50,5 +50,6 @@ const nodeProject = {
 
 module.exports = {
   projects: [appProject, nodeProject],
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

@@ -17,6 +17,7 @@ function findChromium(): string {
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,

@@ -1,6 +1,13 @@
 import type { Coordinates } from '@noshwheel/contract';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
-import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useImperativeHandle,
+  useState,
+} from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
@@ -24,6 +31,7 @@ export function FakePinMap({
   onPinPress,
   ref,
 }: PinMapProps): ReactElement {
+  const gridId = useId();
   const stillRegion = getStillRegion(pins, userPosition);
   const [movableRegion, setRegion] = useState(initialRegion ?? stillRegion);
   const [{ width, height }, setSize] = useState({ width: 390, height: 600 });
@@ -72,7 +80,7 @@ export function FakePinMap({
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <Defs>
             <Pattern
-              id="grid"
+              id={gridId}
               x={(-longitude * pointsPerDegree) % GRID_SIZE}
               y={(latitude * pointsPerDegree) % GRID_SIZE}
               width={GRID_SIZE}
@@ -86,7 +94,7 @@ export function FakePinMap({
               />
             </Pattern>
           </Defs>
-          <Rect width="100%" height="100%" fill="url(#grid)" />
+          <Rect width="100%" height="100%" fill={`url(#${gridId})`} />
         </Svg>
         {userPosition && (
           <View

@@ -59,7 +59,7 @@ testScreenStates({
   },
   async 'search-load-more-failed'(app) {
     await app.openSearch();
-    // The list renders 10 rows at first. The next 10 move the button, even in the middle of a click.
+    // The list renders its rows in batches, and each batch moves the button, even during a click.
     await app.getButton('Load more').scrollIntoViewIfNeeded();
     await app.page.getByTestId('restaurant-row').nth(19).waitFor();
     app.backend.setScenario('rateLimited');

@@ -23,34 +23,34 @@ export function findSizeFaults(controlSelector) {
   return faults;
 }
 
-/**
- * Lists the controls that a toast or another control covers. Hit testing leaves out the parts of a
- * control that a scroll view clips.
- */
+/** Lists the controls that overlap a toast or another control. */
 export function findCoveredControls(controlSelector) {
-  const GRID_STEP = 8;
-  const scope = document.querySelector('[role=dialog]') ?? document.body;
+  const scope = document.querySelector('[role=dialog]') ?? document;
   // These lie under other controls by design.
   const exemptSelector = '[aria-hidden=true], [data-testid=backdrop], [data-testid=map]';
-  const getLabel = element => element.ariaLabel ?? element.textContent;
+  const elements = [...scope.querySelectorAll(`${controlSelector}, [data-testid=toast]`)].filter(
+    element => !element.closest(exemptSelector),
+  );
 
-  const faults = new Set();
-  for (let y = GRID_STEP / 2; y < window.innerHeight; y += GRID_STEP) {
-    for (let x = GRID_STEP / 2; x < window.innerWidth; x += GRID_STEP) {
-      const [topElement, ...lowerElements] = document.elementsFromPoint(x, y).filter(element => {
-        const { left, top, right, bottom } = element.getBoundingClientRect();
-        return (
-          element.matches(`${controlSelector}, [data-testid=toast]`) &&
-          scope.contains(element) &&
-          !element.closest(exemptSelector) &&
-          // Adjacent controls share their edge.
-          Math.min(x - left, right - x, y - top, bottom - y) > 1
-        );
-      });
-      lowerElements
-        .filter(element => !element.contains(topElement))
-        .forEach(element => faults.add(`${getLabel(topElement)} covers ${getLabel(element)}`));
+  function hasOverlap(pair) {
+    const boxes = pair.map(element => element.getBoundingClientRect());
+    // The inset ignores a shared edge.
+    const left = Math.max(...boxes.map(box => box.left)) + 1;
+    const right = Math.min(...boxes.map(box => box.right)) - 1;
+    const top = Math.max(...boxes.map(box => box.top)) + 1;
+    const bottom = Math.min(...boxes.map(box => box.bottom)) - 1;
+    if (left >= right || top >= bottom) {
+      return false;
     }
+    // Hit testing leaves out the part of a control that a scroll view clips.
+    return [top, (top + bottom) / 2, bottom].some(y => {
+      const hitElements = document.elementsFromPoint((left + right) / 2, y);
+      return pair.every(element => hitElements.includes(element));
+    });
   }
-  return [...faults];
+
+  return elements
+    .flatMap((first, index) => elements.slice(index + 1).map(second => [first, second]))
+    .filter(([first, second]) => !first.contains(second) && hasOverlap([first, second]))
+    .map(pair => pair.map(element => element.ariaLabel ?? element.textContent).join(' overlaps '));
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from '../../hooks/useColors';
@@ -14,11 +14,15 @@ interface IconProps {
 }
 
 /** Decorative: the surrounding control carries the label. */
-export function Icon({ icon: Glyph, color = 'text', size = 'medium' }: IconProps): ReactElement {
+export const Icon = memo(function DecorativeIcon({
+  icon: Glyph,
+  color = 'text',
+  size = 'medium',
+}: IconProps): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={ICON_SIZES[size]} />
     </View>
   );
-}
+});
