@@ -1,6 +1,6 @@
 import { type FilterName, getActiveFilterNames, type SearchFilters } from '@noshwheel/contract';
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useSourceInfo } from '../../hooks/search/useSourceInfo';
@@ -41,6 +41,11 @@ export function FilterBar({ filters, onChange, onEditFilters }: FilterBarProps):
   const isWrapped = !useHasLargeText() && activeNames.length > VISIBLE_CHIP_COUNT;
   const otherNames: FilterName[] = isWrapped ? ['categories'] : supportedNames;
   const names = new Set([...activeNames, ...otherNames]);
+  const scrollView = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({ x: 0, animated: false });
+  }, [filters]);
 
   function renderSwitchChips(name: FilterName): ReactElement[] {
     return getFilterOptions(name, filters, unit).map(({ nextFilters, ...option }) => (
@@ -66,8 +71,7 @@ export function FilterBar({ filters, onChange, onEditFilters }: FilterBarProps):
 
   return (
     <ScrollView
-      // A new key scrolls back to the active chips.
-      key={activeNames.join()}
+      ref={scrollView}
       testID="filter-bar"
       horizontal={!isWrapped}
       scrollEnabled={!isWrapped}

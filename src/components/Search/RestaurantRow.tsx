@@ -51,7 +51,7 @@ export function RestaurantRow({
   const hasLargeText = useHasLargeText();
   const { name, address, rating, reviewCount, priceLevel, searchDistance } = restaurant;
   const street = isStreetShown && (address?.split(',')[0] ?? null);
-  const foodLabels = getFoodLabels(restaurant, searchedCategories);
+  const foodLabels = getFoodLabels(restaurant, searchedCategories, isStreetShown ? 1 : 2);
   const openStatus = getOpenStatus(restaurant, now);
   const description = joinParts(
     [

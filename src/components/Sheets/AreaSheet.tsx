@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Sheet } from './Sheet';
+import { SheetSearchField } from './SheetSearchField';
 import { useLocalities } from '../../hooks/search/useLocalities';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACING } from '../../theme';
@@ -15,7 +16,6 @@ import { ApiFailureNotice } from '../Search/ApiFailureNotice';
 import { INVALID_ZIP_CODE_MESSAGE } from '../Search/searchStatusContent';
 import { AppText } from '../UI/AppText';
 import { ListRow } from '../UI/ListRow';
-import { SearchField } from '../UI/SearchField';
 
 const PARTIAL_ZIP_CODE_PATTERN = /^\s*\d[\d\s-]*$/;
 
@@ -76,13 +76,7 @@ export function AreaSheet({
       onClose={onClose}
     >
       <View style={styles.form}>
-        <SearchField
-          label={label}
-          placeholder={label}
-          value={text}
-          onChangeText={setText}
-          autoFocus
-        />
+        <SheetSearchField label={label} placeholder={label} value={text} onChangeText={setText} />
         {failure && <ApiFailureNotice failure={failure} onRetry={retrySearch} />}
         {hint && <AppText color="mutedText">{hint}</AppText>}
       </View>
