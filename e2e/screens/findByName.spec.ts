@@ -1,4 +1,4 @@
-import { LONG_NAME } from '../support/fixtures';
+import { expect, LONG_NAME } from '../support/fixtures';
 import { testScreenStates } from '../support/testScreenStates';
 
 async function typeName(app, text, options = {}) {
@@ -27,6 +27,7 @@ testScreenStates({
   async 'by-name-cities'(app) {
     await typeName(app, '');
     await app.pressButton('Where to look: Near me');
+    await expect(app.page.getByRole('textbox', { name: 'City' })).toBeFocused();
     await app.fillField('City', 'springfield');
     await app.waitForText('Springfield, MA');
   },

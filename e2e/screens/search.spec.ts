@@ -82,8 +82,10 @@ testScreenStates({
     await app.selectOption('Map');
   },
   async 'map-results'(app) {
-    await app.openMap();
+    await app.openSearch();
     await app.checkSearchResults(1);
+    await app.selectOption('Map');
+    await app.waitForText('Nearest to this area');
   },
   async 'map-expanded'(app) {
     await app.openMap();

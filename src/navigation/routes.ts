@@ -12,7 +12,7 @@ export type RouteParams = {
   /** An entry of either wheel. Without `pickKind`, it is the active list's last pick, reopened. */
   SpinResult: { entryId: string; pickKind?: PickKind };
   RestaurantSearch: undefined;
-  FindByName: { initialName?: string } | undefined;
+  FindByName: undefined;
   RestaurantDetails: RestaurantKey;
   ReviewPage: { title: string; url: string };
   EntryList: undefined;

@@ -25,12 +25,11 @@ import { normalizeLine, truncateText } from '../utils/text/text';
 /** Longer than the usual gap between two keystrokes, since Yelp bills each request. */
 const DEBOUNCE_MS = 500;
 
-export function FindByNameScreen({ navigation, route }: RouteProps<'FindByName'>): ReactElement {
-  const { initialName = '' } = route.params ?? {};
+export function FindByNameScreen({ navigation }: RouteProps<'FindByName'>): ReactElement {
   const now = useCurrentTime();
   const centerChoice = useAppSelector(selectNameSearchCenter);
   const [isChoosingCity, setIsChoosingCity] = useState(false);
-  const [text, setText] = useState(initialName);
+  const [text, setText] = useState('');
   const ownName = truncateText(normalizeLine(text), MAX_NAME_LENGTH);
   const typedName = parseQueryName(text);
   const [requestedName, flushName] = useDebouncedValue(typedName, DEBOUNCE_MS);
@@ -47,7 +46,7 @@ export function FindByNameScreen({ navigation, route }: RouteProps<'FindByName'>
           value={text}
           onChangeText={setText}
           onSubmitEditing={flushName}
-          autoFocus={initialName === ''}
+          autoFocus
           autoCapitalize="words"
         />
       </View>

@@ -1,4 +1,3 @@
-import MapIcon from 'lucide-react-native/icons/map';
 import {
   type ReactElement,
   type Ref,
@@ -11,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LOCATION_FAILURE_TEXT } from './LocationFailureViews';
 import { MAP_CONTROLS_HEIGHT, MapControls } from './MapControls';
-import { MapSheet } from './MapSheet';
+import { getCollapsedShare, MapSheet } from './MapSheet';
 import { MapUnavailableMessage } from './MapUnavailableMessage';
 import type { SearchModeProps } from './SearchModeProps';
 import { SearchResultList } from './SearchResultList';
@@ -24,13 +23,10 @@ import { showToast } from '../../services/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUserPosition } from '../../store/slices/deviceSlice';
 import { resolveArea } from '../../store/thunks/resolveArea';
-import { SPACING } from '../../theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
 import type { CenterChoice } from '../../utils/search/areaChoice';
 import { createRegionAround, UNITED_STATES_REGION } from '../../utils/search/mapRegion';
-import { StatusMessage } from '../UI/StatusMessage';
-
-/** The share of the map that the collapsed sheet covers. A message needs room for its buttons. */
-const SHEET_SHARES = { rows: 0.4, message: 0.62 };
+import { AppText } from '../UI/AppText';
 
 export interface MapSearchHandle {
   /** Moves the map there and searches. */
@@ -60,8 +56,7 @@ export function MapSearch({
   const pins = useSearchResultPins(search.openResults);
   const [selectedPin, setSelectedPin] = useState<{ providerId: string; requestKey: string }>();
   const userPosition = useAppSelector(state => selectUserPosition(state, search.now));
-  const hasMessage = pins.length === 0 && Boolean(response ?? search.failure);
-  const sheetShare = hasMessage ? SHEET_SHARES.message : SHEET_SHARES.rows;
+  const sheetShare = getCollapsedShare(search);
 
   useImperativeHandle(ref, () => ({
     async goToCenter(choice) {
@@ -125,7 +120,14 @@ export function MapSearch({
           }
           placeholder={
             !searchedArea && (
-              <StatusMessage icon={MapIcon} title="Move the map to where you want to eat" />
+              <AppText
+                variant="bodyMedium"
+                isCentered
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={styles.hint}
+              >
+                Move the map to where you want to eat
+              </AppText>
             )
           }
           onEditFilters={onEditFilters}
@@ -136,5 +138,6 @@ export function MapSearch({
 }
 
 const styles = StyleSheet.create({
+  hint: { marginTop: SPACING.sm },
   map: { flex: 1, marginTop: SPACING.xs, overflow: 'hidden' },
 });

@@ -2,10 +2,13 @@ import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { RestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
 import { SheetBackground, SheetHandle } from '../Sheets/Sheet';
 import { AppText } from '../UI/AppText';
 import { TouchTarget } from '../UI/TouchTarget';
+
+const COLLAPSED_SHARES = { hint: 0.28, rows: 0.4, messageWithButtons: 0.7 };
 
 const IsExpandedContext = createContext(false);
 
@@ -15,6 +18,19 @@ interface MapSheetProps {
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
   children: ReactNode;
+}
+
+/** Returns the share of the map that the collapsed sheet covers. */
+export function getCollapsedShare({
+  openResults,
+  response,
+  failure,
+  isLoading,
+}: RestaurantSearch): number {
+  if (openResults.length > 0 || isLoading) {
+    return COLLAPSED_SHARES.rows;
+  }
+  return response || failure ? COLLAPSED_SHARES.messageWithButtons : COLLAPSED_SHARES.hint;
 }
 
 /** A sheet that stays open over the map, and expands to cover it. */

@@ -8,7 +8,6 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveList } from '../../store/slices/listsSlice';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
-import { hasEnoughToSpin } from '../../utils/lists/entryList';
 import { joinParts } from '../../utils/text/text';
 import { AppText } from '../UI/AppText';
 import { Button } from '../UI/Button';
@@ -18,7 +17,8 @@ export function SearchFooter(): ReactElement {
   const navigation = useAppNavigation();
   const list = useAppSelector(selectActiveList);
   const { spinWheel } = useSpinNavigation();
-  const { eligibleEntries, unavailableStates, skippedStates } = useEligibility(useCurrentTime());
+  const { canSpin, eligibleEntries, unavailableStates, skippedStates } =
+    useEligibility(useCurrentTime());
   const skippedCount = skippedStates.length;
 
   function requestSpin(): void {
@@ -46,12 +46,7 @@ export function SearchFooter(): ReactElement {
             {joinParts([list.name, skippedCount > 0 && `${skippedCount} skipped`], ' · ')}
           </AppText>
         </View>
-        <Button
-          label="Spin"
-          isDisabled={!hasEnoughToSpin(eligibleEntries)}
-          onPress={requestSpin}
-          style={styles.button}
-        />
+        <Button label="Spin" isDisabled={!canSpin} onPress={requestSpin} style={styles.button} />
       </View>
     </ScreenFooter>
   );

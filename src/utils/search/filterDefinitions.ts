@@ -52,7 +52,7 @@ export const FILTER_DEFINITIONS: {
   minRating: {
     title: 'Rating',
     values: [0, 3.5, 4, 4.5],
-    formatValue: rating => (rating === 0 ? 'Any' : `${rating}+ stars`),
+    formatValue: rating => (rating === 0 ? 'Any rating' : `${rating}+ stars`),
   },
   includeUnknownHours: {
     title: 'Include places with no listed hours',
