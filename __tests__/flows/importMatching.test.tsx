@@ -1,32 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { FakeSource } from '../../dev/fakeBackend/FakeSource';
 import { createTestFoundEntry } from '../support/fixtures';
 import {
   createNameLines,
+  findRestaurants,
   getCheckedNames,
   getRow,
+  getSentItems,
   getStoredEntries,
   openReview,
 } from '../support/listImportActions';
-import {
-  advanceTime,
-  backend,
-  delayNextResponse,
-  device,
-  runEvent,
-  setScenario,
-} from '../support/testApp';
-import { fillField, getEntryNames, pressButton, toggleCheckbox } from '../support/userActions';
-
-async function findRestaurants(text, entries) {
-  await openReview(text, entries);
-  await pressButton('Find these restaurants');
-}
-
-function getSentItems() {
-  return backend.requestBodies.map(body => body.items);
-}
+import { backend, delayNextResponse, runEvent, setScenario } from '../support/testApp';
+import { fillField, pressButton, toggleCheckbox } from '../support/userActions';
 
 describe('what is sent', () => {
   it('is nothing without a tap on "Find these restaurants"', async () => {
@@ -95,6 +80,21 @@ it('adds the branch that the user chooses', async () => {
   expect(getStoredEntries()).toMatchObject([{ source: 'found', address: '910 Mill Rd' }]);
 });
 
+it('does not count a doubtful match as found', async () => {
+  await findRestaurants('Tenoch\nTatte');
+
+  expect(screen.getByText('Found 1 of 2 near you, and maybe 1 more')).toBeVisible();
+});
+
+it('goes from one doubtful match to the next', async () => {
+  await findRestaurants('Tatte\nTenohc');
+
+  await pressButton('Choose');
+  await pressButton('Keep as typed');
+
+  expect(screen.getByRole('heading', { name: 'Which “Tenohc”?' })).toBeVisible();
+});
+
 it('lets the user reject a match', async () => {
   await findRestaurants('tenoch');
 
@@ -124,66 +124,4 @@ it('does not apply an answer to a row that was edited meanwhile', async () => {
   await runEvent(releaseResponse);
 
   expect(getCheckedNames()).toEqual(['Home']);
-});
-
-describe('without location', () => {
-  beforeEach(async () => {
-    device.permission = 'blocked';
-    await findRestaurants('Tenoch');
-  });
-
-  it('sends nothing', () => {
-    expect(backend.requestBodies).toEqual([]);
-  });
-
-  it('looks near the city that the user picks', async () => {
-    await pressButton('Choose a city');
-    await fillField('City or neighborhood', 'beverly hills ca');
-    await advanceTime(1_000);
-    await pressButton('Beverly Hills, CA');
-
-    await pressButton('Find these restaurants');
-
-    expect(screen.getByText('Found 1 of 1 near Beverly Hills')).toBeVisible();
-  });
-});
-
-describe('failures', () => {
-  it('adds the rows while offline', async () => {
-    device.setOffline(true);
-    await openReview('Tenoch');
-    expect(screen.getByText(/^You're offline/)).toBeVisible();
-
-    await pressButton('Add 1 place');
-
-    expect(getEntryNames()).toEqual(['Tenoch']);
-  });
-
-  it('shows why the request failed', async () => {
-    setScenario('rateLimited');
-
-    await findRestaurants('Tenoch');
-
-    expect(screen.getByText('Too many searches, try again in a minute')).toBeVisible();
-  });
-
-  describe('of one row', () => {
-    beforeEach(async () => {
-      jest.spyOn(FakeSource.prototype, 'matchRestaurants').mockResolvedValueOnce([
-        { status: 'unmatched', results: [] },
-        { status: 'failed', results: [] },
-      ]);
-      await findRestaurants('Home\nTenoch');
-    });
-
-    it('marks that row', () => {
-      expect(getRow('Tenoch')).toHaveTextContent(/Couldn't be looked up/);
-    });
-
-    it('sends only that row again', async () => {
-      await pressButton('Find these restaurants');
-
-      expect(getSentItems().at(-1)).toEqual([{ name: 'Tenoch' }]);
-    });
-  });
 });

@@ -20,6 +20,16 @@ export async function openReview(text, entries) {
   await reviewText(text);
 }
 
+export async function findRestaurants(text, entries) {
+  await openReview(text, entries);
+  await pressButton('Find these restaurants');
+}
+
+/** Returns the `items` of each request to /matches. */
+export function getSentItems() {
+  return backend.requestBodies.map(body => body.items);
+}
+
 export async function pickFile(content) {
   device.fileToPick = { name: 'places', content };
   await pressButton('Choose a file');

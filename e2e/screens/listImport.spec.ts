@@ -25,7 +25,7 @@ async function openReview(app, text) {
 async function findRestaurants(app) {
   await openReview(app, MESSAGE);
   await app.pressButton('Find these restaurants');
-  await app.waitForText('Found 2 of 3');
+  await app.waitForText('Found 1 of 3');
 }
 
 async function openForm(app) {

@@ -49,7 +49,7 @@ export function ImportReviewScreen({ navigation }: RouteProps<'ImportReview'>): 
   };
   const overlay =
     (discardPrompt && <DiscardDialog {...discardPrompt} />) ??
-    (branchRow && <BranchSheet row={branchRow} onClose={() => setBranchRow(null)} />) ??
+    (branchRow && <BranchSheet row={branchRow} onChangeRow={setBranchRow} />) ??
     (overlayName && overlays[overlayName]);
   const selectAllAction = hasCheckedRows
     ? { label: 'Deselect all', onPress: () => dispatch(uncheckAllRows()) }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectAmbiguousRows } from '../../store/selectors/listImport';
 import { chooseRowRestaurant } from '../../store/slices/listImportSlice';
 import type { ReviewRow } from '../../utils/listImport/reviewRow';
 import type { FoundSnapshot } from '../../utils/restaurant/restaurantSnapshot';
@@ -11,20 +12,22 @@ import { Button } from '../UI/Button';
 
 interface BranchSheetProps {
   row: ReviewRow;
-  onClose: () => void;
+  /** After a choice, called with the next row that needs one. Null closes the sheet. */
+  onChangeRow: (row: ReviewRow | null) => void;
 }
 
-export function BranchSheet({ row, onClose }: BranchSheetProps): ReactElement {
+export function BranchSheet({ row, onChangeRow }: BranchSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const now = useCurrentTime();
+  const nextRow = useAppSelector(selectAmbiguousRows).find(({ id }) => id > row.id);
 
   function chooseRestaurant(restaurant: FoundSnapshot | null): void {
     dispatch(chooseRowRestaurant({ rowId: row.id, restaurant }));
-    onClose();
+    onChangeRow(nextRow ?? null);
   }
 
   return (
-    <Sheet title={`Which “${row.place.name}”?`} onClose={onClose}>
+    <Sheet key={row.id} title={`Which “${row.place.name}”?`} onClose={() => onChangeRow(null)}>
       {row.branches.map(branch => (
         <RestaurantRow
           key={branch.providerId}

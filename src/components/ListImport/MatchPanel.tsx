@@ -5,14 +5,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { type MatchActions, MatchSummary } from './MatchSummary';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  selectImportedCenter,
-  selectMatchCounts,
-  selectRowsToMatch,
-} from '../../store/selectors/listImport';
+import { selectImportedCenter, selectRowsToMatch } from '../../store/selectors/listImport';
 import { selectIsOffline } from '../../store/slices/deviceSlice';
-import { selectNameSearchCenter } from '../../store/slices/searchSlice';
 import { matchCheckedRows, type MatchOutcome } from '../../store/thunks/matchPlaces';
 import { SPACING } from '../../theme';
 import { ApiFailureNotice } from '../Search/ApiFailureNotice';
@@ -22,34 +18,8 @@ import { AppText } from '../UI/AppText';
 import { Button } from '../UI/Button';
 import { Notice } from '../UI/Notice';
 
-interface MatchPanelProps {
-  onChooseCity: () => void;
-}
-
-function MatchSummary({ onChooseCity }: MatchPanelProps): ReactElement | null {
-  const { foundCount, answeredCount } = useAppSelector(selectMatchCounts);
-  const choice = useAppSelector(selectNameSearchCenter);
-  const usesChoice = useAppSelector(selectImportedCenter) === null;
-  if (answeredCount === 0) {
-    return null;
-  }
-  const centerName = choice.kind === 'near' ? 'you' : choice.locality.name;
-  const isMostFound = foundCount > answeredCount / 2;
-  return (
-    <Notice
-      tone={foundCount > 0 ? 'success' : 'warning'}
-      message={`Found ${foundCount} of ${answeredCount}${usesChoice ? ` near ${centerName}` : ''}`}
-      action={
-        usesChoice && !isMostFound
-          ? { label: 'Try another city', onPress: onChooseCity }
-          : undefined
-      }
-    />
-  );
-}
-
 /** Offers to look up the checked rows, and reports the outcome. */
-export function MatchPanel({ onChooseCity }: MatchPanelProps): ReactElement {
+export function MatchPanel({ onChooseCity, onChooseBranch }: MatchActions): ReactElement {
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
   const rowCount = useAppSelector(selectRowsToMatch).length;
@@ -68,7 +38,7 @@ export function MatchPanel({ onChooseCity }: MatchPanelProps): ReactElement {
 
   return (
     <View style={styles.panel}>
-      <MatchSummary onChooseCity={chooseCity} />
+      <MatchSummary onChooseCity={chooseCity} onChooseBranch={onChooseBranch} />
       {outcome?.status === 'success' && outcome.locationFailure && (
         <LocationFallbackNotice failure={outcome.locationFailure} onRetry={findRestaurants} />
       )}

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { MatchPanel } from './MatchPanel';
+import type { MatchActions } from './MatchSummary';
 import { ReviewListRow } from './ReviewListRow';
 import { useAppSelector } from '../../store/hooks';
 import {
@@ -10,20 +11,14 @@ import {
   selectTargetList,
 } from '../../store/selectors/listImport';
 import { SPACING } from '../../theme';
-import type { ReviewRow } from '../../utils/listImport/reviewRow';
 import { SourceAttribution } from '../Restaurant/SourceAttribution';
 import { AppText } from '../UI/AppText';
 
-interface ReviewListProps {
-  onChooseCity: () => void;
-  onChooseBranch: (row: ReviewRow) => void;
-}
-
 /** Checking a row does not move it between the two sections. */
-export function ReviewList({ onChooseCity, onChooseBranch }: ReviewListProps): ReactElement {
+export function ReviewList({ onChooseCity, onChooseBranch }: MatchActions): ReactElement {
   const classifiedRows = useAppSelector(selectClassifiedRows);
   const { name: listName } = useAppSelector(selectTargetList);
-  const { foundCount } = useAppSelector(selectMatchCounts);
+  const { answeredCount } = useAppSelector(selectMatchCounts);
   const firstOmittedRow = classifiedRows.find(item => item.omissionReason !== null);
   const orderedRows = useMemo(
     () => [
@@ -47,8 +42,10 @@ export function ReviewList({ onChooseCity, onChooseBranch }: ReviewListProps): R
           <ReviewListRow {...item} listName={listName} onChooseBranch={onChooseBranch} />
         </>
       )}
-      ListHeaderComponent={<MatchPanel onChooseCity={onChooseCity} />}
-      ListFooterComponent={foundCount > 0 ? <SourceAttribution /> : null}
+      ListHeaderComponent={
+        <MatchPanel onChooseCity={onChooseCity} onChooseBranch={onChooseBranch} />
+      }
+      ListFooterComponent={answeredCount > 0 ? <SourceAttribution /> : null}
       ListFooterComponentStyle={styles.attribution}
       contentContainerStyle={styles.content}
     />

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { type ClassifiedRow, classifyRows } from '../../utils/listImport/reviewRow';
+import { type ClassifiedRow, classifyRows, type ReviewRow } from '../../utils/listImport/reviewRow';
 import { MAX_ENTRY_COUNT, MAX_LIST_COUNT } from '../../utils/lists/entryList';
 import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import {
@@ -53,9 +53,12 @@ export const selectCheckedRows = createSelector(
     classifiedRows.filter(item => isRowChecked(item, checkedOverrides)).map(({ row }) => row),
 );
 
-/** The checked rows that have no answer from the server. */
+function isAnswered({ matchStatus }: ReviewRow): boolean {
+  return matchStatus !== 'notRequested' && matchStatus !== 'failed';
+}
+
 export const selectRowsToMatch = createSelector([selectCheckedRows], rows =>
-  rows.filter(({ matchStatus }) => matchStatus === 'notRequested' || matchStatus === 'failed'),
+  rows.filter(row => !isAnswered(row)),
 );
 
 /** When most places bring coordinates, one of them is the center, and no position is needed. */
@@ -65,8 +68,12 @@ export const selectImportedCenter = createSelector([selectReviewRows], rows => {
   return positions.length >= places.length / 2 ? (positions[0] ?? null) : null;
 });
 
-export const selectMatchCounts = createSelector([selectReviewRows], rows => {
-  const foundCount = rows.filter(row => row.restaurant || row.matchStatus === 'ambiguous').length;
-  const unmatchedCount = rows.filter(row => row.matchStatus === 'unmatched').length;
-  return { foundCount, answeredCount: foundCount + unmatchedCount };
-});
+/** The checked rows that stay as typed unless the user chooses a restaurant. */
+export const selectAmbiguousRows = createSelector([selectCheckedRows], rows =>
+  rows.filter(row => row.matchStatus === 'ambiguous'),
+);
+
+export const selectMatchCounts = createSelector([selectReviewRows], rows => ({
+  foundCount: rows.filter(row => row.restaurant).length,
+  answeredCount: rows.filter(isAnswered).length,
+}));

@@ -75,6 +75,14 @@ describe('KML', () => {
     );
   });
 
+  it('drops a description that is a web page', () => {
+    const description = '<description><![CDATA[<script>redirect()</script>]]></description>';
+
+    expect(readPlaces(createKml(`<Placemark><name>Deli</name>${description}</Placemark>`))).toEqual(
+      [{ name: 'Deli' }],
+    );
+  });
+
   it('reports a file that only links to a map', () => {
     const text = createKml(
       '<NetworkLink><Link><href>https://example.com</href></Link></NetworkLink>',

@@ -159,6 +159,10 @@ describe('lines that name no place', () => {
     expect(readNames('Pho 88\nDeli\n🌮 Taco Norte')).toEqual(['Pho 88', 'Deli', 'Taco Norte']);
   });
 
+  it('keeps a plain line below marked ones', () => {
+    expect(readNames('- Pho 88\nDeli')).toEqual(['Pho 88', 'Deli']);
+  });
+
   it('drops dividers and empty bullets', () => {
     expect(readList('---\nDeli\n•\n2.').places).toMatchObject([{ name: 'Deli' }]);
   });

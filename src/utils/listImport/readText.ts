@@ -1,15 +1,24 @@
-import { MAX_IMPORT_PLACE_COUNT, type RawPlace } from './importedPlace';
+import { MAX_IMPORT_PLACE_COUNT, MAX_LINE_LENGTH, type RawPlace } from './importedPlace';
 import { isMapLink, mergeLink, readLink } from './readLink';
-import { type DetailLine, readPlaceText, readTextLine, type TextLine } from './readTextLine';
+import {
+  type DetailLine,
+  type PlacesLine,
+  readPlaceText,
+  readTextLine,
+  type TextLine,
+} from './readTextLine';
 import { TEXT_RULES } from './textRules';
 import { isShareHeading, parseShareLine } from '../lists/shareText';
 import { getNameKey } from '../text/nameMatching';
 import { joinParts, normalizeLine } from '../text/text';
 
-/** The place that a following link or detail line describes. */
-interface CurrentPlace {
-  place: RawPlace;
-  hasMapLink: boolean;
+interface TextState {
+  /** A link or a detail line describes the last one. */
+  places: RawPlace[];
+  placesWithMapLink: Set<RawPlace>;
+  /** The bare names since the last marked line, or since the start of their paragraph. */
+  headingCandidates: RawPlace[];
+  isAfterBlankLine: boolean;
 }
 
 /** In the app's own shared text a value is literal, even if it resembles a note or a link. */
@@ -24,12 +33,15 @@ function readSharedLine(text: string): TextLine {
     : { kind: 'detail', field, value, url: '', isMarked: false };
 }
 
-function isLinkOfPlace(url: string, { place, hasMapLink }: CurrentPlace): boolean {
+function isLinkOfPlace(url: string, place: RawPlace, hasMapLink: boolean): boolean {
   if (place.nonPlaceKind || (hasMapLink && isMapLink(url))) {
     return false;
   }
-  const nameKey = getNameKey(place.name ?? '');
   const linkNameKey = getNameKey(readLink(url).name ?? '');
+  if (linkNameKey === '') {
+    return true;
+  }
+  const nameKey = getNameKey(place.name ?? '');
   return nameKey.includes(linkNameKey) || linkNameKey.includes(nameKey);
 }
 
@@ -43,62 +55,73 @@ function readLinkLine(url: string): RawPlace {
     : { name: url, nonPlaceKind: 'namelessLink' };
 }
 
-function applyDetail(place: RawPlace, { field, value }: DetailLine): void {
-  place[field] = joinParts([place[field] ?? null, value], field === 'notes' ? '\n' : ', ');
-  // A heading that has an address or a cuisine is a place's name.
-  if (place.nonPlaceKind === 'heading' && field !== 'notes') {
-    place.nonPlaceKind = null;
+function addPlaces(state: TextState, { places, isMarked, url }: PlacesLine): void {
+  const [heading, ...otherCandidates] = state.headingCandidates;
+  if (isMarked && heading && otherCandidates.length === 0) {
+    heading.nonPlaceKind ??= 'heading';
   }
+  const earlierCandidates = state.isAfterBlankLine ? [] : state.headingCandidates.slice(-1);
+  state.headingCandidates = isMarked || url ? [] : [...earlierCandidates, ...places];
+  state.places.push(...places);
+}
+
+function addDetail({ places }: TextState, { field, value }: DetailLine): void {
+  const place = places.at(-1);
+  if (place && field === 'notes') {
+    place.notes = joinParts([place.notes ?? null, value], '\n').slice(0, MAX_LINE_LENGTH);
+  } else if (place && !place[field]) {
+    place[field] = value;
+    // Even a heading names a place if it has an address or a cuisine.
+    place.nonPlaceKind = place.nonPlaceKind === 'heading' ? null : place.nonPlaceKind;
+  } else {
+    places.push({ [field]: value });
+  }
+}
+
+function addLink({ places, placesWithMapLink }: TextState, { kind, url }: TextLine): void {
+  let place = places.at(-1);
+  if (!place || (kind === 'link' && !isLinkOfPlace(url, place, placesWithMapLink.has(place)))) {
+    place = readLinkLine(url);
+    places.push(place);
+  }
+  if (isMapLink(url)) {
+    Object.assign(place, mergeLink(place, url));
+    placesWithMapLink.add(place);
+  }
+}
+
+function addLine(state: TextState, line: TextLine): void {
+  if (line.kind === 'places') {
+    addPlaces(state, line);
+  } else if (line.kind !== 'blank') {
+    state.headingCandidates = [];
+  }
+  if (line.kind === 'detail') {
+    addDetail(state, line);
+  }
+  if (line.url !== '') {
+    addLink(state, line);
+  }
+  state.isAfterBlankLine = line.kind === 'blank';
 }
 
 /** Reads a message or a note. Stops as soon as it has more than `MAX_IMPORT_PLACE_COUNT`. */
 export function readText(lines: string[]): RawPlace[] {
-  const places: RawPlace[] = [];
-  let current: CurrentPlace | undefined;
-  /** The places of the unmarked lines since the last marked or blank one. */
-  let unmarkedPlaces: RawPlace[] = [];
-  let isAfterBlankLine = false;
+  const state: TextState = {
+    places: [],
+    placesWithMapLink: new Set(),
+    headingCandidates: [],
+    isAfterBlankLine: false,
+  };
   let isSharedText = false;
 
-  for (const rawLine of lines) {
-    const text = normalizeLine(rawLine.trim().replace(/\t+/g, ', ')).replace(TEXT_RULES.sender, '');
+  for (const line of lines) {
+    const text = normalizeLine(line.trim().replace(/\t+/g, ', ')).replace(TEXT_RULES.sender, '');
     isSharedText ||= isShareHeading(text);
-    const line: TextLine = isSharedText ? readSharedLine(text) : readTextLine(text);
-
-    if (line.kind === 'places') {
-      const [heading] = unmarkedPlaces;
-      if (line.isMarked && heading && unmarkedPlaces.length === 1) {
-        heading.nonPlaceKind ??= 'heading';
-      }
-      if (line.isMarked || isAfterBlankLine) {
-        unmarkedPlaces = [];
-      }
-      unmarkedPlaces.push(...(line.isMarked || line.url ? [] : line.places));
-      places.push(...line.places);
-    } else if (line.kind === 'detail') {
-      unmarkedPlaces = [];
-      if (current && (line.field === 'notes' || !current.place[line.field])) {
-        applyDetail(current.place, line);
-      } else {
-        places.push({ [line.field]: line.value });
-      }
-    } else if (line.kind === 'link') {
-      unmarkedPlaces = [];
-      if (!current || !isLinkOfPlace(line.url, current)) {
-        places.push(readLinkLine(line.url));
-      }
-    }
-
-    const place = places.at(-1);
-    if (place) {
-      Object.assign(place, mergeLink(place, line.url));
-      const hadMapLink = current?.place === place && current.hasMapLink;
-      current = { place, hasMapLink: hadMapLink || isMapLink(line.url) };
-    }
-    isAfterBlankLine = line.kind === 'blank';
-    if (places.length > MAX_IMPORT_PLACE_COUNT) {
+    addLine(state, isSharedText ? readSharedLine(text) : readTextLine(text));
+    if (state.places.length > MAX_IMPORT_PLACE_COUNT) {
       break;
     }
   }
-  return places;
+  return state.places;
 }

@@ -12,16 +12,24 @@ const DETAIL_RULES = [
 /** What remains around a name when a link or a marker beside it is removed. */
 const OUTER_PUNCTUATION = /^[-–—,;:|<> ]{1,10}|([-–—,;|·<> ]|\($){1,10}$/g;
 
-export interface DetailLine {
+interface LineContext {
+  /** The line's link, or empty. */
+  url: string;
+  isMarked: boolean;
+}
+
+export interface PlacesLine extends LineContext {
+  kind: 'places';
+  places: RawPlace[];
+}
+
+export interface DetailLine extends LineContext {
   kind: 'detail';
   field: (typeof DETAIL_RULES)[number]['field'];
   value: string;
 }
 
-/** `url` is the line's link, or empty. */
-export type TextLine = { url: string; isMarked: boolean } & (
-  { kind: 'blank' } | { kind: 'link' } | { kind: 'places'; places: RawPlace[] } | DetailLine
-);
+export type TextLine = PlacesLine | DetailLine | (LineContext & { kind: 'blank' | 'link' });
 
 /** Returns the text before the match of `pattern`, and the group that matched. */
 function splitAtPattern(text: string, pattern: RegExp): [before: string, group: string] {
@@ -96,7 +104,7 @@ export function readTextLine(line: string): TextLine {
   return { ...context, kind: 'places', places: readLinePlaces(text || line, context) };
 }
 
-function readLinePlaces(text: string, context: { url: string; isMarked: boolean }): RawPlace[] {
+function readLinePlaces(text: string, context: LineContext): RawPlace[] {
   if (context.url !== '') {
     return [readPlaceText(text.replace(TEXT_RULES.heading, ''))];
   }

@@ -55,7 +55,11 @@ function parseMapDocument(xml: string): MapDocument {
   return document;
 }
 
+/** A whole web page is a tool's output, not a note. */
 function stripHtml(html: string): string {
+  if (/<(!doctype|html|script|style)\b/i.test(html)) {
+    return '';
+  }
   return html
     .replace(/<(br|\/p|\/div|\/tr)\b[^<>]*>/gi, '\n')
     .replace(/<\/?[a-z][^<>]*>|&nbsp;/gi, ' ')
