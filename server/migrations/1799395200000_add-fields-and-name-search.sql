@@ -2,6 +2,9 @@
 
 -- Every change is an addition, so a server for schema 1 keeps running until it is replaced.
 
+-- Locking search_entries later could deadlock with a search that waits for restaurants.
+LOCK TABLE search_entries, restaurants;
+
 -- The importer compares names with levenshtein.
 CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;
 
@@ -19,6 +22,7 @@ ALTER TABLE restaurants
 
 -- Schema 1 kept no tags, so these values are approximate until the next import.
 UPDATE restaurants SET
+  -- Removes apostrophes and accents, then replaces punctuation and emoji with a space.
   normalized_name = trim(regexp_replace(
     regexp_replace(
       translate(
@@ -29,7 +33,8 @@ UPDATE restaurants SET
       ),
       '[&+]', ' and ', 'g'
     ),
-    '[\u0001-\u002f\u003a-\u0060\u007b-\u00bf\u2000-\u3004\u30fb\ufe0f\U0001f000-\U0001faff]+', ' ', 'g'
+    '[\u0001-\u002f\u003a-\u0060\u007b-\u00bf\u2000-\u3004\u30fb\ufe0f\U0001f000-\U0001faff]+',
+    ' ', 'g'
   )),
   kinds = CASE
     WHEN category_titles && '{Cafe,Coffee Shop,Coffee,Tea,Bubble Tea}' THEN
@@ -38,7 +43,9 @@ UPDATE restaurants SET
     WHEN 'dessert' = ANY (category_aliases) THEN '{meal,dessert}'
     ELSE '{meal}'
   END::text[],
-  website_url = CASE WHEN provider_url NOT LIKE 'https://www.openstreetmap.org/%' THEN provider_url END;
+  website_url = CASE
+    WHEN provider_url NOT LIKE 'https://www.openstreetmap.org/%' THEN provider_url
+  END;
 
 ALTER TABLE restaurants
   ALTER COLUMN normalized_name SET NOT NULL,

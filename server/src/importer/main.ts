@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 import { importCatalog } from './importCatalog';
 import { readRecords } from './readRecords';
 import { formatSummary } from './summary';
-import { loadEnvironment, parseSettings } from '../settings';
+import { readDatabaseUrl, reportFailure } from '../sources/catalog/command';
 
 const USAGE = 'usage: npm run catalog:import -- [--replace] FILE.osm.pbf... [FILE.parquet...]';
 
@@ -38,10 +38,7 @@ async function runImport(): Promise<void> {
     throw new Error(`no file given; ${USAGE}`);
   }
 
-  const { databaseUrl } = parseSettings(loadEnvironment());
-  if (!databaseUrl) {
-    throw new Error('DATABASE_URL is required; see server/.env.example');
-  }
+  const databaseUrl = readDatabaseUrl();
 
   // npm runs a script in the project's root, and a relative path is meant from the shell's directory.
   process.chdir(process.env.INIT_CWD ?? '.');
@@ -57,9 +54,4 @@ async function runImport(): Promise<void> {
   console.log(formatSummary(counts));
 }
 
-runImport().catch((error: NodeJS.ErrnoException) => {
-  // A refused connection to a host with several addresses has a code and no message.
-  const [firstLine] = error.message.split('\n');
-  console.error(`Import failed: ${firstLine || error.code}`);
-  process.exitCode = 1;
-});
+runImport().catch(error => reportFailure('Import', error));

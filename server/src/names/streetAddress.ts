@@ -2,7 +2,7 @@ import { normalizeName } from './normalizeName';
 
 type Address = string | null | undefined;
 
-/** The parts that stay the same between "5 N. Elm St" and "5 North Elm Street, Boston, MA 02108". */
+/** The parts that stay the same between "5 N. Elm St" and "5 North Elm Street, Boston". */
 interface StreetAddress {
   houseNumber: string;
   streetWord: string;

@@ -10,7 +10,7 @@ export interface CatalogSourceOptions {
   databaseUrl: string;
 }
 
-/** The attribution links to the first dataset that the catalog holds: a merged catalog is under the ODbL. */
+/** A merged catalog is under OpenStreetMap's license, so the attribution links to the first. */
 const DATASETS = [
   {
     name: 'osm',

@@ -18,7 +18,7 @@ import { createRestaurant } from '../listing';
 const SCHEMA_1_NAME = '1799366400000_create-catalog';
 const SCHEMA_1_PATH = path.join(__dirname, `../../../migrations/${SCHEMA_1_NAME}.sql`);
 
-/** Schema 1 stores neither `kinds` nor `websiteUrl`: these are the values expected from the migration. */
+/** Schema 1 stores neither `kinds` nor `websiteUrl`, so the migration must derive these values. */
 const LISTINGS = [
   createListingAtDistance(100, {
     name: 'Joe’s Bar & Grill',

@@ -1,6 +1,6 @@
 import { MAX_SUGGESTION_COUNT, type MatchesRequest, type MatchItem } from '@noshwheel/contract';
 import type { Pool } from 'pg';
-import sql, { empty, join, type Sql } from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 
 import { queryCatalog } from './database';
 import { aggregateRows, listRestaurantColumns } from './recordQueries';
@@ -17,7 +17,9 @@ const SIMILAR_LISTING_COUNT = 20;
 function selectFirstRows(similarNames: Sql, order: Sql, rowCount: number, now: Date): Sql {
   return aggregateRows(sql`
     SELECT distance_meters, ${listRestaurantColumns(now)}
-    FROM (SELECT * FROM (${similarNames}) AS similar_names ORDER BY ${order} LIMIT ${rowCount}) AS first_names
+    FROM (
+      SELECT * FROM (${similarNames}) AS similar_names ORDER BY ${order} LIMIT ${rowCount}
+    ) AS best_names
     JOIN restaurants USING (provider_id)
     ORDER BY rank, distance_meters, provider_id
   `);
@@ -28,10 +30,16 @@ const BEST_FIRST = sql`rank, distance_meters, provider_id`;
 /** Puts the branch at the item's location first, however many others of its chain are nearer. */
 function createMatchOrder(item: MatchItem): Sql {
   const houseNumber = parseStreetAddress(item.address)?.houseNumber;
-  const houseNumberOrder = sql`(
-    SELECT address ~ ${`^${houseNumber}\\D`} FROM restaurants WHERE provider_id = similar_names.provider_id
-  ) IS NOT TRUE,`;
-  return sql`distance_meters > ${SAME_SITE_METERS}, ${houseNumber ? houseNumberOrder : empty} ${BEST_FIRST}`;
+  const sameSiteFirst = sql`distance_meters <= ${SAME_SITE_METERS} DESC`;
+  if (!houseNumber) {
+    return join([sameSiteFirst, BEST_FIRST]);
+  }
+  const sameHouseNumberFirst = sql`(
+    SELECT substring(address, '^[0-9]+') = ${houseNumber}
+    FROM restaurants
+    WHERE provider_id = similar_names.provider_id
+  ) IS TRUE DESC`;
+  return join([sameSiteFirst, sameHouseNumberFirst, BEST_FIRST]);
 }
 
 export async function querySuggestions(
@@ -58,7 +66,8 @@ export async function querySimilarListings(
 ): Promise<NearbyListing[][]> {
   const itemRows = items.map(item => {
     const similarNames = selectSimilarNames(item.name, getMatchCenter(item, center));
-    return sql`(${selectFirstRows(similarNames, createMatchOrder(item), SIMILAR_LISTING_COUNT, now)})`;
+    const order = createMatchOrder(item);
+    return sql`(${selectFirstRows(similarNames, order, SIMILAR_LISTING_COUNT, now)})`;
   });
   const rowsByItem = await queryCatalog<NearbyRow[][]>(pool, {
     statement: sql`json_build_array(${join(itemRows)})`,

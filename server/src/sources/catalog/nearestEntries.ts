@@ -75,7 +75,8 @@ export function selectNearestEntries(criteria: EntryCriteria, entryCount: number
     WITH matching_groups AS MATERIALIZED (${selectGroups(criteria)})
     SELECT DISTINCT ON (distance_meters, provider_id) group_entries.*
     FROM matching_groups, LATERAL (
-      SELECT location <-> ${formatCube(center)} AS distance_meters, provider_id, normalized_name, brand
+      SELECT
+        location <-> ${formatCube(center)} AS distance_meters, provider_id, normalized_name, brand
       FROM search_entries
       WHERE group_id = matching_groups.id
         AND location <@ ${createBoundingBox(center, radiusMeters)}

@@ -17,7 +17,7 @@ import type { PageCriteria, SearchCriteria } from '../RestaurantSource';
 
 type CandidateEntry = Pick<NearbyRow, 'provider_id' | 'name' | 'brand'>;
 
-/** Enough for `MAX_CANDIDATE_COUNT` distinct names, except where a few chains are most of what is open. */
+/** Holds enough distinct names, except where most open restaurants belong to a few chains. */
 const INITIAL_SCAN_SIZE = 2 * MAX_CANDIDATE_COUNT;
 const SCAN_GROWTH_FACTOR = 5;
 
@@ -34,7 +34,7 @@ export async function queryPage(
     settings: NEAREST_FIRST_SETTINGS,
     statement: aggregateRows(sql`
       SELECT distance_meters, ${listRestaurantColumns(now)}
-      FROM (SELECT distance_meters, provider_id FROM (${entries}) AS entries OFFSET ${criteria.offset}) AS page
+      FROM (SELECT * FROM (${entries}) AS entries OFFSET ${criteria.offset}) AS page
       JOIN restaurants USING (provider_id)
       ORDER BY distance_meters, provider_id
     `),
