@@ -34,7 +34,9 @@ export async function queryPage(
     settings: NEAREST_FIRST_SETTINGS,
     statement: aggregateRows(sql`
       SELECT distance_meters, ${listRestaurantColumns(now)}
-      FROM (SELECT * FROM (${entries}) AS entries OFFSET ${criteria.offset}) AS page
+      FROM (
+        SELECT distance_meters, provider_id FROM (${entries}) AS entries OFFSET ${criteria.offset}
+      ) AS page
       JOIN restaurants USING (provider_id)
       ORDER BY distance_meters, provider_id
     `),
