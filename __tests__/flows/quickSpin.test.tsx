@@ -1,189 +1,243 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestCustomEntries, createTestSearchResult } from '../support/fixtures';
-import { getReceivedResults } from '../support/responses';
+import { HOUR_MS } from '../../src/utils/hours/duration';
+import { startYelpTestApi } from '../../server/test/yelpTestApi';
+import { createYelpBusinesses } from '../../server/test/yelpFixtures';
 import {
+  createTestCustomEntries,
+  createTestInterval,
+  createTestSearchResult,
+} from '../support/fixtures';
+import {
+  chooseZipCode,
+  createTestCandidates,
+  openQuickSpinOptions,
+  openQuickSpinResult,
+  QUICK_SPIN_BUTTON,
+  setCandidates,
+} from '../support/quickSpinActions';
+import { getNames } from '../support/searchActions';
+import {
+  advanceTime,
   backend,
   delayNextResponse,
   device,
   renderApp,
-  restartApp,
   runEvent,
-  setScenario,
+  services,
 } from '../support/testApp';
 import {
   finishSpin,
   getButton,
-  getField,
   getHeadingText,
-  getLastSearchParameters,
+  getRequestUrls,
   getStoredState,
   getWheelNames,
-  openSearch,
   pressButton,
-  pullToRefresh,
-  queryButton,
   renderAppWithEntries,
   spinWheel,
-  toggleCheckbox,
-  toggleSwitch,
 } from '../support/userActions';
 
-const QUICK_SPIN = 'Pick something open near me';
-
 it('reaches a result with one tap from launch', async () => {
-  await renderApp();
-
-  await spinWheel(QUICK_SPIN);
+  await openQuickSpinResult();
 
   expect(screen.getByText('The wheel says')).toBeVisible();
   expect(getButton('Directions')).toBeEnabled();
 });
 
-it('samples 8 restaurants from the nearest 40', async () => {
-  await renderApp();
+it('makes one request from the tap to the result, besides /source', async () => {
+  await openQuickSpinResult();
 
-  await pressButton(QUICK_SPIN);
-
-  const nearestResults = getStoredState('searchCache').searches[0].response.results;
-  expect(nearestResults).toHaveLength(40);
-  expect(getWheelNames()).toHaveLength(8);
-  expect(nearestResults.map(({ name }) => name)).toEqual(expect.arrayContaining(getWheelNames()));
+  const paths = backend.requestUrls.map(url => url.split('?')[0]);
+  expect(paths.sort()).toEqual(['/candidates', '/source']);
 });
 
-describe('with saved filters', () => {
+describe('over Yelp', () => {
+  let api;
+
   beforeEach(async () => {
-    await openSearch();
-    await pressButton('Food: any');
-    await toggleCheckbox('Pizza');
-    await toggleCheckbox('Inexpensive');
-    await toggleSwitch('Include places with no listed hours');
-    await pressButton('Show places');
+    api = await startYelpTestApi({ getNow: () => new Date() });
+    services.apiBaseUrl = api.url;
   });
 
-  it('applies them, except for unknown hours', async () => {
-    await pressButton('Back');
+  afterEach(() => api.close());
 
-    await spinWheel(QUICK_SPIN);
+  it('costs one Yelp call from the tap to the result', async () => {
+    api.yelp.businesses = createYelpBusinesses(60);
+    device.position = { status: 'success', coordinates: api.yelp.businesses[0].coordinates };
 
-    expect(getLastSearchParameters()).toMatchObject({ categories: 'pizza', priceLevels: '1' });
-    expect(getLastSearchParameters().includeUnknownHours).toBeUndefined();
-  });
+    await openQuickSpinResult();
 
-  it('names them on the result', async () => {
-    await pressButton('Back');
-
-    await spinWheel(QUICK_SPIN);
-
-    expect(screen.getByText('Your filters: Pizza · $')).toBeVisible();
-  });
-
-  it('drops a filter that the source no longer supports', async () => {
-    backend.setSupportedFilters([]);
-    await restartApp();
-
-    await spinWheel(QUICK_SPIN);
-
-    expect(screen.getByText('Your filters: Pizza')).toBeVisible();
-  });
-
-  it('shows a single match without a spin', async () => {
-    const [match] = getReceivedResults();
-    const { openIntervals } = createTestSearchResult();
-    backend.overrideRestaurant(match.providerId, { openIntervals });
-    while (getReceivedResults().length > 1) {
-      const [, ...otherResults] = getReceivedResults();
-      otherResults.forEach(result => backend.unlistRestaurant(result.providerId));
-      await pullToRefresh('result-list');
-    }
-    await pressButton('Back');
-
-    await pressButton(QUICK_SPIN);
-
-    expect(screen.getByText('The only match near you')).toBeVisible();
-    expect(getHeadingText()).toBe(match.name);
+    expect(getHeadingText()).toMatch(/^Business/);
+    expect(api.yelp.requestUrls).toHaveLength(1);
   });
 });
 
-it('removes only from the temporary wheel', async () => {
+it('draws 8 segments from the whole pool, not from its nearest', async () => {
+  setCandidates(createTestCandidates(50));
   await renderApp();
-  await spinWheel(QUICK_SPIN);
-  const selectedName = getHeadingText();
-  await pressButton('Save to My list');
 
-  await pressButton('Remove from wheel and spin again');
+  await pressButton(QUICK_SPIN_BUTTON);
 
-  expect(getWheelNames()).toHaveLength(7);
-  expect(getStoredState('wheel').lists[0].entries).toMatchObject([{ name: selectedName }]);
+  expect(getWheelNames()).toHaveLength(8);
+  expect(getWheelNames()).toContainEqual(expect.stringMatching(/^Place \d\d$/));
 });
 
-it('offers to save the result in place of skipping it', async () => {
-  await renderApp();
+describe('rejecting the pick', () => {
+  it.each(['Spin again', 'Remove from wheel and spin again'])(
+    'with "%s" replaces it from the pool',
+    async buttonName => {
+      const candidates = createTestCandidates(9);
+      setCandidates(candidates);
+      await openQuickSpinResult();
+      const rejectedName = getHeadingText();
 
-  await spinWheel(QUICK_SPIN);
+      await pressButton(buttonName);
 
-  expect(getButton('Save to My list')).toBeEnabled();
-  expect(queryButton('Skip today and spin again')).toBeNull();
+      const expectedNames = getNames(candidates).filter(name => name !== rejectedName);
+      expect(getWheelNames().sort()).toEqual(expectedNames);
+    },
+  );
+
+  it('makes no further request', async () => {
+    await openQuickSpinResult();
+    const requestCount = backend.requestUrls.length;
+
+    await spinWheel('Spin again');
+
+    expect(backend.requestUrls).toHaveLength(requestCount);
+  });
+
+  it('drops the restaurants that have closed since the search', async () => {
+    const openIntervals = [createTestInterval('08T11:00', '09T03:00')];
+    const lateCandidates = ['Late A', 'Late B', 'Late C'].map(name =>
+      createTestSearchResult({ name, openIntervals }),
+    );
+    setCandidates([...createTestCandidates(10), ...lateCandidates]);
+    await openQuickSpinResult();
+    const rejectedName = getHeadingText();
+    await advanceTime(2 * HOUR_MS);
+
+    await pressButton('Spin again');
+
+    const expectedNames = getNames(lateCandidates).filter(name => name !== rejectedName);
+    expect(getWheelNames().sort()).toEqual(expectedNames);
+  });
+
+  it('says so when the rest of the pool has closed', async () => {
+    setCandidates(createTestCandidates(4));
+    await openQuickSpinResult();
+    await advanceTime(2 * HOUR_MS);
+
+    await pressButton('Spin again');
+
+    expect(screen.getByText('No open places left on this wheel')).toBeVisible();
+  });
+});
+
+describe('at the end of the pool', () => {
+  beforeEach(async () => {
+    setCandidates(createTestCandidates(2));
+    await openQuickSpinResult();
+    await spinWheel('Spin these 2');
+    await pressButton('Spin again');
+    await pressButton('Find more places');
+    setCandidates(createTestCandidates(6));
+  });
+
+  it('keeps the rejected restaurants out of a wider search', async () => {
+    await pressButton('Look within 10 mi');
+
+    expect(getWheelNames().sort()).toEqual(['Place 3', 'Place 4', 'Place 5', 'Place 6']);
+  });
+
+  it('brings them back when starting over', async () => {
+    await pressButton('Start over');
+
+    expect(getWheelNames()).toHaveLength(6);
+  });
+});
+
+describe('saving', () => {
+  it('keeps a saved pick on the list when the temporary wheel loses it', async () => {
+    await openQuickSpinResult();
+    const pickedName = getHeadingText();
+    await pressButton('Save to My list');
+
+    await spinWheel('Remove from wheel and spin again');
+    await pressButton('Close');
+
+    expect(getWheelNames()).toEqual([pickedName]);
+  });
+
+  it('stores the origin of the distance', async () => {
+    await openQuickSpinOptions();
+    await chooseZipCode('94110');
+    await spinWheel();
+
+    await pressButton('Save to My list');
+
+    const [entry] = getStoredState('wheel').lists[0].entries;
+    expect(entry.searchDistance.originName).toBe('94110');
+  });
+
+  it('turns the wheel into a list that the toast opens', async () => {
+    await renderApp();
+    await pressButton(QUICK_SPIN_BUTTON);
+    const segmentNames = getWheelNames();
+    await finishSpin();
+
+    await pressButton('Save wheel as a list');
+    await pressButton('Open');
+
+    expect(getButton('Nearby picks · 8 places')).toBeVisible();
+    expect(getWheelNames()).toEqual(segmentNames);
+  });
+
+  it('treats a pick from that list as a saved one', async () => {
+    await openQuickSpinResult();
+    await pressButton('Save wheel as a list');
+    await pressButton('Close');
+    await pressButton('Open');
+
+    await spinWheel();
+
+    expect(getButton('Skip today and spin again')).toBeVisible();
+  });
 });
 
 it('shows the saved list again after the result', async () => {
   await renderAppWithEntries(createTestCustomEntries(2));
-  await spinWheel(QUICK_SPIN);
+  await spinWheel(QUICK_SPIN_BUTTON);
 
   await pressButton('Close');
 
   expect(getWheelNames()).toEqual(['Place 1', 'Place 2']);
 });
 
-it('does not spin when the user has left the wheel during the search', async () => {
-  await renderApp();
-  const releaseResponse = delayNextResponse();
-  await pressButton(QUICK_SPIN);
-  await pressButton('Settings');
+describe('leaving the wheel during the search', () => {
+  it('discards the response', async () => {
+    await renderApp();
+    const releaseResponse = delayNextResponse('/candidates');
+    await pressButton(QUICK_SPIN_BUTTON);
+    await pressButton('Settings');
+    await pressButton('Back');
 
-  await runEvent(releaseResponse);
-  await finishSpin();
+    await runEvent(releaseResponse);
 
-  expect(getHeadingText()).toBe('Settings');
-});
+    expect(getWheelNames()).toEqual([]);
+  });
 
-it('offers a zip code search without the location permission', async () => {
-  device.permission = 'denied';
-  await renderApp();
+  it('sends no request for a position that arrives later', async () => {
+    let resolvePermission;
+    services.location.requestPermission = () =>
+      new Promise(resolve => (resolvePermission = resolve));
+    await renderApp();
+    await pressButton(QUICK_SPIN_BUTTON);
+    await pressButton('Settings');
 
-  await pressButton(QUICK_SPIN);
-  await pressButton('Use a zip code');
+    await runEvent(() => resolvePermission('precise'));
 
-  expect(getField('Zip code')).toBeVisible();
-});
-
-it('offers the saved list when offline', async () => {
-  device.setOffline(true);
-  await renderAppWithEntries(createTestCustomEntries(2));
-
-  await pressButton(QUICK_SPIN);
-  await spinWheel('Spin my list');
-
-  expect(getHeadingText()).toMatch(/^Place [12]$/);
-});
-
-it('offers the filters when nothing matches', async () => {
-  setScenario('empty');
-  await renderApp();
-
-  await pressButton(QUICK_SPIN);
-  await pressButton('Change filters');
-
-  expect(getHeadingText()).toBe('Filters');
-});
-
-it('uses the first page when the second fails', async () => {
-  await renderApp();
-  const releaseFirstPage = delayNextResponse();
-  await pressButton(QUICK_SPIN);
-
-  setScenario('unavailable');
-  await runEvent(releaseFirstPage);
-
-  expect(getWheelNames()).toHaveLength(8);
+    expect(getRequestUrls('/candidates')).toEqual([]);
+  });
 });

@@ -22,6 +22,7 @@ export let services: Services;
 let scenario;
 let pendingRequests;
 let nextResponseDelay;
+let delayedPathPrefix = '/';
 
 beforeAll(async () => {
   backend = await startFakeBackend({ getNow: () => new Date() });
@@ -48,13 +49,17 @@ jest.spyOn(axios, 'request').mockImplementation((...parameters) => {
   if (scenario !== 'timeout') {
     pendingRequests.push(request);
   }
+  if (!parameters[0].url.startsWith(delayedPathPrefix)) {
+    return request;
+  }
   const delay = nextResponseDelay;
   nextResponseDelay = null;
   return request.finally(() => delay);
 });
 
-/** Withholds the next response from the app until the returned function is called. */
-export function delayNextResponse() {
+/** Withholds the next response under `pathPrefix` until the returned function is called. */
+export function delayNextResponse(pathPrefix = '/') {
+  delayedPathPrefix = pathPrefix;
   let releaseResponse;
   nextResponseDelay = new Promise(resolve => (releaseResponse = resolve));
   return releaseResponse;

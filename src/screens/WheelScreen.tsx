@@ -1,9 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
 import { ListManager } from '../components/Lists/ListManager';
+import { QuickSpinButton } from '../components/QuickSpin/QuickSpinButton';
+import { PlannedTimeSheet } from '../components/Sheets/PlannedTimeSheet';
 import { QuickSpinFailureSheet } from '../components/Sheets/QuickSpinFailureSheet';
-import { Button } from '../components/UI/Button';
+import { QuickSpinSheet } from '../components/Sheets/QuickSpinSheet';
 import { Screen } from '../components/UI/Screen';
+import { VisitTimeChip } from '../components/Wheel/VisitTimeChip';
 import { Wheel } from '../components/Wheel/Wheel';
 import { WheelActions } from '../components/Wheel/WheelActions';
 import { WheelHeader } from '../components/Wheel/WheelHeader';
@@ -14,8 +17,13 @@ import { useQuickSpin } from '../hooks/wheel/useQuickSpin';
 import { useSpinNavigation } from '../hooks/wheel/useSpinNavigation';
 import { useWheelContent } from '../hooks/wheel/useWheelContent';
 import { useWheelSpin } from '../hooks/wheel/useWheelSpin';
+import { useAppDispatch } from '../store/hooks';
+import { dismissQuickSpin } from '../store/slices/quickSpinSlice';
 import { type EntryList, hasEnoughToSpin } from '../utils/lists/entryList';
+import { formatAreaChoice } from '../utils/search/areaChoice';
 import { formatPlaceCount } from '../utils/text/countText';
+
+type SheetName = 'lists' | 'time' | 'options' | 'area';
 
 function formatListLabel({ name, entries }: EntryList, eligibleCount: number): string {
   return eligibleCount < entries.length
@@ -24,6 +32,7 @@ function formatListLabel({ name, entries }: EntryList, eligibleCount: number): s
 }
 
 export function WheelScreen(): ReactElement {
+  const dispatch = useAppDispatch();
   const { spin, motion } = useWheelSpin();
   const { spinWheel } = useSpinNavigation();
   const isSpinning = spin !== null;
@@ -32,45 +41,61 @@ export function WheelScreen(): ReactElement {
   const { canSpin, eligibleStates } = eligibility;
   const isQuickSpinFirst = !hasEnoughToSpin(list.entries);
   const quickSpin = useQuickSpin();
-  const [isManagingLists, setIsManagingLists] = useState(false);
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
   useAutomaticRefresh(list.id, visitTime.plannedTime);
 
   function spinActiveList(): void {
     if (canSpin && !isSpinning) {
-      quickSpin.cancelSearch();
+      dispatch(dismissQuickSpin());
       spinWheel('saved');
     }
   }
 
-  function showLists(): void {
-    quickSpin.cancelSearch();
-    setIsManagingLists(true);
+  function openSheet(name: SheetName): void {
+    dispatch(dismissQuickSpin());
+    setSheetName(name);
   }
 
-  const overlay = isManagingLists ? (
-    <ListManager onClose={() => setIsManagingLists(false)} />
-  ) : (
-    quickSpin.failure && (
-      <QuickSpinFailureSheet
-        result={quickSpin.failure}
-        canSpinList={canSpin}
-        onSpinList={spinActiveList}
-        onRetry={quickSpin.startSearch}
-        onClose={quickSpin.cancelSearch}
-      />
-    )
-  );
+  function closeSheet(): void {
+    setSheetName(null);
+  }
+
+  function renderSheet(): ReactElement | null {
+    switch (sheetName) {
+      case 'lists':
+        return <ListManager onClose={closeSheet} />;
+      case 'time':
+        return <PlannedTimeSheet visitTime={visitTime} onClose={closeSheet} />;
+      case 'options':
+      case 'area':
+        return (
+          <QuickSpinSheet initialStep={sheetName} visitTime={visitTime} onClose={closeSheet} />
+        );
+      case null:
+        return (
+          quickSpin.failure && (
+            <QuickSpinFailureSheet
+              failure={quickSpin.failure}
+              visitTime={visitTime}
+              canSpinList={canSpin}
+              onSpinList={spinActiveList}
+              onEditOptions={() => openSheet('options')}
+              onEditArea={() => openSheet('area')}
+            />
+          )
+        );
+    }
+  }
 
   const actions = (
     <WheelActions
       quickSpinButton={
-        <Button
-          label="Pick something open near me"
-          variant={isQuickSpinFirst ? 'accent' : 'text'}
+        <QuickSpinButton
+          visitTime={visitTime}
+          isPrimary={isQuickSpinFirst}
           isDisabled={isSpinning}
-          isLoading={quickSpin.isSearching}
-          onPress={quickSpin.startSearch}
+          onEditOptions={() => openSheet('options')}
         />
       }
       isQuickSpinFirst={isQuickSpinFirst}
@@ -81,17 +106,25 @@ export function WheelScreen(): ReactElement {
   );
 
   return (
-    <Screen backgroundColor="secondary" overlay={overlay}>
+    <Screen backgroundColor="secondary" overlay={renderSheet()}>
       <WheelLayout isSpinning={isSpinning} actions={actions}>
         <WheelHeader
           listLabel={
             spin?.wheelKind === 'temporary'
-              ? `Open near you · ${formatPlaceCount(spin.entryStates.length)}`
+              ? `${formatAreaChoice(quickSpin.request.areaChoice)} · ${formatPlaceCount(spin.entryStates.length)}`
               : formatListLabel(list, eligibleStates.length)
           }
           isDisabled={isSpinning}
-          onListPress={showLists}
-        />
+          onListPress={() => openSheet('lists')}
+        >
+          {(!isQuickSpinFirst || visitTime.plannedTime !== null) && (
+            <VisitTimeChip
+              visitTime={visitTime}
+              isDisabled={isSpinning}
+              onPress={() => openSheet('time')}
+            />
+          )}
+        </WheelHeader>
         <Wheel
           entryStates={spin?.entryStates ?? eligibleStates}
           canSpin={canSpin || isSpinning}

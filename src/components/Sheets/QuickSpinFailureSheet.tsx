@@ -1,60 +1,107 @@
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
 import { Sheet } from './Sheet';
-import { useOpenSearch } from '../../hooks/search/useOpenSearch';
 import { useAppNavigation } from '../../navigation/routes';
-import type { QuickSpinFailure } from '../../store/thunks/createQuickSpin';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  dismissQuickSpin,
+  type QuickSpinFailure,
+  retryQuickSpin,
+  selectQuickSpinRequest,
+} from '../../store/slices/quickSpinSlice';
+import { setPlannedTime } from '../../store/slices/spinsSlice';
+import { formatTimeOfDay, parseLocalTime } from '../../utils/hours/localTime';
+import { postponeByOneDay } from '../../utils/hours/plannedTimeOptions';
+import type { VisitTime } from '../../utils/hours/visitTime';
+import { FewCandidatesMessage } from '../QuickSpin/FewCandidatesMessage';
+import { LastPositionNotice } from '../QuickSpin/LastPositionNotice';
 import { LocationFailureMessage } from '../Search/LocationFailureViews';
-import { getFailureContent, NO_RESULTS_CONTENT } from '../Search/searchStatusContent';
+import { getFailureContent, UNCOVERED_AREA_CONTENT } from '../Search/searchStatusContent';
 import { StatusMessage } from '../UI/StatusMessage';
 
 interface QuickSpinFailureSheetProps {
-  result: QuickSpinFailure;
+  failure: QuickSpinFailure;
+  visitTime: VisitTime;
   canSpinList: boolean;
   onSpinList: () => void;
-  onRetry: () => void;
-  onClose: () => void;
+  onEditOptions: () => void;
+  onEditArea: () => void;
 }
 
 export function QuickSpinFailureSheet({
-  result,
+  failure,
+  visitTime,
   canSpinList,
   onSpinList,
-  onRetry,
-  onClose,
+  onEditOptions,
+  onEditArea,
 }: QuickSpinFailureSheetProps): ReactElement {
-  const openSearch = useOpenSearch();
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const alternativeAction = canSpinList
-    ? { label: 'Spin my list', onPress: onSpinList }
-    : { label: 'Add my own', onPress: () => navigation.navigate('EntryForm') };
+  const { filters } = useAppSelector(selectQuickSpinRequest);
+  const areaAction = { label: 'Choose a city or zip', onPress: onEditArea };
+  const addAction = { label: 'Add my own', onPress: () => navigation.navigate('EntryForm') };
+  const listAction = canSpinList ? { label: 'Spin my list', onPress: onSpinList } : addAction;
+
+  function retrySearch(): void {
+    dispatch(retryQuickSpin(filters));
+  }
+
+  function retryNextDay(plannedTime: string): void {
+    dispatch(setPlannedTime(postponeByOneDay(plannedTime)));
+    retrySearch();
+  }
+
+  function closeSheet(): void {
+    dispatch(dismissQuickSpin());
+  }
+
+  function renderMessage(): ReactElement {
+    switch (failure.kind) {
+      case 'locationFailed':
+        return (
+          <LocationFailureMessage
+            failure={failure.cause}
+            onRetry={retrySearch}
+            alternativeActions={[areaAction]}
+            onOpenSettings={closeSheet}
+          />
+        );
+      case 'searchFailed': {
+        const retryAction = { label: 'Retry', onPress: retrySearch };
+        const actions = failure.cause === 'zipNotFound' ? [areaAction] : [retryAction, listAction];
+        return <StatusMessage {...getFailureContent(failure.cause)} actions={actions} />;
+      }
+      case 'areaUncovered':
+        return <StatusMessage {...UNCOVERED_AREA_CONTENT} actions={[addAction, areaAction]} />;
+      case 'timePassed':
+        return (
+          <StatusMessage
+            icon={Clock}
+            title={`It's already past ${formatTimeOfDay(parseLocalTime(failure.plannedTime))} there`}
+            actions={[
+              { label: 'Same time tomorrow', onPress: () => retryNextDay(failure.plannedTime) },
+              { label: 'Pick for right now', onPress: retrySearch },
+            ]}
+          />
+        );
+      case 'tooFewCandidates':
+      case 'poolExhausted':
+        return (
+          <FewCandidatesMessage
+            isPoolExhausted={failure.kind === 'poolExhausted'}
+            visitTime={visitTime}
+            onEditOptions={onEditOptions}
+          />
+        );
+    }
+  }
 
   return (
-    <Sheet title="Open near me" onClose={onClose}>
-      {result.status === 'locationFailed' && (
-        <LocationFailureMessage
-          failure={result.failure}
-          onRetry={onRetry}
-          alternativeActions={[
-            { label: 'Use the map', onPress: () => openSearch('map') },
-            { label: 'Use a zip code', onPress: () => openSearch('zip') },
-          ]}
-          onOpenSettings={onClose}
-        />
-      )}
-      {result.status === 'searchFailed' && (
-        <StatusMessage
-          {...getFailureContent(result.failure)}
-          actions={[{ label: 'Retry', onPress: onRetry }, alternativeAction]}
-        />
-      )}
-      {result.status === 'noResults' && (
-        <StatusMessage
-          {...NO_RESULTS_CONTENT}
-          description="Places that close within 30 minutes are left out."
-          actions={[{ label: 'Change filters', onPress: () => openSearch('near') }]}
-        />
-      )}
+    <Sheet title="Pick for me" onClose={closeSheet}>
+      <LastPositionNotice />
+      {renderMessage()}
     </Sheet>
   );
 }

@@ -1,14 +1,13 @@
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { ActionRow } from './ActionRow';
+import { SaveWheelButton } from './SaveWheelButton';
 import type { ShownPick } from '../../hooks/wheel/usePick';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveList } from '../../store/slices/listsSlice';
-import { removeQuickSpinEntry } from '../../store/slices/quickSpinSlice';
 import { addRestaurant } from '../../store/thunks/additions';
 import { findEntry } from '../../utils/lists/entryList';
+import { shortenName } from '../../utils/lists/shortName';
 import type { FoundSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { Button } from '../UI/Button';
 
@@ -26,19 +25,17 @@ export function QuickSpinActions({ pick, restaurant }: QuickSpinActionsProps): R
   return (
     <ActionRow>
       <Button
-        label={`${isSaved ? 'Saved' : 'Save'} to ${activeList.name}`}
-        icon={isSaved ? Check : Plus}
+        label={`${isSaved ? 'Saved' : 'Save'} to ${shortenName(activeList.name)}`}
         variant="quiet"
         isDisabled={isSaved}
         onPress={() => dispatch(addRestaurant(restaurant))}
       />
-      {pick.canReject && (
-        <Button
-          label={'Remove from wheel\nand spin again'}
-          variant="quiet"
-          onPress={() => pick.spinAgain(() => dispatch(removeQuickSpinEntry(pick.entryId)))}
-        />
-      )}
+      {pick.canReject && <SaveWheelButton />}
+      <Button
+        label={pick.canReject ? 'Remove from wheel and spin again' : 'Find more places'}
+        variant="quiet"
+        onPress={() => pick.spinAgain()}
+      />
     </ActionRow>
   );
 }

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../store/hooks';
-import { selectQuickSpinFilters } from '../../store/slices/quickSpinSlice';
-import { selectUnit } from '../../store/slices/settingsSlice';
-import { formatActiveFilters } from '../../utils/search/searchFilters';
+import { selectQuickSpinRequestLabel } from '../../store/selectors/quickSpinLabels';
+import { LastPositionNotice } from '../QuickSpin/LastPositionNotice';
 import { AppText } from '../UI/AppText';
 
 /** Names the options that the temporary wheel was filled with. */
 export function QuickSpinCaption(): ReactElement {
-  const filters = useAppSelector(selectQuickSpinFilters);
-  const unit = useAppSelector(selectUnit);
+  const requestLabel = useAppSelector(selectQuickSpinRequestLabel);
   return (
-    <AppText variant="caption" color="onSecondary" isCentered>
-      {formatActiveFilters(filters, unit)}
-    </AppText>
+    <>
+      <AppText variant="caption" color="onSecondary" isCentered>
+        {requestLabel}
+      </AppText>
+      <LastPositionNotice />
+    </>
   );
 }

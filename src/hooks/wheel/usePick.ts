@@ -4,7 +4,7 @@ import { useSpinNavigation } from './useSpinNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectEligibility } from '../../store/selectors/eligibility';
 import { selectActiveList, withdrawLastPick } from '../../store/slices/listsSlice';
-import { removeQuickSpinEntry, selectQuickSpinEntries } from '../../store/slices/quickSpinSlice';
+import { rejectCandidate, selectQuickSpinEntries } from '../../store/slices/quickSpinSlice';
 import { skipUnavailableEntries } from '../../store/thunks/skips';
 import { formatRelativeDay } from '../../utils/lists/relativeDay';
 import type { WheelKind } from '../../utils/wheel/eligibility';
@@ -22,7 +22,7 @@ export interface ShownPick extends PickAlternatives {
   isOnWheel: boolean;
   /** Says how the entry came to be shown. */
   label: string;
-  /** Calls `changeWheel` after the pick is withdrawn and before the spin. */
+  /** Withdraws the pick, calls `changeWheel`, and spins. A temporary wheel loses the pick. */
   spinAgain: (changeWheel?: () => void) => void;
   spinWithoutClosed: () => void;
 }
@@ -62,17 +62,17 @@ export function usePick(entryId: string, pickKind: PickKind | undefined, now: nu
     if (replacesLastPick) {
       dispatch(withdrawLastPick());
     }
+    if (wheelKind === 'temporary') {
+      dispatch(rejectCandidate(entryId));
+    }
     changeWheel?.();
     spinWheel(wheelKind);
   }
 
   function dropUnavailableEntries(): void {
+    // A temporary wheel drops them before every spin.
     if (wheelKind === 'saved') {
       dispatch(skipUnavailableEntries());
-      return;
-    }
-    for (const { entry } of eligibility.unavailableStates) {
-      dispatch(removeQuickSpinEntry(entry.id));
     }
   }
 

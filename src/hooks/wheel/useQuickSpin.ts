@@ -1,55 +1,59 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useSpinNavigation } from './useSpinNavigation';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAppDispatch } from '../../store/hooks';
-import { setQuickSpinEntries } from '../../store/slices/quickSpinSlice';
-import { createQuickSpin, type QuickSpinFailure } from '../../store/thunks/createQuickSpin';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  type CandidateSearchOutcome,
+  dismissQuickSpin,
+  endCandidateSearch,
+  type QuickSpinFailure,
+  selectIsSearchingCandidates,
+  selectQuickSpinFailure,
+  selectQuickSpinRequest,
+} from '../../store/slices/quickSpinSlice';
+import { createFailedOutcome, fetchCandidatePool } from '../../store/thunks/fetchCandidatePool';
+import type { QuickSpinRequest } from '../../utils/wheel/quickSpin';
 
 interface QuickSpin {
-  isSearching: boolean;
+  request: QuickSpinRequest;
   failure: QuickSpinFailure | null;
-  startSearch: () => Promise<void>;
-  /** Dismisses the failure, and discards the result of a search in progress. */
-  cancelSearch: () => void;
 }
 
+/** Runs the search that `startQuickSpin` or `retryQuickSpin` asked for, and spins its pool. */
 export function useQuickSpin(): QuickSpin {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { spinWheel } = useSpinNavigation();
-  const [state, setState] = useState<'idle' | 'searching' | QuickSpinFailure>('idle');
-  const currentSearch = useRef<Promise<unknown> | null>(null);
+  const request = useAppSelector(selectQuickSpinRequest);
+  const isSearching = useAppSelector(selectIsSearchingCandidates);
 
-  function cancelSearch(): void {
-    currentSearch.current = null;
-    setState('idle');
-  }
+  const endSearch = useEffectEvent((outcome: CandidateSearchOutcome) => {
+    dispatch(endCandidateSearch(outcome));
+    if (outcome.failure === null) {
+      spinWheel('temporary');
+    }
+  });
 
-  useEffect(() => navigation.addListener('blur', cancelSearch), [navigation]);
-
-  async function startSearch(): Promise<void> {
-    setState('searching');
-    const search = dispatch(createQuickSpin());
-    currentSearch.current = search;
-    const result = await search;
-    if (currentSearch.current !== search) {
+  useEffect(() => {
+    if (!isSearching) {
       return;
     }
-    if (result.status !== 'success') {
-      setState(result);
-      return;
-    }
+    const search = dispatch(fetchCandidatePool(request));
+    search.then(action => {
+      if (fetchCandidatePool.fulfilled.match(action)) {
+        endSearch(action.payload);
+      } else if (!action.meta.aborted) {
+        endSearch(createFailedOutcome({ kind: 'searchFailed', cause: 'unavailable' }));
+      }
+    });
+    return () => search.abort();
+  }, [dispatch, isSearching, request]);
 
-    setState('idle');
-    dispatch(setQuickSpinEntries(result.entries));
-    spinWheel('temporary', 'onlyMatch');
-  }
+  useEffect(
+    () => navigation.addListener('blur', () => dispatch(dismissQuickSpin())),
+    [dispatch, navigation],
+  );
 
-  return {
-    isSearching: state === 'searching',
-    failure: typeof state === 'string' ? null : state,
-    startSearch,
-    cancelSearch,
-  };
+  return { request, failure: useAppSelector(selectQuickSpinFailure) };
 }

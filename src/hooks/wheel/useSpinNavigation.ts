@@ -1,7 +1,8 @@
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppStore } from '../../store/hooks';
-import { selectEligibility } from '../../store/selectors/eligibility';
+import { selectEligibility, selectVisitTime } from '../../store/selectors/eligibility';
 import { recordPick } from '../../store/slices/listsSlice';
+import { dropClosedCandidates } from '../../store/slices/quickSpinSlice';
 import { requestSpin } from '../../store/slices/spinsSlice';
 import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import type { WheelKind } from '../../utils/wheel/eligibility';
@@ -26,7 +27,11 @@ export function useSpinNavigation(): SpinNavigation {
   }
 
   function spinWheel(wheelKind: WheelKind, soleEntryKind: PickKind = 'lastEntry'): void {
-    const { eligibleEntries } = selectEligibility(getState(), { wheelKind, now: Date.now() });
+    const now = Date.now();
+    if (wheelKind === 'temporary') {
+      dispatch(dropClosedCandidates(selectVisitTime(getState(), now)));
+    }
+    const { eligibleEntries } = selectEligibility(getState(), { wheelKind, now });
     const [firstEntry] = eligibleEntries;
     if (firstEntry && eligibleEntries.length === 1) {
       showPick(wheelKind, firstEntry, soleEntryKind);

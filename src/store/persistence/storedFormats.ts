@@ -8,12 +8,13 @@ import {
   migrateSearchCache,
   migrateSpins,
 } from './version1Migrations';
+import { quickSpinOptionsSchema } from '../../utils/wheel/quickSpin';
 import { listsSlice, listsStateSchema } from '../slices/listsSlice';
-import { quickSpinSlice, storedQuickSpinSchema } from '../slices/quickSpinSlice';
 import { searchCacheSlice, searchCacheStateSchema } from '../slices/searchCacheSlice';
 import { searchSlice, searchStateSchema } from '../slices/searchSlice';
 import { settingsSlice, settingsStateSchema } from '../slices/settingsSlice';
 import { spinsSlice, storedSpinsSchema } from '../slices/spinsSlice';
+import { quickSpinSlice } from '../slices/quickSpinSlice';
 
 /** A change to any schema below needs a higher version, and a migration to it. */
 export const STORAGE_VERSION = 2;
@@ -61,7 +62,7 @@ export const USER_DATA_FORMATS = {
   },
   quickSpin: {
     storageName: 'quickSpin',
-    schema: storedQuickSpinSchema,
+    schema: quickSpinOptionsSchema,
     getInitialState: quickSpinSlice.getInitialState,
   },
 } satisfies Record<string, StoredFormat>;

@@ -6,9 +6,10 @@ import { selectQuickSpinEntries } from '../slices/quickSpinSlice';
 import { selectOpenedSnapshot } from '../slices/searchSlice';
 import type { RootState } from '../store';
 
-/** Looks in the active list, then on the temporary wheel. */
+/** Looks in the active list. Only an entry id can also refer to the temporary wheel. */
 export function selectEntry(state: RootState, key: RestaurantKey): WheelEntry | undefined {
-  return findEntry(selectEntries(state), key) ?? findEntry(selectQuickSpinEntries(state), key);
+  const temporaryEntries = 'entryId' in key ? selectQuickSpinEntries(state) : [];
+  return findEntry(selectEntries(state), key) ?? findEntry(temporaryEntries, key);
 }
 
 /** Resolves the key in a route: to an entry, or else to the search result that was opened. */

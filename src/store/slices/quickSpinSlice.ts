@@ -1,42 +1,138 @@
-import { DEFAULT_FILTERS, searchFiltersSchema } from '@noshwheel/contract';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { DEFAULT_FILTERS, type SearchFilters } from '@noshwheel/contract';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { ApiFailure } from '../../api/apiFailure';
+import type { VisitTime } from '../../utils/hours/visitTime';
 import type { FoundEntry } from '../../utils/lists/wheelEntry';
-import { areaChoiceSchema } from '../../utils/search/areaChoice';
+import { type AreaChoice, NEAR_ME } from '../../utils/search/areaChoice';
+import {
+  isStillCandidate,
+  type QuickSpinOptions,
+  type QuickSpinRequest,
+} from '../../utils/wheel/quickSpin';
+import type { LocationFailure } from '../thunks/locateDevice';
 
-export const storedQuickSpinSchema = z.object({
-  areaChoice: areaChoiceSchema,
-  filters: searchFiltersSchema,
-});
+const MAX_SEGMENT_COUNT = 8;
 
-interface QuickSpinState extends z.infer<typeof storedQuickSpinSchema> {
-  /** The temporary wheel. */
-  entries: FoundEntry[];
+/** Why a quick spin needs a decision from the user. */
+export type QuickSpinFailure =
+  | { kind: 'locationFailed'; cause: LocationFailure }
+  | { kind: 'searchFailed'; cause: ApiFailure }
+  /** The area's clock is ahead of the device's, and already past `plannedTime`. */
+  | { kind: 'timePassed'; plannedTime: string }
+  | { kind: 'areaUncovered' | 'tooFewCandidates' | 'poolExhausted' };
+
+export interface CandidateSearchOutcome {
+  /** In random order, so its first entries are a uniform sample, also after a removal. */
+  pool: FoundEntry[];
+  failure: QuickSpinFailure | null;
+  /** Why the search used the last known position, if it did. */
+  locationFailure: LocationFailure | null;
+}
+
+interface QuickSpinState extends QuickSpinOptions, CandidateSearchOutcome {
+  request: QuickSpinRequest;
+  isSearching: boolean;
+}
+
+const DEFAULT_OPTIONS: QuickSpinOptions = {
+  areaChoice: NEAR_ME,
+  filters: { ...DEFAULT_FILTERS, kinds: ['meal'] },
+};
+
+function createRequest({ areaChoice, filters }: QuickSpinOptions): QuickSpinRequest {
+  return { areaChoice, filters, rejectedProviderIds: [] };
 }
 
 const initialState: QuickSpinState = {
-  areaChoice: { kind: 'near' },
-  filters: { ...DEFAULT_FILTERS, kinds: ['meal'] },
-  entries: [],
+  ...DEFAULT_OPTIONS,
+  request: createRequest(DEFAULT_OPTIONS),
+  isSearching: false,
+  pool: [],
+  failure: null,
+  locationFailure: null,
 };
+
+function beginSearch(state: QuickSpinState, request: QuickSpinRequest): void {
+  state.request = request;
+  state.isSearching = true;
+  state.failure = null;
+}
 
 export const quickSpinSlice = createSlice({
   name: 'quickSpin',
   initialState,
   reducers: {
-    setQuickSpinEntries(state, { payload: entries }: PayloadAction<FoundEntry[]>) {
-      state.entries = entries;
+    chooseQuickSpinArea(state, { payload: areaChoice }: PayloadAction<AreaChoice>) {
+      state.areaChoice = areaChoice;
     },
-    removeQuickSpinEntry(state, { payload: entryId }: PayloadAction<string>) {
-      state.entries = state.entries.filter(entry => entry.id !== entryId);
+    chooseQuickSpinFilters(state, { payload: filters }: PayloadAction<SearchFilters>) {
+      state.filters = filters;
+    },
+    resetQuickSpinOptions(state) {
+      Object.assign(state, DEFAULT_OPTIONS);
+    },
+    startQuickSpin(state) {
+      beginSearch(state, createRequest(state));
+    },
+    /** Searches again with `filters`. The rejected restaurants stay out. */
+    retryQuickSpin(state, { payload: filters }: PayloadAction<SearchFilters>) {
+      beginSearch(state, { ...state.request, filters });
+    },
+    /** Cancels the search, or dismisses its failure. */
+    dismissQuickSpin(state) {
+      state.isSearching = false;
+      state.failure = null;
+    },
+    endCandidateSearch(state, { payload: outcome }: PayloadAction<CandidateSearchOutcome>) {
+      Object.assign(state, outcome);
+      state.isSearching = false;
+    },
+    rejectCandidate(state, { payload: entryId }: PayloadAction<string>) {
+      const rejectedEntry = state.pool.find(entry => entry.id === entryId);
+      if (rejectedEntry) {
+        state.request.rejectedProviderIds.push(rejectedEntry.providerId);
+        state.pool = state.pool.filter(entry => entry.id !== entryId);
+      }
+    },
+    dropClosedCandidates(state, { payload: visitTime }: PayloadAction<VisitTime>) {
+      const { filters } = state.request;
+      state.pool = state.pool.filter(entry => isStillCandidate(entry, filters, visitTime));
+      state.failure = state.pool.length === 0 ? { kind: 'poolExhausted' } : null;
     },
   },
   selectors: {
-    selectQuickSpinEntries: state => state.entries,
+    selectQuickSpinArea: state => state.areaChoice,
     selectQuickSpinFilters: state => state.filters,
+    selectQuickSpinRequest: state => state.request,
+    selectIsSearchingCandidates: state => state.isSearching,
+    selectQuickSpinFailure: state => state.failure,
+    selectQuickSpinLocationFailure: state => state.locationFailure,
+    /** The temporary wheel. */
+    selectQuickSpinEntries: createSelector([(state: QuickSpinState) => state.pool], pool =>
+      pool.slice(0, MAX_SEGMENT_COUNT),
+    ),
   },
 });
 
-export const { setQuickSpinEntries, removeQuickSpinEntry } = quickSpinSlice.actions;
-export const { selectQuickSpinEntries, selectQuickSpinFilters } = quickSpinSlice.selectors;
+export const {
+  chooseQuickSpinArea,
+  chooseQuickSpinFilters,
+  resetQuickSpinOptions,
+  startQuickSpin,
+  retryQuickSpin,
+  dismissQuickSpin,
+  endCandidateSearch,
+  rejectCandidate,
+  dropClosedCandidates,
+} = quickSpinSlice.actions;
+
+export const {
+  selectQuickSpinArea,
+  selectQuickSpinFilters,
+  selectQuickSpinRequest,
+  selectIsSearchingCandidates,
+  selectQuickSpinFailure,
+  selectQuickSpinLocationFailure,
+  selectQuickSpinEntries,
+} = quickSpinSlice.selectors;

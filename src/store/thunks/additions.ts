@@ -12,6 +12,7 @@ import {
 } from '../../utils/lists/entryList';
 import { createFoundEntry, type WheelEntry } from '../../utils/lists/wheelEntry';
 import type { FoundSnapshot } from '../../utils/restaurant/restaurantSnapshot';
+import { formatQuickSpinListName } from '../../utils/wheel/quickSpin';
 import { createId } from '../../utils/wheel/random';
 import {
   addEntries,
@@ -21,6 +22,7 @@ import {
   selectEntries,
   selectLists,
 } from '../slices/listsSlice';
+import { selectQuickSpinEntries, selectQuickSpinRequest } from '../slices/quickSpinSlice';
 import type { AppThunk } from '../store';
 
 /** Returns false, after showing the reason, when the active list rejects the entry. */
@@ -75,5 +77,16 @@ export function addListWithEntries(
     const list = createEntryList(createId(getRandomBytes), name, entries);
     dispatch(addList({ list }));
     return list;
+  };
+}
+
+/** Copies the temporary wheel with `addListWithEntries`. The copies get ids of their own. */
+export function saveTemporaryWheel(): AppThunk<EntryList | null> {
+  return (dispatch, getState, { getRandomBytes }) => {
+    const { areaChoice } = selectQuickSpinRequest(getState());
+    const entries = selectQuickSpinEntries(getState()).map(entry =>
+      createFoundEntry(entry, getRandomBytes),
+    );
+    return dispatch(addListWithEntries(formatQuickSpinListName(areaChoice), entries));
   };
 }

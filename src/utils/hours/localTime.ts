@@ -18,6 +18,11 @@ export function convertToLocalTime(instant: number, referenceTimestamp: string):
   return parseLocalTime(referenceTimestamp).add(instant - Date.parse(referenceTimestamp), 'ms');
 }
 
+/** Returns `timestamp` without its seconds and UTC offset: "2027-01-09T19:00". */
+export function formatLocalDateTime(timestamp: string): string {
+  return parseLocalTime(timestamp).format('YYYY-MM-DDTHH:mm');
+}
+
 export function formatTimeOfDay(time: Dayjs): string {
   return time.format(time.minute() === 0 ? 'h A' : 'h:mm A');
 }

@@ -1,4 +1,4 @@
-import { createId, sampleItems, selectRandomIndex } from './random';
+import { createId, selectRandomIndex, shuffleItems } from './random';
 import { createSeededBytes } from '../../../__tests__/support/fixtures';
 
 const COUNTS = Array.from({ length: 39 }, (_, index) => index + 2);
@@ -21,18 +21,20 @@ describe('selectRandomIndex', () => {
   });
 });
 
-describe('sampleItems', () => {
-  it('returns every item once when there are fewer than requested', () => {
-    expect(sampleItems([1, 2, 3], 8, createSeededBytes(1)).sort()).toEqual([1, 2, 3]);
+describe('shuffleItems', () => {
+  it('returns every item once', () => {
+    expect(shuffleItems([1, 2, 3], createSeededBytes(1)).sort()).toEqual([1, 2, 3]);
   });
 
-  it('selects each item about equally often', () => {
+  it('puts each item among the first 8 about equally often', () => {
     const getRandomBytes = createSeededBytes(1);
     const items = Array.from({ length: 40 }, (_, index) => index);
     const frequencies = Array(40).fill(0);
 
     for (let sampleIndex = 0; sampleIndex < 5_000; sampleIndex++) {
-      sampleItems(items, 8, getRandomBytes).forEach(item => (frequencies[item] += 1));
+      shuffleItems(items, getRandomBytes)
+        .slice(0, 8)
+        .forEach(item => (frequencies[item] += 1));
     }
 
     // The mean is 1,000 and the standard deviation 28.

@@ -30,19 +30,13 @@ export function selectRandomSignedFraction(getRandomBytes: RandomByteSource): nu
   return (getRandomByte(getRandomBytes) / (BYTE_VALUE_COUNT - 1)) * 2 - 1;
 }
 
-/** Returns a uniform sample without replacement. */
-export function sampleItems<Item>(
-  items: Item[],
-  maxSampleSize: number,
-  getRandomBytes: RandomByteSource,
-): Item[] {
-  const remainingItems = [...items];
-  const sample: Item[] = [];
-  while (sample.length < maxSampleSize && remainingItems.length > 0) {
-    const index = selectRandomIndex(remainingItems.length, getRandomBytes);
-    sample.push(...remainingItems.splice(index, 1));
+/** Returns a uniformly random permutation. */
+export function shuffleItems<Item>(items: Item[], getRandomBytes: RandomByteSource): Item[] {
+  const shuffledItems: Item[] = [];
+  for (const item of items) {
+    shuffledItems.splice(selectRandomIndex(shuffledItems.length + 1, getRandomBytes), 0, item);
   }
-  return sample;
+  return shuffledItems;
 }
 
 export function createId(getRandomBytes: RandomByteSource): string {
