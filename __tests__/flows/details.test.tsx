@@ -5,7 +5,9 @@ import {
   createTestFoundEntry,
   createTestInterval,
 } from '../support/fixtures';
-import { getHoursRows, openEntryDetails, storePlannedTime } from '../support/restaurantActions';
+import { storePlannedTime } from '../support/listActions';
+import { addNamedRestaurants } from '../support/namedRestaurants';
+import { getHoursRows, openEntryDetails } from '../support/restaurantActions';
 import { backend, device, runEvent, setScenario } from '../support/testApp';
 import {
   getButton,
@@ -107,13 +109,19 @@ describe('a custom entry', () => {
     expect(getField('Name')).toHaveDisplayValue('Tenoch');
   });
 
-  it('offers "Find this restaurant" without coordinates', async () => {
-    await openEntryDetails(createTestCustomEntry('Tenoch', { address: '5 Elm St' }));
+  it('shows the chosen restaurant after "Find this restaurant"', async () => {
+    await addNamedRestaurants(backend);
+    await openEntryDetails(createTestCustomEntry('tenoch'));
+    setScenario('normal');
 
-    expect(getButton('Find this restaurant')).toBeVisible();
+    await pressButton('Find this restaurant');
+    await pressButton(/^Tenoch, 48 Front St/);
+
+    expect(screen.getByText(/^48 Front St/)).toBeVisible();
+    expect(getButton('Directions')).toBeEnabled();
   });
 
-  it('shows its distance in place of that offer with coordinates', async () => {
+  it('shows its distance in place of that button with coordinates', async () => {
     const coordinates = { latitude: 34.1, longitude: -118.4 };
 
     await openEntryDetails(createTestCustomEntry('Tenoch', { coordinates }));

@@ -148,7 +148,7 @@ describe('on a list of 3 that takes turns', () => {
   it("begins a new round when the round's last entry is skipped", async () => {
     for (let pickCount = 1; pickCount < 3; pickCount++) {
       await pressButton('Close');
-      await spinWheel(/^(Spin|Go to|Show)/);
+      await spinWheel();
     }
 
     await spinWheel('Skip today and spin again');

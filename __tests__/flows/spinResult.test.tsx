@@ -2,11 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../src/utils/hours/duration';
 import { createTestCustomEntries } from '../support/fixtures';
-import {
-  queryHiddenElement,
-  spinRestaurants,
-  storePlannedTime,
-} from '../support/restaurantActions';
+import { storePlannedTime } from '../support/listActions';
+import { queryHiddenElement, spinRestaurants } from '../support/restaurantActions';
 import { advanceTime, device, renderApp, services, setScenario } from '../support/testApp';
 import {
   fillField,

@@ -39,14 +39,6 @@ export async function openEntryDetails(entry) {
   await pressElement(screen.getByTestId('entry-row'));
 }
 
-export function storePlannedTime(plannedTime) {
-  const _persist = { version: 2, rehydrated: true };
-  device.storedItems.set(
-    'persist:spins',
-    JSON.stringify({ spinRecords: [], plannedTime, _persist }),
-  );
-}
-
 /** Returns each row of the week's hours as its day and its times. */
 export function getHoursRows() {
   return screen.getAllByTestId('hours-row').map(row =>

@@ -1,13 +1,14 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DetailRows } from '../components/Restaurant/DetailRows';
-import { DetailsFooter } from '../components/Restaurant/DetailsFooter';
+import { DetailsActions } from '../components/Restaurant/DetailsActions';
 import { FeatureBadges } from '../components/Restaurant/FeatureBadges';
 import { RefreshNotice } from '../components/Restaurant/RefreshNotice';
 import { RestaurantBanner } from '../components/Restaurant/RestaurantBanner';
+import { RestaurantPage } from '../components/Restaurant/RestaurantPage';
 import { RestaurantSummary } from '../components/Restaurant/RestaurantSummary';
 import { RestaurantTiles } from '../components/Restaurant/RestaurantTiles';
 import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
@@ -55,27 +56,28 @@ export function RestaurantDetailsScreen({
   return (
     <Screen>
       <ScreenHeader title="Details" actions={headerActions} />
-      <ScrollView contentContainerStyle={styles.content}>
-        {refreshFailure && <RefreshNotice failure={refreshFailure} onRetry={retryRefresh} />}
-        <RestaurantBanner restaurant={restaurant} userFix={userFix} style={styles.banner} />
-        <View>
-          <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {restaurant.name}
-          </AppText>
-          <RestaurantSummary restaurant={restaurant} userFix={userFix} />
+      <RestaurantPage actions={<DetailsActions restaurant={restaurant} savedEntry={savedEntry} />}>
+        <View style={styles.content}>
+          {refreshFailure && <RefreshNotice failure={refreshFailure} onRetry={retryRefresh} />}
+          <RestaurantBanner restaurant={restaurant} userFix={userFix} style={styles.banner} />
+          <View>
+            <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {restaurant.name}
+            </AppText>
+            <RestaurantSummary restaurant={restaurant} userFix={userFix} />
+          </View>
+          <UnconfirmedHint restaurant={restaurant} />
+          <FeatureBadges restaurant={restaurant} />
+          <RestaurantTiles restaurant={restaurant} savedEntry={savedEntry} />
+          <DetailRows restaurant={restaurant} savedEntry={savedEntry} visitTime={visitTime} />
+          {restaurant.source === 'found' && <SourceAttribution isCentered />}
         </View>
-        <UnconfirmedHint restaurant={restaurant} />
-        <FeatureBadges restaurant={restaurant} />
-        <RestaurantTiles restaurant={restaurant} savedEntry={savedEntry} />
-        <DetailRows restaurant={restaurant} savedEntry={savedEntry} visitTime={visitTime} />
-        {restaurant.source === 'found' && <SourceAttribution isCentered />}
-      </ScrollView>
-      <DetailsFooter restaurant={restaurant} savedEntry={savedEntry} />
+      </RestaurantPage>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 10, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
+  content: { gap: 10, paddingHorizontal: SPACING.lg },
   banner: { borderRadius: RADII.card },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { RestaurantPage } from '../components/Restaurant/RestaurantPage';
 import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
 import { QuickSpinCaption } from '../components/SpinResult/QuickSpinCaption';
 import { SpinResultActions } from '../components/SpinResult/SpinResultActions';
@@ -8,12 +9,8 @@ import { SpinResultBar } from '../components/SpinResult/SpinResultBar';
 import { SpinResultCard } from '../components/SpinResult/SpinResultCard';
 import { SpinResultHeader } from '../components/SpinResult/SpinResultHeader';
 import { Screen } from '../components/UI/Screen';
-import { ScreenFooter } from '../components/UI/ScreenFooter';
 import { useLatestRestaurant } from '../hooks/restaurant/useLatestRestaurant';
-import { useBottomPadding } from '../hooks/useBottomPadding';
-import { useColors } from '../hooks/useColors';
 import { useCurrentTime } from '../hooks/useCurrentTime';
-import { useHasLargeText } from '../hooks/useHasLargeText';
 import { usePick } from '../hooks/wheel/usePick';
 import type { RouteParams, RouteProps } from '../navigation/routes';
 import { useAppSelector } from '../store/hooks';
@@ -26,10 +23,6 @@ export function SpinResultScreen({ route: { params } }: RouteProps<'SpinResult'>
 }
 
 function SpinResult({ entryId, pickKind }: RouteParams['SpinResult']): ReactElement {
-  const colors = useColors();
-  const paddingBottom = useBottomPadding();
-  // With large text, fixed buttons would leave no room for the card.
-  const areActionsFixed = !useHasLargeText();
   const now = useCurrentTime();
   const visitTime = useAppSelector(state => selectVisitTime(state, now));
   const pick = usePick(entryId, pickKind, now);
@@ -48,28 +41,23 @@ function SpinResult({ entryId, pickKind }: RouteParams['SpinResult']): ReactElem
   return (
     <Screen backgroundColor="secondary">
       <SpinResultBar restaurant={restaurant} visitTime={visitTime} />
-      <View style={[styles.page, { backgroundColor: colors.background }]}>
-        <ScrollView bounces={false}>
-          <SpinResultHeader
-            label={pick.label}
-            name={restaurant.name}
-            hasConfetti={pickKind === 'spin'}
-          >
-            {isTemporary && <QuickSpinCaption />}
-          </SpinResultHeader>
-          <View style={styles.body}>
-            <SpinResultCard restaurant={restaurant} savedEntry={savedEntry} visitTime={visitTime} />
-            {restaurant.source === 'found' && <SourceAttribution isCentered />}
-          </View>
-          {!areActionsFixed && <View style={[styles.body, { paddingBottom }]}>{actions}</View>}
-        </ScrollView>
-        {areActionsFixed && <ScreenFooter>{actions}</ScreenFooter>}
-      </View>
+      <RestaurantPage actions={actions} bounces={false}>
+        <SpinResultHeader
+          label={pick.label}
+          name={restaurant.name}
+          hasConfetti={pickKind === 'spin'}
+        >
+          {isTemporary && <QuickSpinCaption />}
+        </SpinResultHeader>
+        <View style={styles.body}>
+          <SpinResultCard restaurant={restaurant} savedEntry={savedEntry} visitTime={visitTime} />
+          {restaurant.source === 'found' && <SourceAttribution isCentered />}
+        </View>
+      </RestaurantPage>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
-  body: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
+  body: { paddingHorizontal: SPACING.lg },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSourceInfo } from '../../hooks/search/useSourceInfo';
 import { useLinking } from '../../hooks/useLinking';
+import { SPACING } from '../../theme';
 import { AppText } from '../UI/AppText';
 import { TouchTarget } from '../UI/TouchTarget';
 
@@ -31,7 +32,7 @@ export function SourceAttribution({
     </AppText>
   );
   if (attributionUrl === null) {
-    return text;
+    return <View style={isCentered && styles.centered}>{text}</View>;
   }
   return (
     <TouchTarget
@@ -47,6 +48,6 @@ export function SourceAttribution({
 
 const styles = StyleSheet.create({
   link: { alignSelf: 'flex-start', maxWidth: '100%' },
-  centered: { alignSelf: 'center' },
+  centered: { alignSelf: 'center', paddingVertical: SPACING.sm },
   linkText: { textDecorationLine: 'underline' },
 });

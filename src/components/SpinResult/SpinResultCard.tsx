@@ -4,7 +4,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useUserFix } from '../../hooks/restaurant/useUserFix';
 import { SPACING } from '../../theme';
@@ -21,6 +21,9 @@ import { RestaurantTiles } from '../Restaurant/RestaurantTiles';
 import { UnconfirmedHint } from '../Restaurant/UnconfirmedHint';
 import { Card } from '../UI/Card';
 
+/** In a shorter window, at the default text size, the banner pushes the open status out of view. */
+const MIN_WINDOW_HEIGHT_FOR_BANNER = 600;
+
 interface StatusLineProps {
   restaurant: RestaurantSnapshot;
   visitTime: VisitTime;
@@ -36,10 +39,12 @@ export function SpinResultCard({
   visitTime,
 }: SpinResultCardProps): ReactElement {
   const userFix = useUserFix(visitTime.now);
+  const { height, fontScale } = useWindowDimensions();
+  const hasBanner = height / fontScale >= MIN_WINDOW_HEIGHT_FOR_BANNER;
 
   return (
     <Card>
-      <RestaurantBanner restaurant={restaurant} userFix={userFix} />
+      {hasBanner && <RestaurantBanner restaurant={restaurant} userFix={userFix} />}
       <View style={styles.lines}>
         <RestaurantSummary restaurant={restaurant} userFix={userFix} />
         <StatusLine restaurant={restaurant} visitTime={visitTime} />

@@ -11,14 +11,13 @@ import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { Button } from '../UI/Button';
 import { ButtonRow } from '../UI/ButtonRow';
-import { ScreenFooter } from '../UI/ScreenFooter';
 
-interface DetailsFooterProps {
+interface DetailsActionsProps {
   restaurant: RestaurantSnapshot;
   savedEntry: WheelEntry | undefined;
 }
 
-export function DetailsFooter({ restaurant, savedEntry }: DetailsFooterProps): ReactElement {
+export function DetailsActions({ restaurant, savedEntry }: DetailsActionsProps): ReactElement {
   const dispatch = useAppDispatch();
   const lastSavedEntry = useLastDefined(savedEntry);
 
@@ -32,7 +31,7 @@ export function DetailsFooter({ restaurant, savedEntry }: DetailsFooterProps): R
   }
 
   return (
-    <ScreenFooter>
+    <>
       {savedEntry && <AddAddressButton entry={savedEntry} />}
       <ButtonRow>
         <DirectionsButton restaurant={restaurant} variant={savedEntry ? 'primary' : 'outline'} />
@@ -46,6 +45,6 @@ export function DetailsFooter({ restaurant, savedEntry }: DetailsFooterProps): R
           <Button label="Add to wheel" icon={Plus} onPress={addToWheel} />
         )}
       </ButtonRow>
-    </ScreenFooter>
+    </>
   );
 }
