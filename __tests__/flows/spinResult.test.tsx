@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../src/utils/hours/duration';
-import { createTestCustomEntries } from '../support/fixtures';
+import { createTestCustomEntries, createTestFoundEntry } from '../support/fixtures';
 import { storePlannedTime } from '../support/listActions';
-import { queryHiddenElement, spinRestaurants } from '../support/restaurantActions';
+import { openLastPick, queryHiddenElement } from '../support/restaurantActions';
 import { advanceTime, device, renderApp, services, setScenario } from '../support/testApp';
 import {
   fillField,
@@ -19,6 +19,10 @@ import {
 
 const IMAGE_URL = 'https://example.com/photo.jpg';
 
+async function openResult(fields) {
+  await openLastPick([createTestFoundEntry(fields), ...createTestCustomEntries(1)]);
+}
+
 it.each([
   '4.5 (210 reviews) · $ · Pizza · 0.3 mi from you · about 8 min walk',
   'Open until 11 PM',
@@ -26,7 +30,7 @@ it.each([
   'Vegetarian options',
   'An old listing — check before you go',
 ])('shows "%s" from the saved entry', async expectedText => {
-  await spinRestaurants({ features: ['vegetarianOptions'], isUnconfirmed: true });
+  await openResult({ features: ['vegetarianOptions'], isUnconfirmed: true });
 
   expect(screen.getByText(expectedText)).toBeVisible();
 });
@@ -35,7 +39,7 @@ describe('the distance', () => {
   it("is the search's without the location permission, which is not requested", async () => {
     device.permission = 'denied';
 
-    await spinRestaurants();
+    await openResult();
 
     expect(screen.getByText(/ 0\.5 mi from where you searched$/)).toBeVisible();
     expect(device.promptCount).toBe(0);
@@ -44,13 +48,13 @@ describe('the distance', () => {
   it('does not wait for a position', async () => {
     services.location.getCurrentPosition = () => new Promise(() => {});
 
-    await spinRestaurants();
+    await openResult();
 
     expect(screen.getByText(/ from where you searched$/)).toBeVisible();
   });
 
   it('is no longer from the user when the fix is over 10 minutes old', async () => {
-    await spinRestaurants();
+    await openResult();
 
     await advanceTime(11 * MINUTE_MS);
 
@@ -60,14 +64,14 @@ describe('the distance', () => {
 
 describe('the picture', () => {
   it('is the photo when there is one', async () => {
-    await spinRestaurants({ imageUrl: IMAGE_URL });
+    await openResult({ imageUrl: IMAGE_URL });
 
     expect(queryHiddenElement('photo')).not.toBeNull();
     expect(queryHiddenElement('map')).toBeNull();
   });
 
   it('is a map when the photo fails to load', async () => {
-    await spinRestaurants({ imageUrl: IMAGE_URL });
+    await openResult({ imageUrl: IMAGE_URL });
 
     fireEvent(queryHiddenElement('photo'), 'error');
 
@@ -77,7 +81,7 @@ describe('the picture', () => {
   it('is omitted in a build without a map', async () => {
     services.components.PinMap = null;
 
-    await spinRestaurants();
+    await openResult();
 
     expect(screen.getByText('1 Main St')).toBeVisible();
     expect(queryHiddenElement('map')).toBeNull();
@@ -89,7 +93,7 @@ it.each(['For Sat 9 AM', 'Closed then · opens 11 AM'])(
   async expectedText => {
     storePlannedTime('2027-01-09T09:00:00-08:00');
 
-    await spinRestaurants();
+    await openResult();
 
     expect(screen.getByText(expectedText)).toBeVisible();
   },
@@ -97,13 +101,13 @@ it.each(['For Sat 9 AM', 'Closed then · opens 11 AM'])(
 
 describe('without listed hours', () => {
   it('says so', async () => {
-    await spinRestaurants({ openIntervals: null });
+    await openResult({ openIntervals: null });
 
     expect(screen.getByText('Hours not listed')).toBeVisible();
   });
 
   it('leads with a call', async () => {
-    await spinRestaurants({ openIntervals: null });
+    await openResult({ openIntervals: null });
 
     await pressButton('Call to check hours');
 
@@ -113,14 +117,14 @@ describe('without listed hours', () => {
   it.each(['Directions', 'View details', 'Spin again', 'Remove from wheel and spin again'])(
     'keeps "%s"',
     async buttonName => {
-      await spinRestaurants({ openIntervals: null });
+      await openResult({ openIntervals: null });
 
       expect(getButton(buttonName)).toBeEnabled();
     },
   );
 
   it('offers no call without a phone number', async () => {
-    await spinRestaurants({ openIntervals: null, phone: null });
+    await openResult({ openIntervals: null, phone: null });
 
     expect(getButton('Directions')).toBeEnabled();
     expect(queryButton(/^Call/)).toBeNull();
@@ -175,18 +179,16 @@ it("shows the source's attribution", async () => {
 });
 
 it('shares the pick', async () => {
-  await spinRestaurants();
+  await openResult();
 
   await pressButton('Share');
 
-  expect(device.sharedTexts).toEqual([
-    expect.stringContaining(`The wheel says: ${getHeadingText()}\n`),
-  ]);
+  expect(device.sharedTexts).toEqual([expect.stringContaining('The wheel says: Slice House\n')]);
 });
 
 it('reports a missing maps app', async () => {
   device.canOpenUrls = false;
-  await spinRestaurants();
+  await openResult();
 
   await pressButton('Directions');
 

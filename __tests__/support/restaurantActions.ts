@@ -12,13 +12,6 @@ import {
 
 // The fake backend does not list a test entry, so these keep it from responding.
 
-/** Spins two restaurants that differ only in name. */
-export async function spinRestaurants(fields = {}) {
-  device.setOffline(true);
-  await renderAppWithEntries(['A', 'B'].map(name => createTestFoundEntry({ name, ...fields })));
-  await spinWheel();
-}
-
 /** Opens Result for the first of `entries`, which has just been picked. */
 export async function openLastPick(entries) {
   const lastPick = {
