@@ -15,6 +15,7 @@ JOIN records USING (provider_id);
 CREATE INDEX ON members (restaurant_id, rank);
 ANALYZE members (restaurant_id);
 
+-- Each array_remove(...)[1] is the first value that is not null. Lists are united in their order.
 UPDATE records AS restaurant
 SET
   (address, phone, website_url, menu_url, brand, has_hours_tag, is_unconfirmed) = (

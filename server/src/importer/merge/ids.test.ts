@@ -41,6 +41,17 @@ describe('a provider id', () => {
       'osm-node-2',
       [[createOsmRecord(2)], [CURRENT_RECORD, createOsmRecord(2, { name: '' })]],
     ],
+    [
+      'OpenStreetMap gained an addition under another name',
+      'overture-a',
+      [
+        [createOvertureRecord({ phones: [PHONE] })],
+        [
+          createOsmRecord(1, { name: 'Delfina', phone: PHONE }),
+          createOvertureRecord({ phones: [PHONE] }),
+        ],
+      ],
+    ],
   ])('still resolves after %s', async (_title, providerId, imports) => {
     for (const records of imports) {
       await fixture.importRecords(records);

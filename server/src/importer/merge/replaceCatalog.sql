@@ -2,14 +2,19 @@
 CREATE TEMPORARY TABLE redirects ON COMMIT DROP AS
 TABLE merges
 UNION ALL (
-  -- A previous restaurant that now has another id, such as a node that was redrawn as an outline.
+  -- A previous restaurant that now has another id: a node that was redrawn as an outline, or an
+  -- addition that OpenStreetMap has gained under another name.
   SELECT DISTINCT ON (pairs.provider_id) pairs.provider_id, coalesce(merges.provider_id, target_id)
   FROM pairs
+  JOIN restaurants USING (provider_id)
+  LEFT JOIN records AS record USING (provider_id)
   JOIN records AS target ON target.provider_id = target_id
   LEFT JOIN merges ON absorbed_id = target_id
-  WHERE pairs.dataset = 'previous'
-    AND is_match
-    AND (target.omission_reason IS NULL OR absorbed_id IS NOT NULL)
+  WHERE (target.omission_reason IS NULL OR absorbed_id IS NOT NULL)
+    AND (
+      pairs.dataset = 'previous' AND is_match
+      OR record.omission_reason = 'possibleDuplicate' AND agreement_count > 0
+    )
   ORDER BY pairs.provider_id, agreement_count DESC, distance_meters
 );
 
@@ -39,4 +44,6 @@ DELETE FROM absorbed_ids USING restaurants WHERE absorbed_id = restaurants.provi
 DELETE FROM catalog_datasets;
 
 INSERT INTO catalog_datasets
-SELECT dataset FROM records WHERE omission_reason IS NULL UNION SELECT dataset FROM members;
+SELECT dataset FROM records JOIN restaurants USING (provider_id)
+UNION
+SELECT dataset FROM members JOIN restaurants ON restaurants.provider_id = restaurant_id;

@@ -4,7 +4,7 @@ CREATE TEMPORARY TABLE merges ON COMMIT DROP AS
 WITH RECURSIVE ranks AS MATERIALIZED (
   SELECT provider_id, dataset, omission_reason, row_number() OVER (
     ORDER BY
-      omission_reason IS NOT NULL, dataset <> 'osm', (address ~ '^\d') IS NOT TRUE,
+      omission_reason IS NOT NULL, dataset <> 'osm', (address ~ '^\d') IS NOT TRUE, phone IS NULL,
       last_checked_at DESC NULLS LAST, open_minutes IS NULL, provider_id
   ) AS rank
   FROM records
@@ -18,6 +18,7 @@ links AS (
   WHERE is_match
     AND target.rank < record.rank
     AND target.omission_reason IS NULL
+    -- A closed or restricted record supplies no fields.
     AND coalesce(record.omission_reason IN ('notRestaurant', 'untrusted', 'noStreetAddress'), true)
   ORDER BY pairs.provider_id, target.dataset <> 'osm', agreement_count DESC, distance_meters, target.rank
 ),
@@ -43,8 +44,5 @@ WHERE records.provider_id = pairs.provider_id
   AND records.dataset = 'overture'
   AND records.omission_reason IS NULL
   AND target.dataset = 'osm'
-  AND target.omission_reason IS DISTINCT FROM 'notRestaurant';
-
-DELETE FROM merges
-USING records
-WHERE records.provider_id = merges.provider_id AND omission_reason = 'possibleDuplicate';
+  AND target.omission_reason IS DISTINCT FROM 'notRestaurant'
+  AND NOT EXISTS (SELECT FROM merges WHERE absorbed_id = records.provider_id);
