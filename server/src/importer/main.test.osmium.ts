@@ -32,7 +32,11 @@ const EXTRACT = [
   'r1 Ttype=multipolygon,amenity=restaurant,name=Relation Mw3@outer',
 ];
 const EXTRACT_IDS = ['osm-node-5', 'osm-relation-1', 'osm-way-1', 'osm-way-2'];
-const HISTORY = ['n1 v1 x-71 y42 Tamenity=cafe,name=Deleted', 'n1 v2 dD'];
+const HISTORY = [
+  'n1 v1 x-71 y42 Tamenity=cafe,name=Old',
+  'n1 v2 x-71 y42 Tamenity=cafe,name=New',
+  'n1 v3 dD',
+];
 
 let fixture;
 let environment;

@@ -25,6 +25,10 @@ const FILTER_EXPRESSIONS = [
   'a/aeroway=terminal',
 ];
 
+async function readFileInfo(args: string[]): Promise<FileInfo> {
+  return JSON.parse(await runOsmium(['fileinfo', '--json', ...args]));
+}
+
 /**
  * Writes the places and terminals of a PBF file to a sorted file in `outputDirectory`. The nodes
  * and ways that they refer to are included without their tags.
@@ -36,7 +40,7 @@ export async function filterOsmFile(
   // osmium would read a relative path that starts with `-` as an option, and with `http:` as a URL.
   const input = ['--input-format=pbf', path.resolve(inputPath)];
 
-  const { header }: FileInfo = JSON.parse(await runOsmium(['fileinfo', ...input, '--json']));
+  const { header } = await readFileInfo(input);
   if (header.with_history) {
     throw new Error(HISTORY_MESSAGE);
   }
@@ -45,13 +49,10 @@ export async function filterOsmFile(
   const output = ['--overwrite', `--output-format=pbf,locations_on_ways=${hasLocationsOnWays}`];
   const filteredPath = path.join(outputDirectory, 'filtered.osm.pbf');
   const filter = [...FILTER_EXPRESSIONS, '--remove-tags'];
+  await runOsmium(['tags-filter', ...input, ...filter, ...output, `--output=${filteredPath}`]);
 
-  // A header need not say that its file is unsorted or has a history, so the data is scanned too.
-  const [extendedInfo] = await Promise.all([
-    runOsmium(['fileinfo', ...input, '--json', '--extended', '--no-crc']),
-    runOsmium(['tags-filter', ...input, ...filter, ...output, `--output=${filteredPath}`]),
-  ]);
-  const { data }: FileInfo = JSON.parse(extendedInfo);
+  // A header need not say that its file is unsorted or has a history.
+  const { data } = await readFileInfo([filteredPath, '--extended', '--no-crc']);
   if (data.multiple_versions) {
     throw new Error(HISTORY_MESSAGE);
   }
