@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import axios from 'axios';
 import { Profiler } from 'react';
 
 import { App } from '../../App';
@@ -31,8 +32,8 @@ import {
 /** Returns entries that the backend lists, with hours that were fetched `ageDays` ago. */
 async function fetchEntries(count, ageDays) {
   const url = `${backend.url}/candidates?mode=zip&zip=90210&radiusMeters=40000`;
-  const { results } = await (await fetch(url)).json();
-  return results
+  const { data } = await axios.get(url);
+  return data.results
     .slice(0, count)
     .map(result => createTestFoundEntry({ ...result, fetchedAt: getTimestampDaysAgo(ageDays) }));
 }

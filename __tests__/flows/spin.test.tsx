@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createTestCustomEntries } from '../support/fixtures';
-import { advanceTime, device, runEvent, services } from '../support/testApp';
+import { advanceTime, device, runEvent, services, waitForIdle } from '../support/testApp';
 import {
   finishSpin,
   getButton,
@@ -81,15 +83,45 @@ it('ends once when no frame is drawn for a minute, as in the background', async 
   expect(getStoredState('spins').spinRecords).toHaveLength(1);
 });
 
-it('ignores a flick that ends after the result has opened', async () => {
-  await renderAppWithEntries(createTestCustomEntries(3));
-  const wheel = screen.getByRole('img');
-  await spinWheel();
+describe('a flick of the wheel', () => {
+  async function flickWheel() {
+    const events = [{ state: State.END, velocityX: 0, velocityY: -900 }];
+    await runEvent(() => fireGestureHandler(getByGestureTestId('wheel-flick'), events));
+    await finishSpin();
+  }
 
-  fireEvent(wheel, 'spinGesture');
-  await finishSpin();
+  async function layOutScreen({ viewportHeight, contentHeight }) {
+    const wheel = screen.getByRole('img');
+    fireEvent(wheel, 'layout', { nativeEvent: { layout: { height: viewportHeight } } });
+    fireEvent(wheel, 'contentSizeChange', 320, contentHeight);
+    await waitForIdle();
+  }
 
-  expect(getStoredState('spins').spinRecords).toHaveLength(1);
+  beforeEach(() => renderAppWithEntries(createTestCustomEntries(3)));
+
+  it('starts a spin when the screen fits', async () => {
+    await layOutScreen({ viewportHeight: 500, contentHeight: 500 });
+
+    await flickWheel();
+
+    expect(screen.getByText('The wheel says')).toBeVisible();
+  });
+
+  it('starts no spin when the screen can scroll', async () => {
+    await layOutScreen({ viewportHeight: 500, contentHeight: 900 });
+
+    await flickWheel();
+
+    expect(screen.queryByText('The wheel says')).toBeNull();
+  });
+
+  it('is ignored when it ends after the result has opened', async () => {
+    await spinWheel();
+
+    await flickWheel();
+
+    expect(getStoredState('spins').spinRecords).toHaveLength(1);
+  });
 });
 
 it('announces the result to a screen reader', async () => {

@@ -44,13 +44,12 @@ export function LastPickLink({
 }
 
 const styles = StyleSheet.create({
-  // The target is taller than its text, so it stands in for the spacing around it.
+  // The target is taller than its text, so it stands in for the spacing below it.
   link: {
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
     maxWidth: '100%',
-    marginTop: -SPACING.xs,
     marginBottom: -SPACING.md,
   },
   label: { flexShrink: 1 },

@@ -57,6 +57,7 @@ export function Wheel({
     .onStart(() => onSpinGesture());
   // On a screen that scrolls, a drag over the wheel scrolls it.
   const flick = Gesture.Pan()
+    .withTestId('wheel-flick')
     .enabled(!canScroll)
     .runOnJS(true)
     .onEnd(({ velocityX, velocityY }, isCompleted) => {

@@ -6,7 +6,7 @@ import { useBottomPadding } from '../useBottomPadding';
 import { useIsWindowShort } from '../useIsWindowShort';
 
 /** Points for the rest of the Wheel screen: the header, a notice, the last pick and the buttons. */
-const RESERVED_HEIGHTS = { regular: 376, short: 356 };
+const RESERVED_HEIGHTS = { regular: 380, short: 360 };
 /** The screen scrolls when less than this is left. */
 const MIN_DIAMETER = 208;
 
