@@ -13,6 +13,21 @@ test('the second click of a double click does not close the dialog that the firs
   await expect(app.getButton('Cancel')).toBeVisible();
 });
 
+test('the second click of a double click does not spin the wheel under a sheet', async ({
+  app,
+}) => {
+  await app.openAppWithNames(['Deli', 'Diner']);
+  await app.pressButton(/^My list ·/);
+  await app.finishAnimations();
+  await app.pauseClock();
+
+  // The delay lets the backdrop fade out, which takes real time.
+  await app.getButton('Close').dblclick({ position: { x: 195, y: 260 }, delay: 300 });
+  await app.finishAnimations();
+
+  await expect(app.getButton('Spin')).toBeEnabled();
+});
+
 test('the end of a toast moves neither the wheel nor Spin', async ({ app, page }) => {
   const elements = [page.getByRole('img', { name: /wheel/i }), app.getButton('Spin')];
   const getBoxes = () => Promise.all(elements.map(element => element.boundingBox()));

@@ -17,6 +17,7 @@ testScreenStates({
   'toast-on-wheel': app => showToast(app, 'Back'),
   'toast-on-sheet': app => showToast(app, 'Back', /^My list ·/),
   'toast-on-dialog': app => showToast(app, 'Back', /^My list ·/, 'New list'),
+  'toast-on-search': app => showToast(app, 'Find restaurants'),
   'toast-on-form': app => showToast(app, 'Add my own'),
   'toasts-on-settings': app => showToast(app, 'Back', 'Settings', 'Clear search cache'),
 });

@@ -11,6 +11,7 @@ import type { FakeBackend } from '../../dev/fakeBackend';
 export const START_TIME = new Date('2027-01-08T21:40:00-08:00');
 
 const TAP_INTERVAL_MS = 400;
+const FRAME_MS = 17;
 
 export class AppDriver {
   /** Preview options that apply to every `openApp`. */
@@ -116,18 +117,24 @@ export class AppDriver {
 
   /** Starts a spin with the clock stopped, so that `clock.runFor` selects the frame. */
   async startPausedSpin() {
-    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 30_000);
+    await this.pauseClock();
     await this.pressButton('Spin');
   }
 
+  /** Takes five frames of the page's clock, so its velocity does not depend on the machine. */
   async dragElement(element: Locator, distanceX: number, distanceY: number) {
     const box = await element.boundingBox();
     const startX = box.x + box.width / 2;
     const startY = box.y + box.height / 2;
+    await this.pauseClock();
     await this.page.mouse.move(startX, startY);
     await this.page.mouse.down();
-    await this.page.mouse.move(startX + distanceX, startY + distanceY, { steps: 5 });
+    for (const fraction of [0.2, 0.4, 0.6, 0.8, 1]) {
+      await this.page.clock.runFor(FRAME_MS);
+      await this.page.mouse.move(startX + fraction * distanceX, startY + fraction * distanceY);
+    }
     await this.page.mouse.up();
+    await this.page.clock.resume();
   }
 
   /** From here on, time passes only through `page.clock` and between taps. */

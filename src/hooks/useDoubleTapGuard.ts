@@ -6,22 +6,25 @@ const DOUBLE_TAP_INTERVAL_MS = 350;
 /** In points; less than the distance between the centers of two adjacent controls. */
 const DOUBLE_TAP_DISTANCE = 32;
 
-interface Tap {
-  /** Identifies the control and the meaning that it had. */
-  targetKey: string;
-  /** The time of the touch itself, which a busy JavaScript thread does not delay. */
-  timeMs: number;
+interface Point {
   x: number;
   y: number;
 }
 
-let lastAcceptedTap: Tap | null = null;
+interface Tap extends Point {
+  /** Identifies the control and the meaning that it had. */
+  targetKey: string;
+  /** The time of the touch itself, which a busy JavaScript thread does not delay. */
+  eventTimeMs: number;
+  epochTimeMs: number;
+}
 
-function isMisdirected(tap: Tap, previousTap: Tap): boolean {
+let lastTap: Tap = { targetKey: '', eventTimeMs: -Infinity, epochTimeMs: -Infinity, x: 0, y: 0 };
+
+function repeatsLastTap({ x, y }: Point, elapsedMs: number): boolean {
   return (
-    tap.targetKey !== previousTap.targetKey &&
-    tap.timeMs - previousTap.timeMs < DOUBLE_TAP_INTERVAL_MS &&
-    Math.hypot(tap.x - previousTap.x, tap.y - previousTap.y) < DOUBLE_TAP_DISTANCE
+    Math.abs(elapsedMs) < DOUBLE_TAP_INTERVAL_MS &&
+    Math.hypot(x - lastTap.x, y - lastTap.y) < DOUBLE_TAP_DISTANCE
   );
 }
 
@@ -38,11 +41,16 @@ export function useDoubleTapGuard(meaning: string): (event?: GestureResponderEve
       return true;
     }
     const { pageX: x, pageY: y } = event.nativeEvent;
-    const tap = { targetKey, timeMs: event.timeStamp, x, y };
-    if (lastAcceptedTap && isMisdirected(tap, lastAcceptedTap)) {
+    const elapsedMs = event.timeStamp - lastTap.eventTimeMs;
+    if (targetKey !== lastTap.targetKey && repeatsLastTap({ x, y }, elapsedMs)) {
       return false;
     }
-    lastAcceptedTap = tap;
+    lastTap = { targetKey, eventTimeMs: event.timeStamp, epochTimeMs: Date.now(), x, y };
     return true;
   };
+}
+
+/** The same guard for a tap gesture, whose event has no time. `point` is in window coordinates. */
+export function isGestureTapAccepted(point: Point): boolean {
+  return !repeatsLastTap(point, Date.now() - lastTap.epochTimeMs);
 }

@@ -6,9 +6,9 @@ import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { TouchTarget } from './TouchTarget';
 import { useColors } from '../../hooks/useColors';
-import { type ColorToken, MIN_TOUCH_TARGET, RADII, SPACING, type TextVariant } from '../../theme';
+import { type ColorToken, RADII, SPACING, type TextVariant } from '../../theme';
 
-type ButtonVariant = 'primary' | 'outline' | 'accent' | 'secondary' | 'text' | 'quiet';
+type ButtonVariant = 'primary' | 'outline' | 'accent' | 'text' | 'quiet';
 
 interface ButtonProps {
   label: string;
@@ -31,7 +31,6 @@ const LABEL_STYLES: Record<ButtonVariant, { color: ColorToken; textVariant: Text
   primary: { color: 'onPrimary', textVariant: 'bodyStrong' },
   outline: { color: 'linkText', textVariant: 'bodyStrong' },
   accent: { color: 'onAccent', textVariant: 'bodyStrong' },
-  secondary: { color: 'onSecondary', textVariant: 'bodyMedium' },
   quiet: { color: 'mutedText', textVariant: 'captionMedium' },
   text: { color: 'linkText', textVariant: 'bodyMedium' },
 };
@@ -63,7 +62,6 @@ export function Button({
         variant === 'outline' && [styles.outline, { borderColor: colors.linkText }],
         variant === 'accent' && { backgroundColor: colors.accent },
         variant === 'primary' && { backgroundColor: colors.primary },
-        variant === 'secondary' && [styles.pill, { backgroundColor: colors.selectedChip }],
         isGrayed && [styles.opaque, { backgroundColor: colors.border }],
         isLarge && styles.large,
         style,
@@ -107,7 +105,6 @@ const styles = StyleSheet.create({
   boxed: { minHeight: 48, padding: SPACING.sm, borderRadius: RADII.control, overflow: 'hidden' },
   large: { minHeight: 56 },
   outline: { borderWidth: 1 },
-  pill: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: SPACING.lg, borderRadius: RADII.pill },
   opaque: { opacity: 1 },
   label: { flexShrink: 1 },
   gradient: { position: 'absolute', inset: 0, pointerEvents: 'none' },

@@ -10,6 +10,7 @@ import { WheelFace } from './WheelFace';
 import { CanScrollContext } from './WheelLayout';
 import { WheelPointer } from './WheelPointer';
 import { useColors } from '../../hooks/useColors';
+import { isGestureTapAccepted } from '../../hooks/useDoubleTapGuard';
 import type { WheelMotion } from '../../hooks/wheel/useWheelAnimation';
 import { useWheelSize } from '../../hooks/wheel/useWheelSize';
 import { RADII, SPACING } from '../../theme';
@@ -54,7 +55,11 @@ export function Wheel({
   const tap = Gesture.Tap()
     .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
-    .onStart(() => onSpinGesture());
+    .onStart(({ absoluteX, absoluteY }) => {
+      if (isGestureTapAccepted({ x: absoluteX, y: absoluteY })) {
+        onSpinGesture();
+      }
+    });
   // On a screen that scrolls, a drag over the wheel scrolls it.
   const flick = Gesture.Pan()
     .withTestId('wheel-flick')
