@@ -1,14 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { createTestFoundEntry, createTestList, serializeLists } from './fixtures';
+import { createTestList, serializeLists } from './fixtures';
 import { device, renderApp, setScenario } from './testApp';
-import {
-  openList,
-  pressButton,
-  pressElement,
-  renderAppWithEntries,
-  spinWheel,
-} from './userActions';
+import { openList, pressButton, pressElement } from './userActions';
 
 // The fake backend does not list a test entry, so these keep it from responding.
 
