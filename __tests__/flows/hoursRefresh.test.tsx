@@ -152,7 +152,7 @@ it('offers Refresh after the automatic request has failed', async () => {
 
 it('spins without waiting for the request', async () => {
   const entries = await fetchEntries(3, 9);
-  setScenario('timeout');
+  delayNextResponse();
   await renderAppWithEntries(entries);
 
   await spinWheel();

@@ -8,6 +8,7 @@ import { Button } from '../components/UI/Button';
 import { Screen } from '../components/UI/Screen';
 import { ScreenFooter } from '../components/UI/ScreenFooter';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useLinking } from '../hooks/useLinking';
 import type { RouteProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -20,6 +21,7 @@ export function EntryListScreen({ navigation }: RouteProps<'EntryList'>): ReactE
   const dispatch = useAppDispatch();
   const list = useAppSelector(selectActiveList);
   const { shareText } = useLinking();
+  const hasLargeText = useHasLargeText();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
 
   function clearEntries(): void {
@@ -40,18 +42,23 @@ export function EntryListScreen({ navigation }: RouteProps<'EntryList'>): ReactE
     />
   );
 
+  // With large text these scroll with the list, since a fixed footer would leave it no room.
+  const addButtons = (
+    <>
+      <AddEntryButtons customEntryVariant="primary" />
+      <Button
+        label="Add several"
+        variant="text"
+        onPress={() => navigation.navigate('PasteEntries')}
+      />
+    </>
+  );
+
   return (
     <Screen overlay={overlay}>
       <ScreenHeader title={list.name} actions={list.entries.length > 0 ? headerActions : []} />
-      <EntryListContent />
-      <ScreenFooter>
-        <AddEntryButtons customEntryVariant="primary" />
-        <Button
-          label="Add several"
-          variant="text"
-          onPress={() => navigation.navigate('PasteEntries')}
-        />
-      </ScreenFooter>
+      <EntryListContent>{hasLargeText && addButtons}</EntryListContent>
+      {!hasLargeText && <ScreenFooter>{addButtons}</ScreenFooter>}
     </Screen>
   );
 }

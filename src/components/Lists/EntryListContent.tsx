@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { EntryListToolbar } from './EntryListToolbar';
@@ -9,6 +9,7 @@ import { FindHoursButton } from './FindHoursButton';
 import { RestoreButton } from './RestoreButton';
 import { useNewEntries } from '../../hooks/lists/useNewEntries';
 import { useUserFix } from '../../hooks/restaurant/useUserFix';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useWheelContent } from '../../hooks/wheel/useWheelContent';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -23,9 +24,15 @@ import { getSegmentColors } from '../../utils/wheel/segmentColors';
 import { SourceAttribution } from '../Restaurant/SourceAttribution';
 import { StatusMessage } from '../UI/StatusMessage';
 
+interface EntryListContentProps {
+  /** Follows the entries. */
+  children: ReactNode;
+}
+
 /** The scrolling part of My list. */
-export function EntryListContent(): ReactElement {
+export function EntryListContent({ children }: EntryListContentProps): ReactElement {
   const dispatch = useAppDispatch();
+  const paddingBottom = useBottomPadding();
   const { list, eligibility, visitTime } = useWheelContent();
   const { entryStates, eligibleStates, skippedStates } = eligibility;
   const removals = useAppSelector(selectEntryRemovals);
@@ -81,11 +88,13 @@ export function EntryListContent(): ReactElement {
         <RestoreButton removals={removals} />
         {list.entries.some(isFoundEntry) && <SourceAttribution />}
       </View>
+      {children && <View style={[styles.buttons, { paddingBottom }]}>{children}</View>}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  buttons: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   footer: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

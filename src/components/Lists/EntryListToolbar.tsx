@@ -73,7 +73,13 @@ export function EntryListToolbar({
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: SPACING.lg },
   notice: { marginTop: SPACING.sm },
-  // The height is constant, so no row moves under the finger when "Bring back" appears.
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_TARGET },
-  summary: { flex: 1 },
+  // As tall as the button, so no row moves under the finger when "Bring back" appears.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    minHeight: MIN_TOUCH_TARGET,
+  },
+  summary: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -58,7 +58,7 @@ export function ListsSheet({
             >
               <Icon
                 icon={isActive ? CircleCheck : Circle}
-                color={isActive ? 'linkText' : 'mutedText'}
+                color={isActive ? 'badge' : 'mutedText'}
                 size="large"
               />
               <View style={styles.text}>

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Text as SvgText } from 'react-native-svg';
@@ -24,6 +24,11 @@ interface SegmentLabelProps {
   rotationAngle: SharedValue<number>;
 }
 
+interface CounterRotationProps {
+  rotationAngle: SharedValue<number>;
+  children: ReactNode;
+}
+
 interface LinesProps {
   lines: string[];
   color: string;
@@ -47,9 +52,6 @@ export function SegmentLabel({
   const Lines = isRightToLeft ? NativeLines : SvgLines;
   const { x, y } = getPointAtAngle(centerAngle, centerRadius);
   const translation = [{ translateX: x }, { translateY: y }];
-  const counterRotationStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${-rotationAngle.get()}deg` }],
-  }));
 
   const content = (
     <>
@@ -64,9 +66,7 @@ export function SegmentLabel({
   if (isUpright) {
     return (
       <View style={[styles.label, { transform: translation }]}>
-        <Animated.View testID="wheel-label" style={[styles.upright, counterRotationStyle]}>
-          {content}
-        </Animated.View>
+        <CounterRotation rotationAngle={rotationAngle}>{content}</CounterRotation>
       </View>
     );
   }
@@ -76,6 +76,17 @@ export function SegmentLabel({
     <View testID="wheel-label" style={[styles.label, styles.radial, { width, transform }]}>
       {content}
     </View>
+  );
+}
+
+function CounterRotation({ rotationAngle, children }: CounterRotationProps): ReactElement {
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-rotationAngle.get()}deg` }],
+  }));
+  return (
+    <Animated.View testID="wheel-label" style={[styles.upright, rotationStyle]}>
+      {children}
+    </Animated.View>
   );
 }
 
