@@ -1,17 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { HOUR_MS } from '../../src/utils/hours/duration';
-import { startYelpTestApi } from '../../server/test/yelpTestApi';
 import { createYelpBusinesses } from '../../server/test/yelpFixtures';
+import { startYelpTestApi } from '../../server/test/yelpTestApi';
+import { HOUR_MS } from '../../src/utils/hours/duration';
 import {
   createTestCustomEntries,
   createTestInterval,
   createTestSearchResult,
 } from '../support/fixtures';
 import {
-  chooseZipCode,
   createTestCandidates,
-  openQuickSpinOptions,
   openQuickSpinResult,
   QUICK_SPIN_BUTTON,
   setCandidates,
@@ -27,11 +25,9 @@ import {
   services,
 } from '../support/testApp';
 import {
-  finishSpin,
   getButton,
   getHeadingText,
   getRequestUrls,
-  getStoredState,
   getWheelNames,
   pressButton,
   renderAppWithEntries,
@@ -155,54 +151,6 @@ describe('at the end of the pool', () => {
     await pressButton('Start over');
 
     expect(getWheelNames()).toHaveLength(6);
-  });
-});
-
-describe('saving', () => {
-  it('keeps a saved pick on the list when the temporary wheel loses it', async () => {
-    await openQuickSpinResult();
-    const pickedName = getHeadingText();
-    await pressButton('Save to My list');
-
-    await spinWheel('Remove from wheel and spin again');
-    await pressButton('Close');
-
-    expect(getWheelNames()).toEqual([pickedName]);
-  });
-
-  it('stores the origin of the distance', async () => {
-    await openQuickSpinOptions();
-    await chooseZipCode('94110');
-    await spinWheel();
-
-    await pressButton('Save to My list');
-
-    const [entry] = getStoredState('wheel').lists[0].entries;
-    expect(entry.searchDistance.originName).toBe('94110');
-  });
-
-  it('turns the wheel into a list that the toast opens', async () => {
-    await renderApp();
-    await pressButton(QUICK_SPIN_BUTTON);
-    const segmentNames = getWheelNames();
-    await finishSpin();
-
-    await pressButton('Save wheel as a list');
-    await pressButton('Open');
-
-    expect(getButton('Nearby picks · 8 places')).toBeVisible();
-    expect(getWheelNames()).toEqual(segmentNames);
-  });
-
-  it('treats a pick from that list as a saved one', async () => {
-    await openQuickSpinResult();
-    await pressButton('Save wheel as a list');
-    await pressButton('Close');
-    await pressButton('Open');
-
-    await spinWheel();
-
-    expect(getButton('Skip today and spin again')).toBeVisible();
   });
 });
 

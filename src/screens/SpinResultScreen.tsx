@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RestaurantPage } from '../components/Restaurant/RestaurantPage';
 import { SourceAttribution } from '../components/Restaurant/SourceAttribution';
 import { QuickSpinCaption } from '../components/SpinResult/QuickSpinCaption';
+import { SaveWheelButton } from '../components/SpinResult/SaveWheelButton';
 import { SpinResultActions } from '../components/SpinResult/SpinResultActions';
 import { SpinResultBar } from '../components/SpinResult/SpinResultBar';
 import { SpinResultCard } from '../components/SpinResult/SpinResultCard';
@@ -52,6 +53,7 @@ function SpinResult({ entryId, pickKind }: RouteParams['SpinResult']): ReactElem
         <View style={styles.body}>
           <SpinResultCard restaurant={restaurant} savedEntry={savedEntry} visitTime={visitTime} />
           {restaurant.source === 'found' && <SourceAttribution isCentered />}
+          {isTemporary && pick.canReject && <SaveWheelButton />}
         </View>
       </RestaurantPage>
     </Screen>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../hooks/useColors';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectQuickSpinOptionsLabel } from '../../store/selectors/quickSpinLabels';
 import {
@@ -46,6 +47,7 @@ export function QuickSpinButton({
   const title = formatTitle(useAppSelector(selectQuickSpinArea), visitTime);
   const optionsLabel = useAppSelector(selectQuickSpinOptionsLabel);
   const isSearching = useAppSelector(selectIsSearchingCandidates);
+  const quietTitleVariant = useIsWindowShort() ? 'captionStrong' : 'bodyMedium';
   const color = isPrimary ? 'onAccent' : 'linkText';
 
   return (
@@ -64,7 +66,7 @@ export function QuickSpinButton({
           <Icon icon={Sparkles} color={color} />
         )}
         <View style={styles.text}>
-          <AppText variant={isPrimary ? 'bodyStrong' : 'bodyMedium'} color={color}>
+          <AppText variant={isPrimary ? 'bodyStrong' : quietTitleVariant} color={color}>
             {title}
           </AppText>
           <AppText variant="caption" color={isPrimary ? color : 'mutedText'}>

@@ -24,11 +24,7 @@ export function PlannedTimeSheet({ visitTime, onClose }: PlannedTimeSheetProps):
   }
 
   return (
-    <Sheet
-      title="When are you going?"
-      headerAction={{ label: 'Cancel', onPress: onClose }}
-      onClose={onClose}
-    >
+    <Sheet title="When" headerAction={{ label: 'Cancel', onPress: onClose }} onClose={onClose}>
       <View style={styles.sections}>
         <PlannedTimeChips visitTime={visitTime} onSelect={choosePlannedTime} />
         <Section title="Another time">

@@ -1,7 +1,8 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { ActionRow } from './ActionRow';
-import { SaveWheelButton } from './SaveWheelButton';
 import type { ShownPick } from '../../hooks/wheel/usePick';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveList } from '../../store/slices/listsSlice';
@@ -26,13 +27,13 @@ export function QuickSpinActions({ pick, restaurant }: QuickSpinActionsProps): R
     <ActionRow>
       <Button
         label={`${isSaved ? 'Saved' : 'Save'} to ${shortenName(activeList.name)}`}
+        icon={isSaved ? Check : Plus}
         variant="quiet"
         isDisabled={isSaved}
         onPress={() => dispatch(addRestaurant(restaurant))}
       />
-      {pick.canReject && <SaveWheelButton />}
       <Button
-        label={pick.canReject ? 'Remove from wheel and spin again' : 'Find more places'}
+        label={pick.canReject ? 'Remove from wheel\nand spin again' : 'Find more places'}
         variant="quiet"
         onPress={() => pick.spinAgain()}
       />

@@ -1,3 +1,5 @@
+import ListCheck from 'lucide-react-native/icons/list-check';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactElement, useState } from 'react';
 
 import { useAppNavigation } from '../../navigation/routes';
@@ -32,7 +34,8 @@ export function SaveWheelButton(): ReactElement {
   return (
     <Button
       label={isSaved ? 'Wheel saved' : 'Save wheel as a list'}
-      variant="quiet"
+      icon={isSaved ? ListCheck : ListPlus}
+      variant="text"
       isDisabled={isSaved}
       onPress={saveWheel}
     />

@@ -10,11 +10,11 @@ import {
 } from './version1Migrations';
 import { quickSpinOptionsSchema } from '../../utils/wheel/quickSpin';
 import { listsSlice, listsStateSchema } from '../slices/listsSlice';
+import { quickSpinSlice } from '../slices/quickSpinSlice';
 import { searchCacheSlice, searchCacheStateSchema } from '../slices/searchCacheSlice';
 import { searchSlice, searchStateSchema } from '../slices/searchSlice';
 import { settingsSlice, settingsStateSchema } from '../slices/settingsSlice';
 import { spinsSlice, storedSpinsSchema } from '../slices/spinsSlice';
-import { quickSpinSlice } from '../slices/quickSpinSlice';
 
 /** A change to any schema below needs a higher version, and a migration to it. */
 export const STORAGE_VERSION = 2;
