@@ -70,6 +70,7 @@ export function EntryRow({
   const colors = useColors();
   const navigation = useAppNavigation();
   const hasLargeText = useHasLargeText();
+  const maxLineCount = hasLargeText ? 3 : 2;
   const dispatch = useAppDispatch();
   const statusLine = getStatusLine(entryState, visitTime);
   const summary =
@@ -114,11 +115,15 @@ export function EntryRow({
           />
           <View style={[styles.content, !hasLargeText && styles.contentRow]}>
             <View style={styles.text}>
-              <AppText variant="subheading" color={skip ? 'mutedText' : 'text'} numberOfLines={2}>
+              <AppText
+                variant="subheading"
+                color={skip ? 'mutedText' : 'text'}
+                numberOfLines={maxLineCount}
+              >
                 {entry.name}
               </AppText>
               {summary !== null && (
-                <AppText variant="caption" color="mutedText" numberOfLines={hasLargeText ? 4 : 2}>
+                <AppText variant="caption" color="mutedText" numberOfLines={maxLineCount}>
                   {summary}
                 </AppText>
               )}

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
-  // It has no box, so its own height already separates it.
-  lastRow: { marginTop: -SPACING.sm },
+  // It has no box, so it needs less of a gap.
+  lastRow: { marginTop: -SPACING.xs },
   compact: { gap: SPACING.sm, paddingTop: SPACING.md },
 });

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useWheelSize } from '../../hooks/wheel/useWheelSize';
 import { ToastSlot } from '../UI/Toast';
 
 /** Whether the content of `WheelLayout` is taller than its viewport. */
@@ -16,13 +16,13 @@ export const CanScrollContext = createContext(false);
 
 interface WheelLayoutProps {
   isSpinning: boolean;
-  /** Fixed at the bottom, except with large text, where they would fill the screen. */
+  /** Fixed at the bottom, unless they would then hide the notices. */
   actions: ReactNode;
   children: ReactNode;
 }
 
 export function WheelLayout({ isSpinning, actions, children }: WheelLayoutProps): ReactElement {
-  const hasLargeText = useHasLargeText();
+  const { fitsWindow } = useWheelSize();
   const scrollView = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -42,9 +42,9 @@ export function WheelLayout({ isSpinning, actions, children }: WheelLayoutProps)
         contentContainerStyle={styles.content}
       >
         {children}
-        {hasLargeText && actions}
+        {!fitsWindow && actions}
       </ScrollView>
-      {!hasLargeText && (
+      {fitsWindow && (
         <>
           <ToastSlot />
           {actions}

@@ -6,7 +6,7 @@ import { useBottomPadding } from '../useBottomPadding';
 import { useIsWindowShort } from '../useIsWindowShort';
 
 /** Points for the rest of the Wheel screen: the header, a notice, the last pick and the buttons. */
-const RESERVED_HEIGHTS = { regular: 380, short: 360 };
+const RESERVED_HEIGHTS = { regular: 384, short: 364 };
 /** The screen scrolls when less than this is left. */
 const MIN_DIAMETER = 208;
 
@@ -14,13 +14,20 @@ interface WheelSize {
   diameter: number;
   /** The height in which the wheel is centered. */
   areaHeight: number;
+  /** Whether the rest of the screen is known to fit around the wheel. */
+  fitsWindow: boolean;
 }
 
 /** Depends only on the window, so no notice or toast resizes or moves the wheel. */
 export function useWheelSize(): WheelSize {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insetHeight = useSafeAreaInsets().top + useBottomPadding();
   const reservedHeight = RESERVED_HEIGHTS[useIsWindowShort() ? 'short' : 'regular'];
-  const areaHeight = Math.max(height - insetHeight - reservedHeight, MIN_DIAMETER);
-  return { diameter: Math.min(areaHeight, width - 2 * SPACING.lg), areaHeight };
+  const availableHeight = height - insetHeight - reservedHeight;
+  const areaHeight = Math.max(availableHeight, MIN_DIAMETER);
+  return {
+    diameter: Math.min(areaHeight, width - 2 * SPACING.lg),
+    areaHeight,
+    fitsWindow: fontScale <= 1 && availableHeight >= MIN_DIAMETER,
+  };
 }
