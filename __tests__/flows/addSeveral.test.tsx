@@ -122,6 +122,14 @@ it('reviews the typed places together with those of a file', async () => {
   expect(getCheckedNames()).toEqual(['Pho 88', 'Deli']);
 });
 
+it('opens no file over typed text that it cannot take along', async () => {
+  await fillField('Places', 'Vietnamese,Pho 88\nSandwiches,Deli');
+
+  await pickFile('Taco Norte');
+
+  expect(screen.getByText('Review or clear this text first.')).toBeVisible();
+});
+
 it('asks before it discards text that came back from Review', async () => {
   await reviewText('Pho 88');
   await pressButton('Back');

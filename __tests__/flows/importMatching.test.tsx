@@ -33,6 +33,18 @@ describe('what is sent', () => {
     ]);
   });
 
+  it('has no coordinates of an unchecked row', async () => {
+    await openReview('geo:1,2?q=1,2(Home)\ngeo:3,4?q=3,4(Deli)');
+    await toggleCheckbox('Home');
+
+    await pressButton('Find these restaurants');
+
+    const coordinates = { latitude: 3, longitude: 4 };
+    expect(backend.requestBodies).toEqual([
+      { center: coordinates, items: [{ name: 'Deli', ...coordinates }] },
+    ]);
+  });
+
   it('is 30 rows for each tap', async () => {
     setScenario('empty');
     await openReview(createNameLines(32));

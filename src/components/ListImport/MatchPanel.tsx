@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type MatchActions, MatchSummary } from './MatchSummary';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectImportedCenter, selectRowsToMatch } from '../../store/selectors/listImport';
+import { selectHasImportedCoordinates, selectRowsToMatch } from '../../store/selectors/listImport';
 import { selectIsOffline } from '../../store/slices/deviceSlice';
 import { matchCheckedRows, type MatchOutcome } from '../../store/thunks/matchPlaces';
 import { SPACING } from '../../theme';
@@ -23,7 +23,7 @@ export function MatchPanel({ onChooseCity, onChooseBranch }: MatchActions): Reac
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
   const rowCount = useAppSelector(selectRowsToMatch).length;
-  const hasImportedCenter = useAppSelector(selectImportedCenter) !== null;
+  const hasImportedCoordinates = useAppSelector(selectHasImportedCoordinates);
   const [outcome, setOutcome] = useState<MatchOutcome | { status: 'loading' } | null>(null);
 
   async function findRestaurants(): Promise<void> {
@@ -73,7 +73,7 @@ export function MatchPanel({ onChooseCity, onChooseBranch }: MatchActions): Reac
             <AppText variant="caption" color="mutedText" style={styles.explanationText}>
               Sends their names and locations to get hours. Notes stay on your phone.
             </AppText>
-            {!hasImportedCenter && <NameSearchCenterChip onPress={chooseCity} />}
+            {!hasImportedCoordinates && <NameSearchCenterChip onPress={chooseCity} />}
           </View>
         </>
       )}

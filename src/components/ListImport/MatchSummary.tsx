@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectAmbiguousRows,
-  selectImportedCenter,
+  selectHasImportedCoordinates,
   selectMatchCounts,
 } from '../../store/selectors/listImport';
 import { selectNameSearchCenter } from '../../store/slices/searchSlice';
@@ -19,7 +19,7 @@ export function MatchSummary({ onChooseCity, onChooseBranch }: MatchActions): Re
   const { foundCount, answeredCount } = useAppSelector(selectMatchCounts);
   const ambiguousRows = useAppSelector(selectAmbiguousRows);
   const choice = useAppSelector(selectNameSearchCenter);
-  const usesChoice = useAppSelector(selectImportedCenter) === null;
+  const usesChoice = !useAppSelector(selectHasImportedCoordinates);
   const centerName = choice.kind === 'near' ? 'you' : choice.locality.name;
   const message = `Found ${foundCount} of ${answeredCount}${usesChoice ? ` near ${centerName}` : ''}`;
   const [firstAmbiguousRow] = ambiguousRows;

@@ -56,6 +56,10 @@ export function useListInput(onBackup: (text: string) => string | undefined): Li
       setErrorMessage(onBackup(source));
       return;
     }
+    if (source !== text && text.trim() !== '' && typedPlaces.length === 0) {
+      setErrorMessage('Review or clear this text first.');
+      return;
+    }
     const reading = readList(source, nameColumn);
     setErrorMessage(
       reading.status === 'failure' ? IMPORT_FAILURE_MESSAGES[reading.failure] : undefined,

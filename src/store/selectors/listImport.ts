@@ -61,11 +61,10 @@ export const selectRowsToMatch = createSelector([selectCheckedRows], rows =>
   rows.filter(row => !isAnswered(row)),
 );
 
-/** When most places bring coordinates, one of them is the center, and no position is needed. */
-export const selectImportedCenter = createSelector([selectReviewRows], rows => {
+/** When most places bring coordinates, the others are looked up near them, not near the user. */
+export const selectHasImportedCoordinates = createSelector([selectReviewRows], rows => {
   const places = rows.map(row => row.place).filter(place => place.nonPlaceKind === null);
-  const positions = places.flatMap(place => place.coordinates ?? []);
-  return positions.length >= places.length / 2 ? (positions[0] ?? null) : null;
+  return places.filter(place => place.coordinates).length >= Math.max(1, places.length / 2);
 });
 
 /** The checked rows that stay as typed unless the user chooses a restaurant. */

@@ -46,8 +46,8 @@ export const listImportSlice = createSlice({
         return;
       }
       const hasSameAddress = input.address === row.place.address;
-      // An address that replaces another also replaces the coordinates, which Directions prefers.
-      const coordinates = hasSameAddress || !row.place.address ? row.place.coordinates : null;
+      // As in `updateCustomEntry`, a new address replaces the coordinates.
+      const coordinates = hasSameAddress ? row.place.coordinates : null;
       const place = { ...input, coordinates, nonPlaceKind: null };
       const isSamePlace = hasSameAddress && input.name === row.place.name;
       state.rows[rowId] = isSamePlace ? { ...row, place } : createReviewRow(place, rowId);

@@ -15,7 +15,7 @@ import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import { createFoundSnapshot, getCoordinates } from '../../utils/restaurant/restaurantSnapshot';
 import { parseQueryName } from '../../utils/search/queryName';
 import { getOriginName } from '../../utils/search/searchRequest';
-import { selectImportedCenter, selectRowsToMatch } from '../selectors/listImport';
+import { selectHasImportedCoordinates, selectRowsToMatch } from '../selectors/listImport';
 import { receiveMatches, selectReviewRows } from '../slices/listImportSlice';
 import { convertToFoundEntry } from '../slices/listsSlice';
 import { selectNameSearchCenter } from '../slices/searchSlice';
@@ -81,7 +81,11 @@ function requestMatches(
 export function matchCheckedRows(): AppThunk<Promise<MatchOutcome>> {
   return async (dispatch, getState) => {
     const rows = selectRowsToMatch(getState()).slice(0, MAX_BATCH_SIZE);
-    let center: MatchCenter | null = selectImportedCenter(getState());
+    const places = rows.map(row => row.place);
+    const [firstCoordinates = null] = places.flatMap(place => place.coordinates ?? []);
+    let center: MatchCenter | null = selectHasImportedCoordinates(getState())
+      ? firstCoordinates
+      : null;
     let locationFailure: LocationFailure | null = null;
     if (!center) {
       const resolution = await dispatch(resolveArea(selectNameSearchCenter(getState())));
@@ -92,7 +96,6 @@ export function matchCheckedRows(): AppThunk<Promise<MatchOutcome>> {
       locationFailure = resolution.locationFailure;
     }
 
-    const places = rows.map(row => row.place);
     const response = await dispatch(requestMatches(places, center));
     if ('failure' in response) {
       return { status: 'apiFailure', failure: response.failure };
