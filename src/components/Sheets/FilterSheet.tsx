@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 
 import { Sheet } from './Sheet';
 import { FilterControls } from '../Search/FilterControls';
-import { Button } from '../UI/Button';
 
 interface FilterSheetProps {
   initialFilters: SearchFilters;
@@ -18,10 +17,10 @@ export function FilterSheet({ initialFilters, onClose }: FilterSheetProps): Reac
     <Sheet
       title="Filters"
       headerAction={{ label: 'Reset', onPress: () => setFilters(DEFAULT_FILTERS) }}
+      footerAction={{ label: 'Show places', onPress: () => onClose(filters) }}
       onClose={() => onClose(filters)}
     >
       <FilterControls filters={filters} onChange={setFilters} />
-      <Button label="Show places" isLarge onPress={() => onClose(filters)} />
     </Sheet>
   );
 }

@@ -24,7 +24,6 @@ import { KIND_LABELS } from '../../utils/search/filterDefinitions';
 import { formatFilter } from '../../utils/search/searchFilters';
 import { AreaChips } from '../QuickSpin/AreaChips';
 import { FilterControl, FilterControls } from '../Search/FilterControls';
-import { Button } from '../UI/Button';
 import { ListRow } from '../UI/ListRow';
 import { Section } from '../UI/Section';
 import { SegmentedControl } from '../UI/SegmentedControl';
@@ -98,6 +97,7 @@ export function QuickSpinSheet({
     <Sheet
       title="Pick for me"
       headerAction={{ label: 'Reset', onPress: resetOptions }}
+      footerAction={{ label: 'Spin', onPress: startSpin }}
       onClose={onClose}
     >
       <View style={styles.sections}>
@@ -136,7 +136,6 @@ export function QuickSpinSheet({
         // Unknown hours are offered only after a search, when too few restaurants are open.
         omittedNames={['kinds', 'radiusMeters', 'categories', 'includeUnknownHours']}
       />
-      <Button label="Spin" isLarge onPress={startSpin} />
     </Sheet>
   );
 }

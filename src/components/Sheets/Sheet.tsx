@@ -19,6 +19,8 @@ interface SheetProps {
   headerAction?: ButtonAction;
   /** For a sheet that starts with a text field, which then stays above the keyboard. */
   isFullHeight?: boolean;
+  /** The main button of a tall sheet, which stays in view while the content scrolls. */
+  footerAction?: ButtonAction;
   onClose: () => void;
   children: ReactNode;
 }
@@ -28,9 +30,11 @@ export function Sheet({
   title,
   headerAction,
   isFullHeight = false,
+  footerAction,
   onClose,
   children,
 }: SheetProps): ReactElement {
+  const { background: backgroundColor, border: borderColor } = useColors();
   const paddingBottom = useBottomPadding();
 
   useEffect(() => {
@@ -56,7 +60,7 @@ export function Sheet({
         >
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom }]}
+            contentContainerStyle={[styles.content, !footerAction && { paddingBottom }]}
           >
             <View style={styles.header}>
               <AppText role="heading" variant="heading" style={styles.title}>
@@ -68,6 +72,13 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
+      {footerAction && (
+        <View
+          style={[styles.content, styles.footer, { backgroundColor, borderColor, paddingBottom }]}
+        >
+          <Button isLarge {...footerAction} />
+        </View>
+      )}
     </Overlay>
   );
 }
@@ -99,4 +110,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_TARGET },
   title: { flex: 1 },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1 },
 });
