@@ -20,6 +20,8 @@ const appProject = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/{src,__tests__}/**/*.test.{ts,tsx}'],
   resolver: 'react-native-reanimated/jest/resolver',
+  // A lookup of a global is slow in Jest's sandbox, and React makes several for each element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
