@@ -53,5 +53,7 @@ const nodeProject = {
 module.exports = {
   projects: [appProject, nodeProject],
   maxWorkers: '100%',
+  // A worker otherwise grows past 2 GB, since it retains memory from the app's test files.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 60_000,
 };

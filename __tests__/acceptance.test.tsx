@@ -121,21 +121,6 @@ describe.each(PLATFORMS)('on $os', platform => {
     expect(getWheelNames()).toEqual([...results.map(result => result.name), 'Home']);
   });
 
-  it('7. selects each of 4 entries in 40 spins, always the one under the pointer', async () => {
-    services.getRandomBytes = createSeededBytes(platform.os);
-    const entries = createTestCustomEntries(4);
-    await renderAppWithEntries(entries);
-    const selectedNames = new Set();
-
-    for (let spinIndex = 0; spinIndex < 40; spinIndex++) {
-      await spinWheel(spinIndex === 0 ? 'Spin' : 'Spin again');
-      expect(getHeadingText()).toBe(entries[getIndexUnderPointer()].name);
-      selectedNames.add(getHeadingText());
-    }
-
-    expect(selectedNames.size).toBe(4);
-  }, 300_000);
-
   it('8. opens the maps app at the coordinates of the result', async () => {
     const results = await renderAppWithResults(2);
     await spinWheel();
@@ -197,3 +182,19 @@ describe.each(PLATFORMS)('on $os', platform => {
     expect(device.openedUrls).toEqual([]);
   });
 });
+
+// Slow, and the same on both platforms, so it runs once.
+it('7. selects each of 4 entries in 40 spins, always the one under the pointer', async () => {
+  services.getRandomBytes = createSeededBytes('ios');
+  const entries = createTestCustomEntries(4);
+  await renderAppWithEntries(entries);
+  const selectedNames = new Set();
+
+  for (let spinIndex = 0; spinIndex < 40; spinIndex++) {
+    await spinWheel(spinIndex === 0 ? 'Spin' : 'Spin again');
+    expect(getHeadingText()).toBe(entries[getIndexUnderPointer()].name);
+    selectedNames.add(getHeadingText());
+  }
+
+  expect(selectedNames.size).toBe(4);
+}, 300_000);
