@@ -8,10 +8,9 @@ export interface FilteredFile {
   hasLocationsOnWays: boolean;
 }
 
-/** The part of the output of `osmium fileinfo --extended --json` that the importer reads. */
+/** The part of the output of `osmium fileinfo --json` that the importer reads. */
 interface FileInfo {
   header: { with_history: boolean; option: Record<string, string> };
-  data: { objects_ordered: boolean; multiple_versions?: boolean };
 }
 
 const HISTORY_MESSAGE =
@@ -25,8 +24,8 @@ const FILTER_EXPRESSIONS = [
   'a/aeroway=terminal',
 ];
 
-async function readFileInfo(args: string[]): Promise<FileInfo> {
-  return JSON.parse(await runOsmium(['fileinfo', '--json', ...args]));
+async function readDataFlag(filePath: string, name: string): Promise<boolean> {
+  return (await runOsmium(['fileinfo', filePath, '--extended', `--get=data.${name}`])) === 'yes';
 }
 
 /**
@@ -40,7 +39,7 @@ export async function filterOsmFile(
   // osmium would read a relative path that starts with `-` as an option, and with `http:` as a URL.
   const input = ['--input-format=pbf', path.resolve(inputPath)];
 
-  const { header } = await readFileInfo(input);
+  const { header }: FileInfo = JSON.parse(await runOsmium(['fileinfo', ...input, '--json']));
   if (header.with_history) {
     throw new Error(HISTORY_MESSAGE);
   }
@@ -52,11 +51,10 @@ export async function filterOsmFile(
   await runOsmium(['tags-filter', ...input, ...filter, ...output, `--output=${filteredPath}`]);
 
   // A header need not say that its file is unsorted or has a history.
-  const { data } = await readFileInfo([filteredPath, '--extended', '--no-crc']);
-  if (data.multiple_versions) {
+  if (await readDataFlag(filteredPath, 'multiple_versions')) {
     throw new Error(HISTORY_MESSAGE);
   }
-  if (data.objects_ordered) {
+  if (await readDataFlag(filteredPath, 'objects_ordered')) {
     return { filePath: filteredPath, hasLocationsOnWays };
   }
 
