@@ -43,6 +43,10 @@ beforeEach(() => {
   services = createFakeServices(device, backend.url);
 });
 
+// The version that react-native-worklets installs runs 1,000 frames a second under fake timers.
+globalThis.requestAnimationFrame = callback =>
+  setTimeout(() => callback(performance.now()), FRAME_MS);
+
 const sendRequest = axios.request;
 jest.spyOn(axios, 'request').mockImplementation((...parameters) => {
   const request = sendRequest(...parameters);
