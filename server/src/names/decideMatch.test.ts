@@ -13,7 +13,10 @@ describe('by name alone', () => {
     ['annas taqueria', "Anna's Taquería", 'matched'],
     ['Friendly Toast Restaurant', 'The Friendly Toast', 'matched'],
     ['🌮🌮', '🌮🌮', 'matched'],
-    ['Neptune', 'Neptune Oyster', 'ambiguous'],
+    ['zuni', 'Zuni Café', 'matched'],
+    ['state bird', 'State Bird Provisions', 'matched'],
+    ['Home', 'Home Taste', 'ambiguous'],
+    ['Neptune Oyster', 'Neptune', 'ambiguous'],
     ["Joe's Pizza", "Joe's Cafe", 'ambiguous'],
     ['Pho 88', 'Pho 89', 'ambiguous'],
     ['Pho 88', 'Green Bowl', 'unmatched'],
@@ -28,6 +31,21 @@ describe('by name alone', () => {
       status: 'matched',
       results: [toro],
     });
+  });
+
+  it('matches the equal name beside a name that is only its first word', () => {
+    const restaurants = [createRestaurant('Union Oyster House'), createRestaurant('Union')];
+
+    expect(decideMatch({ name: 'union oyster house' }, restaurants)).toEqual({
+      status: 'matched',
+      results: [restaurants[0]],
+    });
+  });
+
+  it('does not match a short form that another name contains', () => {
+    const restaurants = [createRestaurant('Mexican Grill'), createRestaurant('Tenoch Mexican')];
+
+    expect(decideMatch({ name: 'Mexican' }, restaurants).status).toBe('ambiguous');
   });
 
   it('offers the nearest 5 branches of a chain, even when one is at the center', () => {

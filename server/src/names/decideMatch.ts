@@ -25,6 +25,8 @@ const SAME_POINT_METERS = 2;
 export const SAME_SITE_METERS = 100;
 
 const OPTIONAL_WORDS = ['and', 'restaurant', 'the'];
+/** A shorter text, such as "Home" or "Lucky", begins the name of an unrelated restaurant too often. */
+const MIN_DISTINCTIVE_LENGTH = 7;
 
 function hasCoordinates(item: MatchItem): item is MatchItem & Coordinates {
   return item.latitude !== undefined && item.longitude !== undefined;
@@ -43,17 +45,51 @@ function isSameName(first: string, second: string): boolean {
   return removeOptionalWords(first) === removeOptionalWords(second);
 }
 
+/** Returns the name without its generic words and spaces: "tatte" for "Tatte Bakery & Cafe". */
+function getSpecificText(name: string): string {
+  return removeGenericWords(parseName(name).words).join('');
+}
+
 /** Whether one restaurant can go by both names, such as "Tatte" and "Tatte Bakery & Cafe". */
 function isNameVariant(firstName: string, secondName: string): boolean {
   const first = parseName(firstName);
   const second = parseName(secondName);
-  const specificText = removeGenericWords(first.words).join('');
+  const specificText = getSpecificText(firstName);
   return (
     isSameName(firstName, secondName) ||
     extendsName(first, second) ||
     extendsName(second, first) ||
-    (specificText !== '' && specificText === removeGenericWords(second.words).join(''))
+    (specificText !== '' && specificText === getSpecificText(secondName))
   );
+}
+
+/** Whether people say `shortName` for `fullName`, as "Zuni" for "Zuni Café". */
+function isShortForm(shortName: string, fullName: string): boolean {
+  const specificText = getSpecificText(shortName);
+  return (
+    extendsName(parseName(fullName), parseName(shortName)) &&
+    (specificText.length >= MIN_DISTINCTIVE_LENGTH || specificText === getSpecificText(fullName))
+  );
+}
+
+/**
+ * Returns the restaurant with `typedName` if it has no other branch, or else the only one whose name
+ * contains `typedName`, if that is its short form.
+ */
+function findByNameAlone<Item extends NearbyRestaurant>(
+  typedName: string,
+  restaurants: Item[],
+): Item | undefined {
+  const specificText = getSpecificText(typedName);
+  const candidates = restaurants.filter(
+    ({ name }) => isSameName(name, typedName) || getSpecificText(name).includes(specificText),
+  );
+  const [branch, otherBranch] = candidates.filter(({ name }) => isNameVariant(name, typedName));
+  if (!branch || otherBranch) {
+    return undefined;
+  }
+  const isOnlyFullName = candidates.length === 1 && isShortForm(typedName, branch.name);
+  return isSameName(branch.name, typedName) || isOnlyFullName ? branch : undefined;
 }
 
 /** Returns the restaurants at the item's location, by the most precise evidence that finds any. */
@@ -78,8 +114,7 @@ function selectAtLocation<Item extends NearbyRestaurant>(
 
 /**
  * An item with a location is matched to the only restaurant there with a variant of its name. One
- * without is matched to the only variant nearby, if that is the same name. Any other similar name
- * is ambiguous, even if there is only one.
+ * without is matched by `findByNameAlone`. Any other similar name is ambiguous, even if it is alone.
  */
 export function decideMatch<Item extends NearbyRestaurant>(
   item: MatchItem,
@@ -93,12 +128,9 @@ export function decideMatch<Item extends NearbyRestaurant>(
     return { status: 'matched', results: located };
   }
   const hasLocation = hasCoordinates(item) || Boolean(item.address);
-  if (
-    !hasLocation &&
-    variants.length === 1 &&
-    variants.every(({ name }) => isSameName(name, item.name))
-  ) {
-    return { status: 'matched', results: variants };
+  const restaurant = hasLocation ? undefined : findByNameAlone(item.name, similar);
+  if (restaurant) {
+    return { status: 'matched', results: [restaurant] };
   }
   const results = [...new Set([...located, ...variants, ...similar])].slice(
     0,
