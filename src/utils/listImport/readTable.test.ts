@@ -44,6 +44,7 @@ describe('a table with a clear name column', () => {
     'Visited,Restaurant Name\noften,Pho 88\nnever,Deli',
     'Lunch list,\n,\nName,Visited\nPho 88,often\n\nDeli,never',
     'Name,Visited\nPho 88,often\nName,Visited\nDeli,never',
+    'Name,Cost\nPho 88,20\nDeli,10\nTotal,30',
     'Ravintola;Arvosana\nPho 88;4,5\nDeli;3',
     'Pho 88,4.5\nDeli,3',
     '1\tPho 88\tVietnamese\n2\tDeli\tSandwiches',

@@ -1,6 +1,7 @@
 import { parseCoordinates, type RawPlace } from './importedPlace';
 import { mergeLink } from './readLink';
 import { type ColumnRole, getColumnRoles, type TableRow } from './tableColumns';
+import { TEXT_RULES } from './textRules';
 import { hasLetterOrDigit, joinParts } from '../text/text';
 
 const MAX_OFFERED_COLUMN_COUNT = 30;
@@ -36,8 +37,10 @@ function readRow(row: TableRow, roles: ColumnRole[], nameIndex: number): RawPlac
     return row.filter((_, index) => roles[index] === role && index !== nameIndex);
   }
 
-  const place = {
-    name: row[nameIndex],
+  const name = row[nameIndex] ?? '';
+  const place: RawPlace = {
+    name,
+    nonPlaceKind: TEXT_RULES.total.test(name) ? 'sentence' : null,
     category: getCells('category')[0],
     address: joinParts(getCells('address'), ', '),
     notes: joinParts(getCells('notes'), '\n'),

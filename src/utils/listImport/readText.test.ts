@@ -9,6 +9,8 @@ describe('several names on a line', () => {
     "Taco Norte, Green Bowl, and Joe's Pizza.",
     "Taco Norte, Green Bowl or Joe's Pizza?",
     "Options: Taco Norte, Green Bowl or Joe's Pizza",
+    "How about Taco Norte or Green Bowl or Joe's Pizza?",
+    "We could do Taco Norte, Green Bowl or Joe's Pizza",
     "Downtown: Taco Norte, Green Bowl, Joe's Pizza",
     "Taco Norte,\nGreen Bowl,\nJoe's Pizza,",
     "Taco Norte, Green Bowl\nJoe's Pizza",
@@ -113,6 +115,8 @@ describe('notes and addresses', () => {
     ['Pho 88 (cash only - no cards)', 'cash only - no cards'],
     ['Pho 88 — is it open?', 'is it open?'],
     ['**Pho 88:** great broth, slow', 'great broth, slow'],
+    ['- Pho 88\n  - spring rolls\n  - Get the broth, large', 'spring rolls\nGet the broth, large'],
+    ['1. **Pho 88**\nGreat broth, lively room.', 'Great broth, lively room.'],
     ['Pho 88\nNote: cash only', 'cash only'],
     ['Pho 88\n(617) 555-0100', '(617) 555-0100'],
   ])('reads the note of %j', (text, notes) => {
@@ -126,6 +130,7 @@ describe('notes and addresses', () => {
     ['Taco Norte (5 Elm St)', '5 Elm St'],
     ['Taco Norte, Boston, MA 02110', 'Boston, MA 02110'],
     ['Taco Norte\n5 Elm St, Boston, MA', '5 Elm St, Boston, MA'],
+    ['Taco Norte\n5 Elm St\nBoston, MA 02110\nUSA', '5 Elm St, Boston, MA 02110, USA'],
     ['### Taco Norte\n\n- **Address:** Third floor', 'Third floor'],
   ])('reads the address of %j', (text, address) => {
     expect(readPlaces(text)).toEqual([{ name: 'Taco Norte', address }]);
@@ -144,6 +149,7 @@ describe('lines that name no place', () => {
     ['# Restaurants\nPho 88', 'Restaurants', 'heading'],
     ['**Fancy:**\nPho 88', 'Fancy', 'heading'],
     ['Dinner ideas\n- Pho 88', 'Dinner ideas', 'heading'],
+    ['- Thai\n  - Pho 88', 'Thai', 'heading'],
     ['Where should we eat?\nPho 88', 'Where should we eat?', 'sentence'],
     ['😋😋\nPho 88', '😋😋', 'sentence'],
     ['lmk!\nPho 88', 'lmk!', 'sentence'],
@@ -157,6 +163,14 @@ describe('lines that name no place', () => {
 
   it('keeps the last of several plain lines above a marked one', () => {
     expect(readNames('Pho 88\nDeli\n🌮 Taco Norte')).toEqual(['Pho 88', 'Deli', 'Taco Norte']);
+  });
+
+  it.each([
+    ['- North End\n  - Green Bowl - good soup', 'Green Bowl'],
+    ['- north end\n  - green bowl', 'green bowl'],
+    ['- North End:\n  - green bowl', 'green bowl'],
+  ])('keeps the nested place of %j', (text, expectedName) => {
+    expect(readNames(text)).toContain(expectedName);
   });
 
   it('keeps a plain line below marked ones', () => {

@@ -1,3 +1,5 @@
+import { categoryAliasSchema } from '@noshwheel/contract';
+
 import { MAX_IMPORT_PLACE_COUNT, MAX_LINE_LENGTH, type RawPlace } from './importedPlace';
 import { isMapLink, mergeLink, readLink } from './readLink';
 import {
@@ -18,6 +20,8 @@ interface TextState {
   placesWithMapLink: Set<RawPlace>;
   /** The bare names since the last marked line, or since the start of their paragraph. */
   headingCandidates: RawPlace[];
+  /** The last marked line that named a place. A line indented below it is nested in it. */
+  listItem: { place: RawPlace; indentation: number } | null;
   isAfterBlankLine: boolean;
 }
 
@@ -29,8 +33,8 @@ function readSharedLine(text: string): TextLine {
   }
   const { field, value } = sharedLine;
   return field === 'name'
-    ? { kind: 'places', places: [{ name: value }], url: '', isMarked: true }
-    : { kind: 'detail', field, value, url: '', isMarked: false };
+    ? { kind: 'places', places: [{ name: value }], text, url: '', isMarked: true }
+    : { kind: 'detail', field, value, text, url: '', isMarked: false };
 }
 
 function isLinkOfPlace(url: string, place: RawPlace, hasMapLink: boolean): boolean {
@@ -69,6 +73,8 @@ function addDetail({ places }: TextState, { field, value }: DetailLine): void {
   const place = places.at(-1);
   if (place && field === 'notes') {
     place.notes = joinParts([place.notes ?? null, value], '\n').slice(0, MAX_LINE_LENGTH);
+  } else if (place?.address && field === 'address' && TEXT_RULES.cityLine.test(value)) {
+    place.address += `, ${value}`;
   } else if (place && !place[field]) {
     place[field] = value;
     // Even a heading names a place if it has an address or a cuisine.
@@ -88,6 +94,38 @@ function addLink({ places, placesWithMapLink }: TextState, { kind, url }: TextLi
     Object.assign(place, mergeLink(place, url));
     placesWithMapLink.add(place);
   }
+}
+
+function isCuisine({ name = '' }: RawPlace): boolean {
+  return categoryAliasSchema.safeParse(getNameKey(name)).success;
+}
+
+function endsInLowerCase({ name = '' }: RawPlace): boolean {
+  return TEXT_RULES.lowerCaseEnd.test(name);
+}
+
+/**
+ * Below a cuisine, nested lines are its places. Below a capitalized name, a nested line or a sentence
+ * that ends in lower case is a note, such as a dish. Returns `line` as that note, or unchanged.
+ */
+function applyNesting(state: TextState, line: TextLine, indentation: number): TextLine {
+  if (line.kind !== 'places') {
+    return line;
+  }
+  const [place] = line.places;
+  if (state.listItem && place) {
+    const parent = state.listItem.place;
+    const isNested = indentation > state.listItem.indentation;
+    const isDescription = !line.isMarked && !state.isAfterBlankLine && line.text.endsWith('.');
+    const isRemark = !line.url && endsInLowerCase(place) && !endsInLowerCase(parent);
+    if (isNested && isCuisine(parent)) {
+      parent.nonPlaceKind = 'heading';
+    } else if (isRemark && (isNested || isDescription)) {
+      return { ...line, kind: 'detail', field: 'notes', value: line.text };
+    }
+  }
+  state.listItem = line.isMarked && place && !place.nonPlaceKind ? { place, indentation } : null;
+  return line;
 }
 
 function addLine(state: TextState, line: TextLine): void {
@@ -111,6 +149,7 @@ export function readText(lines: string[]): RawPlace[] {
     places: [],
     placesWithMapLink: new Set(),
     headingCandidates: [],
+    listItem: null,
     isAfterBlankLine: false,
   };
   let isSharedText = false;
@@ -118,7 +157,8 @@ export function readText(lines: string[]): RawPlace[] {
   for (const line of lines) {
     const text = normalizeLine(line.trim().replace(/\t+/g, ', ')).replace(TEXT_RULES.sender, '');
     isSharedText ||= isShareHeading(text);
-    addLine(state, isSharedText ? readSharedLine(text) : readTextLine(text));
+    const textLine = isSharedText ? readSharedLine(text) : readTextLine(text);
+    addLine(state, applyNesting(state, textLine, line.search(/\S/)));
     if (state.places.length > MAX_IMPORT_PLACE_COUNT) {
       break;
     }

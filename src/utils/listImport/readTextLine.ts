@@ -5,6 +5,7 @@ import { hasLetterOrDigit, joinParts } from '../text/text';
 
 const DETAIL_RULES = [
   { field: 'address', pattern: TEXT_RULES.addressLine },
+  { field: 'address', pattern: TEXT_RULES.cityLine },
   { field: 'category', pattern: TEXT_RULES.categoryLine },
   { field: 'notes', pattern: TEXT_RULES.notesLine },
 ] as const;
@@ -13,6 +14,8 @@ const DETAIL_RULES = [
 const OUTER_PUNCTUATION = /^[-–—,;:|<> ]{1,10}|([-–—,;|·<> ]|\($){1,10}$/g;
 
 interface LineContext {
+  /** The line without its marker, link and Markdown. */
+  text: string;
   /** The line's link, or empty. */
   url: string;
   isMarked: boolean;
@@ -55,7 +58,7 @@ export function readPlaceText(text: string): RawPlace {
   const [textBeforeNote, note] = splitAtPattern(placeText, TEXT_RULES.note);
   const [nameAndAddress, remark] = splitAtPattern(textBeforeNote, TEXT_RULES.parenthesizedNote);
   const [name, address] = splitAtPattern(nameAndAddress, TEXT_RULES.address);
-  if (!hasLetterOrDigit(name) || TEXT_RULES.sentence.test(name)) {
+  if (!hasLetterOrDigit(name) || TEXT_RULES.sentence.test(name) || TEXT_RULES.total.test(name)) {
     return { name: text, nonPlaceKind: 'sentence' };
   }
   const addressNote = address ? '' : [remark, note].find(part => TEXT_RULES.addressLine.test(part));
@@ -69,7 +72,9 @@ function readSeries(line: string): RawPlace[] {
   // A note or an address runs to the end of the line, so its commas separate nothing.
   const [textBeforeNote] = splitAtPattern(text, TEXT_RULES.note);
   const [series] = splitAtPattern(textBeforeNote, TEXT_RULES.address);
-  const parts = series.split(TEXT_RULES.separator);
+  const parts = (series.match(TEXT_RULES.seriesPart) ?? ['']).map(part =>
+    part.replace(TEXT_RULES.conjunction, ''),
+  );
   if (parts.length > 1 || text !== line) {
     parts.push(...(parts.pop() ?? '').replace(/[.?]$/, '').split(TEXT_RULES.lastSeparator));
   }
@@ -87,7 +92,7 @@ function createNonPlace(name: string, nonPlaceKind: NonPlaceKind): RawPlace[] {
 /** Reads one normalized line, without regard to its neighbors. */
 export function readTextLine(line: string): TextLine {
   const { text, url } = extractLink(line.replace(TEXT_RULES.marker, '').trim());
-  const context = { url, isMarked: TEXT_RULES.marker.test(line) };
+  const context = { text, url, isMarked: TEXT_RULES.marker.test(line) };
 
   if (url !== '' && TEXT_RULES.linkLabel.test(text)) {
     return { ...context, kind: 'link' };

@@ -37,9 +37,13 @@ export const TEXT_RULES = {
   /** `Where should we eat?`, `lmk!`, `I can do noon`, six words and a period, or ten words */
   sentence:
     /\?$|^(lmk|let me know|lol|idk|ok(ay)?|hi|hey( all| guys)?|thanks|thx|yes|sure|sounds good)\W*$|^((i|we)(['’][a-z]+| (am|are|can|could|have|should|think|vote|want|will))|let['’]?s) |^([^ ]+ ){5,8}[^ ]{4,}\.$|^([^ ]+ ){9}/i,
-  /** `Options: `, `Dinner ideas: ` */
+  /** The last row of a table of prices or votes */
+  total: /^((sub|grand )?totals?|sum|average):?$/i,
+  /** `spring rolls`, `Get the corn!`: the last word is in lower case, unlike a name's */
+  lowerCaseEnd: /(^| )[a-z][^ ]*$/,
+  /** `Options: `, `Dinner ideas: `, `How about ` */
   leadIn:
-    /^([^:]{0,30} )?(options?|ideas?|choices|places|spots|restaurants|favou?rites|suggestions|recs|try|lunch|dinner|brunch|tonight): /i,
+    /^([^:]{0,30} )?(options?|ideas?|choices|places|spots|restaurants|favou?rites|suggestions|recs|try|lunch|dinner|brunch|tonight): |^((how|what) about|we could (do|try|go to)) /i,
   /** The first word of `Italian: Giacomo's, Carmelina's` */
   groupLabel: /^[^:,]{1,30}: (?=[A-Z][^,]{0,40}(, [A-Z\d][^,]{0,40}){1,50}$)/,
   /** `Pho 88 - great broth`, `Pho 88: great broth`; but not inside parentheses */
@@ -48,13 +52,17 @@ export const TEXT_RULES = {
   parenthesizedNote: / \(([^()]{1,200})\)$/,
   /** `Taco Norte, 5 Elm St`, `Taco Norte at 5 Elm St`, `Taco Norte, Boston, MA` */
   address: new RegExp(`(?:,| at| @) (${STREET}.*)|, ((?:\\d[^,]{1,40}, )?${CITY})`, 'i'),
-  /** `A, B`, `A; B`, `A, and B`; but not inside parentheses, or `1,000 Degrees` */
-  separator: /(?:[;，、]|,(?!\d{3}))(?![^()]{0,200}\))(?: (?:and|or) )?/,
+  /** Each part of `A, B; C`. `A (cheap, fast)` and `1,000 Degrees` are one part. */
+  seriesPart: /(?:\([^()]{0,200}\)|,(?=\d{3})|[^,;，、])+/g,
+  /** What follows the comma in `A, and B` */
+  conjunction: /^ (and|or) /,
   /** The end of `A, B or C` */
   lastSeparator: / or /,
 
   // These lines describe the place above them.
   addressLine: new RegExp(`^(?:address|location): (.+)|^(${STREET}.*|\\d[^,]{1,40}, ${CITY})`, 'i'),
+  /** The rest of an address: `Boston, MA 02110`, `United States` */
+  cityLine: new RegExp(String.raw`^([^,]{2,40}, (?:${STATE}) [-\d]{5,10}|USA|United States)$`),
   categoryLine: /^(?:category|cuisine): (.+)/i,
   notesLine:
     /^(?:notes?|comments?): (.+)|^((?:phone|hours|price|rating): .+|\+?[\d(][-\d(). ]{9,})$/i,
