@@ -23,12 +23,29 @@ async function renderAppWithList(changes) {
 it.each([
   ['nextSortIndex', { nextSortIndex: 'two' }],
   ['rating', { entries: [{ ...FOUND_ENTRY, rating: 'five' }, CUSTOM_ENTRY] }],
-  ['latitude', { entries: [{ ...FOUND_ENTRY, latitude: 999 }, CUSTOM_ENTRY] }],
   ['source', { entries: [FOUND_ENTRY, { ...CUSTOM_ENTRY, source: 5 }] }],
 ])('opens every entry despite an invalid %s', async (_fieldName, changes) => {
   await renderAppWithList(changes);
 
   expect(getWheelNames()).toEqual(NAMES);
+});
+
+it('opens every entry despite an invalid version', async () => {
+  device.storedItems.set('persist:wheel', serializeLists([LIST], 'two'));
+
+  await renderApp();
+
+  expect(getWheelNames()).toEqual(NAMES);
+});
+
+it.each([
+  ['The hours of Slice House', { ...FOUND_ENTRY, providerId: 5 }],
+  ['The map pin of Home', { ...CUSTOM_ENTRY, latitude: 999, longitude: -71 }],
+  ['The category of Home', { ...CUSTOM_ENTRY, categoryTitles: 5 }],
+])('names the loss "%s"', async (expectedLoss, entry) => {
+  await renderAppWithList({ entries: [entry] });
+
+  expect(screen.getByText(expectedLoss, { exact: false })).toBeVisible();
 });
 
 it('repairs a value of version 1', async () => {

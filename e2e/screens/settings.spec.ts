@@ -1,7 +1,10 @@
+import { createTestCustomEntry } from '../../__tests__/support/fixtures';
 import { testScreenStates } from '../support/testScreenStates';
 
 const PARTLY_CORRUPT_TEXT = JSON.stringify({
-  lists: [{ name: 'Work lunch', entries: [null, { name: 'Pho 88', address: null, notes: 5 }] }],
+  lists: [
+    { name: 'Work lunch', entries: [null, { ...createTestCustomEntry('Pho 88'), notes: 5 }] },
+  ],
   _persist: { version: 2 },
 });
 

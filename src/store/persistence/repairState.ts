@@ -1,18 +1,28 @@
+import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 
+import type { JsonObject } from './version1Migrations';
 import { createEntryList, type EntryList, entryListSchema } from '../../utils/lists/entryList';
 import { type WheelEntry, wheelEntrySchema } from '../../utils/lists/wheelEntry';
 import { formatPlaceCount } from '../../utils/text/countText';
 
 export interface RepairedState {
   state: object;
-  /** What the user would miss, in their words. A field that the app can renew is not listed. */
+  /** What the user would miss, in their words. */
   losses: string[];
 }
 
 const objectSchema = z.record(z.string(), z.unknown()).catch({});
 
-const TYPED_FIELD_NAMES = ['name', 'address', 'notes'] as const;
+/** The user's word for each field of an entry whose loss is reported. */
+const LOSS_LABELS = {
+  name: 'name',
+  categoryTitles: 'category',
+  address: 'address',
+  latitude: 'map pin',
+  longitude: 'map pin',
+  notes: 'notes',
+};
 
 const ENTRY_DEFAULTS = {
   name: 'Unnamed place',
@@ -36,10 +46,20 @@ export function repairFields<Schema extends z.ZodObject>(
   return schema.safeParse(Object.fromEntries(validFields)).data;
 }
 
+function listEntryLosses(fields: JsonObject, repairedEntry: JsonObject): string[] {
+  const labels = Object.entries(LOSS_LABELS)
+    .filter(([name]) => !shallowEqual(fields[name], repairedEntry[name]))
+    .map(([, label]) => label);
+  if (fields.source === 'found' && repairedEntry.source === 'custom') {
+    labels.push('hours');
+  }
+  return [...new Set(labels)].map(label => `The ${label} of ${repairedEntry.name}`);
+}
+
 /** A found entry that lacks its id, link or coordinates becomes a custom one. */
 function repairEntry(value: unknown, defaultId: string, losses: string[]): WheelEntry | undefined {
   const fields = objectSchema.parse(value);
-  if (Object.keys(fields).length === 0) {
+  if (Object.keys(LOSS_LABELS).every(name => fields[name] === undefined)) {
     return undefined;
   }
   const [foundSchema, customSchema] = wheelEntrySchema.options;
@@ -48,8 +68,9 @@ function repairEntry(value: unknown, defaultId: string, losses: string[]): Wheel
     repairFields(foundSchema, fields, { ...defaults, source: 'found' }) ??
     repairFields(customSchema, fields, { ...defaults, source: 'custom' });
 
-  const lostNames = TYPED_FIELD_NAMES.filter(name => entry?.[name] !== fields[name]);
-  losses.push(...lostNames.map(name => `The ${name} of ${entry?.name}`));
+  if (entry) {
+    losses.push(...listEntryLosses(fields, entry));
+  }
   return entry;
 }
 

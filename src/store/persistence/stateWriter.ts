@@ -13,11 +13,12 @@ export interface StateWriter {
   flushWrites(): Promise<boolean>;
 }
 
+function formatState(state: object): string {
+  return JSON.stringify({ ...state, _persist: { version: STORAGE_VERSION, rehydrated: true } });
+}
+
 export function serializeState(state: object): string {
-  const text = JSON.stringify({
-    ...state,
-    _persist: { version: STORAGE_VERSION, rehydrated: true },
-  });
+  const text = formatState(state);
   const byteCount = countUtf8Bytes(text);
   if (byteCount > MAX_STORED_VALUE_BYTES) {
     throw new RangeError(`state must be <= ${MAX_STORED_VALUE_BYTES} bytes, received ${byteCount}`);
@@ -26,7 +27,7 @@ export function serializeState(state: object): string {
 }
 
 export function canStoreState(state: object): boolean {
-  return countUtf8Bytes(JSON.stringify(state)) <= MAX_STORED_VALUE_BYTES;
+  return countUtf8Bytes(formatState(state)) <= MAX_STORED_VALUE_BYTES;
 }
 
 /** Writes one key at a time, in the order of queueing, and stops at the first failure. */

@@ -5,7 +5,10 @@ import { readStorageKey } from './storageKeys';
 import { STORAGE_VERSION, type StoredFormat } from './storedFormats';
 import type { KeyValueStorage } from '../../services/Services';
 
-const envelopeSchema = z.looseObject({ _persist: z.object({ version: z.int() }) });
+/** A value with an invalid version is repaired as one of the current version. */
+const envelopeSchema = z.looseObject({
+  _persist: z.object({ version: z.int() }).catch({ version: STORAGE_VERSION }),
+});
 
 export interface StoredState {
   storageKey: string;
