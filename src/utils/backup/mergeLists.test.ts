@@ -66,6 +66,24 @@ it('adds only the missing restaurants to the list of the same name', () => {
   expect(list.entries.map(entry => entry.name)).toEqual(['Slice House', 'Home', 'Pho 88']);
 });
 
+it('adds a custom entry of the same name at other coordinates', () => {
+  const createList = latitude =>
+    createTestList('Lunch', [
+      createTestCustomEntry('Tatte', { coordinates: { latitude, longitude: -71 } }),
+    ]);
+
+  expect(getEntryCounts(getMergedLists([createList(42)], [createList(43)]))).toEqual({ Lunch: 2 });
+});
+
+it('adds an entry to an existing list without the turn that it had', () => {
+  const skip = { reason: 'hadTurn', pickedAt: '2027-01-01T12:00:00.000Z' };
+  const restoredList = createTestList('Lunch', [{ ...createTestFoundEntry(), skip }]);
+
+  const [list] = getMergedLists([createTestList('Lunch', [])], [restoredList]);
+
+  expect(list.entries).toMatchObject([{ skip: null }]);
+});
+
 it('recognizes a renamed list by its entries', () => {
   const entries = createTestCustomEntries(3);
 

@@ -8,6 +8,7 @@ import {
   MAX_ENTRY_COUNT,
   MAX_LIST_COUNT,
 } from '../lists/entryList';
+import { clearTurns } from '../lists/turns';
 import type { WheelEntry } from '../lists/wheelEntry';
 import { findByName, getNameKey } from '../text/nameMatching';
 import { createId, type RandomByteSource } from '../wheel/random';
@@ -35,6 +36,8 @@ function findSameRestaurant(entries: WheelEntry[], entry: WheelEntry): WheelEntr
     other =>
       getNameKey(other.name) === getNameKey(entry.name) &&
       other.address === entry.address &&
+      other.latitude === entry.latitude &&
+      other.longitude === entry.longitude &&
       other.notes === entry.notes,
   );
 }
@@ -75,7 +78,8 @@ export function mergeLists(
 
   for (const restoredList of restoredLists) {
     const list = findCounterpart(lists, restoredList);
-    const missingEntries = restoredList.entries.filter(
+    // A turn belongs to the round of its own list, and would never end on a list without turns.
+    const missingEntries = clearTurns(restoredList.entries).filter(
       entry => !currentIds.has(entry.id) && !findSameRestaurant(list?.entries ?? [], entry),
     );
     missingEntryCount += missingEntries.length;
