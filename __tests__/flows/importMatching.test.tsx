@@ -11,7 +11,7 @@ import {
   openReview,
 } from '../support/listImportActions';
 import { backend, delayNextResponse, runEvent, setScenario } from '../support/testApp';
-import { fillField, pressButton, toggleCheckbox } from '../support/userActions';
+import { fillField, getButton, pressButton, toggleCheckbox } from '../support/userActions';
 
 describe('what is sent', () => {
   it('is nothing without a tap on "Find these restaurants"', async () => {
@@ -90,6 +90,25 @@ it('adds the branch that the user chooses', async () => {
   await pressButton('Add 1 place');
 
   expect(getStoredEntries()).toMatchObject([{ source: 'found', address: '910 Mill Rd' }]);
+});
+
+it('asks before it discards a chosen branch', async () => {
+  await findRestaurants('Tatte');
+  await pressButton('Choose one: Tatte');
+  await pressButton(/^Tatte, 910 Mill Rd/);
+
+  await pressButton('Back');
+
+  expect(getButton('Keep editing')).toBeVisible();
+});
+
+it('keeps a row checked when only a similar name is on the list', async () => {
+  const entry = createTestFoundEntry({ providerId: 'sample-3101-1276-19', name: 'Tenoch' });
+
+  await findRestaurants('Enoch', [entry]);
+
+  expect(getRow('Enoch')).toHaveTextContent(/Is it Tenoch\?/);
+  expect(getRow('Enoch')).toBeChecked();
 });
 
 it('does not count a doubtful match as found', async () => {

@@ -21,6 +21,7 @@ import {
   getEntryNames,
   getStoredState,
   pressButton,
+  queryButton,
   selectOption,
   toggleCheckbox,
 } from '../support/userActions';
@@ -64,7 +65,7 @@ it.each([
   expect(row).toHaveTextContent(expectedReason);
 });
 
-it.each(['tatte', 'The Tatte Bakery and Café'])(
+it.each(['tatte', 'TatteBakery Cafe', 'The Tatte Bakery and Café'])(
   'takes %s for the found entry Tatte Bakery & Cafe',
   async name => {
     await openReview(name, [createTestFoundEntry({ name: 'Tatte Bakery & Cafe' })]);
@@ -113,6 +114,14 @@ it('unchecks every row of a long list with one tap', async () => {
   await pressButton('Deselect all');
 
   expect(getButton('Add places')).toBeDisabled();
+});
+
+it('does not offer "Select all" when every row is left out', async () => {
+  const entries = createTestCustomEntries(10);
+
+  await openReview(entries.map(entry => entry.name).join('\n'), entries);
+
+  expect(queryButton('Select all')).toBeNull();
 });
 
 describe('the receiving list', () => {

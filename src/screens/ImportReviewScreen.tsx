@@ -12,11 +12,10 @@ import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import { LIST_NAVIGATION_STATE, type RouteProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectCheckedRows } from '../store/selectors/listImport';
+import { selectCheckedRows, selectClassifiedRows } from '../store/selectors/listImport';
 import {
   resetCheckedRows,
   selectHasReviewEdits,
-  selectReviewRows,
   uncheckAllRows,
 } from '../store/slices/listImportSlice';
 import { addCheckedRows } from '../store/thunks/addCheckedRows';
@@ -26,7 +25,7 @@ const MIN_ROW_COUNT_FOR_SELECT_ALL = 10;
 
 export function ImportReviewScreen({ navigation }: RouteProps<'ImportReview'>): ReactElement {
   const dispatch = useAppDispatch();
-  const rowCount = useAppSelector(state => selectReviewRows(state).length);
+  const selectableRows = useAppSelector(selectClassifiedRows).filter(row => !row.omissionReason);
   const hasCheckedRows = useAppSelector(state => selectCheckedRows(state).length > 0);
   const hasEdits = useAppSelector(selectHasReviewEdits);
   const { discardPrompt, allowLeaving } = useDiscardConfirmation(hasEdits);
@@ -59,7 +58,7 @@ export function ImportReviewScreen({ navigation }: RouteProps<'ImportReview'>): 
     <Screen overlay={overlay}>
       <ScreenHeader
         title="Review"
-        actions={rowCount >= MIN_ROW_COUNT_FOR_SELECT_ALL ? [selectAllAction] : []}
+        actions={selectableRows.length >= MIN_ROW_COUNT_FOR_SELECT_ALL ? [selectAllAction] : []}
       />
       <ReviewList onChooseCity={() => setOverlayName('city')} onChooseBranch={setBranchRow} />
       <ReviewFooter

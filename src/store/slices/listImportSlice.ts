@@ -67,6 +67,7 @@ export const listImportSlice = createSlice({
       if (row) {
         row.restaurant = payload.restaurant;
         row.matchStatus = payload.restaurant ? 'matched' : 'unmatched';
+        state.hasEdits = true;
       }
     },
     chooseTargetList(state, { payload: name }: PayloadAction<string>) {

@@ -1,4 +1,4 @@
-import { calculateDistanceMeters, type Coordinates, type Match } from '@noshwheel/contract';
+import { calculateDistanceMeters, type Match } from '@noshwheel/contract';
 
 import type { ImportedPlace, NonPlaceKind } from './importedPlace';
 import { findEntry } from '../lists/entryList';
@@ -58,14 +58,12 @@ export function classifyRows(rows: ReviewRow[], entries: WheelEntry[]): Classifi
   const keyedEntries = entries.map(entry => ({ entry, entryKey: getWordsKey(entry.name) }));
   const earlierKeys = new Set<string>();
 
-  // A found entry has the listing's full name, such as "Tatte Bakery" for a typed "Tatte".
-  function isTypedPlaceOnList({ place, branches }: ReviewRow, wordsKey: string): boolean {
+  function isTypedPlaceOnList(place: ImportedPlace, wordsKey: string): boolean {
+    const compactKey = wordsKey.replace(/ /g, '');
     return keyedEntries.some(({ entry, entryKey }) => {
-      const hasSameName =
-        entry.source === 'custom'
-          ? entryKey === wordsKey
-          : entryKey.startsWith(wordsKey) ||
-            branches.some(branch => branch.providerId === entry.providerId);
+      // A found entry has the listing's full name, such as "Tatte Bakery" for a typed "Tatte".
+      const isFullName = entry.source === 'found' && entryKey.startsWith(wordsKey);
+      const hasSameName = isFullName || entryKey.replace(/ /g, '') === compactKey;
       return hasSameName && isSameBranch(place, entry);
     });
   }
@@ -81,7 +79,7 @@ export function classifyRows(rows: ReviewRow[], entries: WheelEntry[]): Classifi
     const isRepeated = earlierKeys.has(key);
     earlierKeys.add(key).add(typedKey);
 
-    if (restaurant ? findEntry(entries, restaurant) : isTypedPlaceOnList(row, wordsKey)) {
+    if (restaurant ? findEntry(entries, restaurant) : isTypedPlaceOnList(place, wordsKey)) {
       return { row, omissionReason: 'alreadyOnList', isAddable: !restaurant };
     }
     return isRepeated
