@@ -148,7 +148,9 @@ describe('lines that name no place', () => {
   it.each([
     ['# Restaurants\nPho 88', 'Restaurants', 'heading'],
     ['**Fancy:**\nPho 88', 'Fancy', 'heading'],
-    ['Dinner ideas\n- Pho 88', 'Dinner ideas', 'heading'],
+    ['Near work\n- Pho 88', 'Near work', 'heading'],
+    ['Dinner ideas\nPho 88', 'Dinner ideas', 'heading'],
+    ['Sent from my iPhone\nPho 88', 'Sent from my iPhone', 'sentence'],
     ['- Thai\n  - Pho 88', 'Thai', 'heading'],
     ['Where should we eat?\nPho 88', 'Where should we eat?', 'sentence'],
     ['😋😋\nPho 88', '😋😋', 'sentence'],

@@ -32,11 +32,12 @@ export const TEXT_RULES = {
   recommendation: /^check out (.+?)( on (yelp|google maps|tripadvisor|opentable|resy))?[!.:]?$/i,
   /** `"Joe ""The Pie"" Pizza"`, as a spreadsheet of one column has it */
   quotedName: /^"((?:[^"]|""){1,200})"$/,
-  /** `# Restaurants`, `Fancy:`, `Restaurant` */
-  heading: /^#{1,6} |^#{2,6}|:$|^(?=(restaurants?|places?|(restaurant )?names?|title)$)/i,
+  /** `# Restaurants`, `Fancy:`, `Restaurant`, `Boston favorites` */
+  heading:
+    /^#{1,6} |^#{2,6}|:$|^(?=(restaurants?|places?|(restaurant )?names?|title|.{1,30} (ideas|options|places|spots|restaurants|favs|favou?rites|recs|to try))$)/i,
   /** `Where should we eat?`, `lmk!`, `I can do noon`, six words and a period, or ten words */
   sentence:
-    /\?$|^(lmk|let me know|lol|idk|ok(ay)?|hi|hey( all| guys)?|thanks|thx|yes|sure|sounds good)\W*$|^((i|we)(['’][a-z]+| (am|are|can|could|have|should|think|vote|want|will))|let['’]?s) |^([^ ]+ ){5,8}[^ ]{4,}\.$|^([^ ]+ ){9}/i,
+    /\?$|^(lmk|let me know|lol|idk|ok(ay)?|hi|hey( all| guys)?|thanks|thx|yes|sure|sounds good|sent from my \w+)\W*$|^((i|we)(['’][a-z]+| (am|are|can|could|have|should|think|vote|want|will))|let['’]?s) |^([^ ]+ ){5,8}[^ ]{4,}\.$|^([^ ]+ ){9}/i,
   /** The last row of a table of prices or votes */
   total: /^((sub|grand )?totals?|sum|average):?$/i,
   /** `spring rolls`, `Get the corn!`: the last word is in lower case, unlike a name's */
