@@ -24,7 +24,7 @@ const DATA_DISCLOSURES = [
   {
     label: 'When you look up a name',
     description:
-      'Our server gets what you type to find a restaurant or a city. Your own and pasted places are sent only when you tap to find them. Notes never are.',
+      'Our server gets the restaurant or city that you type, and may pass it to its source. Your own and pasted places are sent, with any address or map pin, only when you tap to find them. Notes never are.',
   },
   {
     label: 'To keep hours fresh',
@@ -70,7 +70,7 @@ export function AboutScreen(): ReactElement {
           <AppText color="mutedText">{`Version ${appVersion}`}</AppText>
         </View>
         <Section title="What leaves this phone">
-          <AppText color="mutedText">
+          <AppText color="mutedText" style={styles.introduction}>
             There are no accounts, ads or tracking. Your lists are kept only here.
           </AppText>
           <View>
@@ -115,4 +115,5 @@ function CreditRow({ url, ...content }: Credit): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xl, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  introduction: { marginBottom: SPACING.md },
 });

@@ -82,7 +82,7 @@ export function MatchPanel({ onChooseCity, onChooseBranch }: MatchActions): Reac
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.sm },
+  panel: { gap: SPACING.sm, marginBottom: SPACING.xs },
   explanation: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -26,7 +26,7 @@ function formatLosses(losses: string[]): string {
   return joinParts(
     [
       "What's missing:",
-      ...losses.slice(0, MAX_LISTED_LOSS_COUNT),
+      ...losses.slice(0, MAX_LISTED_LOSS_COUNT).map(loss => `• ${loss}`),
       unlistedCount > 0 && `and ${unlistedCount} more`,
     ],
     '\n',

@@ -174,7 +174,7 @@ export const listsSlice = createSlice({
   },
   selectors: {
     selectLists: (state): EntryList[] => state.lists,
-    selectIsUnused: ({ lists }) =>
+    selectHasOnlyInitialList: ({ lists }) =>
       lists.every(list => list.name === initialList.name && list.entries.length === 0),
     selectActiveList: getActiveList,
     selectEntries: state => getActiveList(state).entries,
@@ -199,5 +199,5 @@ export const {
   deleteList,
 } = listsSlice.actions;
 
-export const { selectLists, selectIsUnused, selectActiveList, selectEntries } =
+export const { selectLists, selectHasOnlyInitialList, selectActiveList, selectEntries } =
   listsSlice.selectors;

@@ -3,7 +3,7 @@ import { type MergedLists, mergeLists } from '../../utils/backup/mergeLists';
 import { type EntryList, MAX_LIST_COUNT } from '../../utils/lists/entryList';
 import { formatPlaceCount } from '../../utils/text/countText';
 import { canStoreState, parseKeptCopy } from '../persistence';
-import { applyMergedLists, selectIsUnused, selectLists } from '../slices/listsSlice';
+import { applyMergedLists, selectHasOnlyInitialList, selectLists } from '../slices/listsSlice';
 import type { AppThunk } from '../store';
 
 export interface RestoreOutcome {
@@ -28,13 +28,13 @@ function formatMergeMessage({ addedEntryCount, omittedEntryCount }: MergedLists)
   }
   return addedEntryCount > 0
     ? `${formatPlaceCount(addedEntryCount)} restored`
-    : 'You already have all of those places';
+    : 'No new places to restore';
 }
 
 function restoreLists(restoredLists: EntryList[]): AppThunk<RestoreOutcome> {
   return (dispatch, getState, { getRandomBytes }) => {
     // The empty list of a new installation would take the room of the backup's last list.
-    const currentLists = selectIsUnused(getState()) ? [] : selectLists(getState());
+    const currentLists = selectHasOnlyInitialList(getState()) ? [] : selectLists(getState());
     const mergedLists = mergeLists(currentLists, restoredLists, getRandomBytes);
     if (!canStoreState({ ...getState().lists, lists: mergedLists.lists })) {
       return { isRestored: false, message: "That's more than Noshwheel can keep on a phone" };
