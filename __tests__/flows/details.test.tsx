@@ -8,8 +8,11 @@ import {
 import { storePlannedTime } from '../support/listActions';
 import { addNamedRestaurants } from '../support/namedRestaurants';
 import { getHoursRows, openEntryDetails } from '../support/restaurantActions';
+import { openSearchMode } from '../support/searchActions';
 import { backend, device, runEvent, setScenario } from '../support/testApp';
 import {
+  checkSearchResults,
+  fillField,
   getButton,
   getField,
   getStoredState,
@@ -19,6 +22,7 @@ import {
   pressElement,
   queryButton,
   renderAppWithResults,
+  selectOption,
 } from '../support/userActions';
 
 /** Opens Details from My list for a saved restaurant, after `arrange` has changed its situation. */
@@ -38,6 +42,18 @@ it('adds the restaurant to the wheel', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('checkbox', { name: `On wheel: ${result.name}` })).toBeChecked();
+});
+
+it("shows the opened row's distance and origin for a restaurant saved from another search", async () => {
+  device.permission = 'denied';
+  await openSearchMode('Zip code');
+  await fillField('Zip code', '02108');
+  const [{ name }] = await checkSearchResults(1);
+  await selectOption('Map');
+
+  await pressButton(new RegExp(`^${name},`));
+
+  expect(screen.getByText(/ mi from where you searched$/)).toBeVisible();
 });
 
 it.each(['Undo', 'Add to wheel'])(

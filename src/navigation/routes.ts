@@ -13,6 +13,7 @@ export type RouteParams = {
   SpinResult: { entryId: string; pickKind?: PickKind };
   RestaurantSearch: undefined;
   FindByName: undefined;
+  /** An entry of either wheel, or the search result that `openSearchResult` received. */
   RestaurantDetails: RestaurantKey;
   ReviewPage: { title: string; url: string };
   EntryList: undefined;

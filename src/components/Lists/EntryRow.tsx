@@ -14,7 +14,6 @@ import { unskipEntries, vetoEntry } from '../../store/thunks/skips';
 import { type ColorToken, RADII, SPACING } from '../../theme';
 import { getVisitOpenStatus } from '../../utils/hours/openStatus';
 import type { VisitTime } from '../../utils/hours/visitTime';
-import { getRestaurantKey } from '../../utils/lists/entryList';
 import { formatSkip } from '../../utils/lists/skip';
 import { joinParts } from '../../utils/text/text';
 import type { EntryState } from '../../utils/wheel/eligibility';
@@ -107,7 +106,7 @@ export function EntryRow({
           accessibilityHint="Shows details"
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
-          onPress={() => navigation.navigate('RestaurantDetails', getRestaurantKey(entry))}
+          onPress={() => navigation.navigate('RestaurantDetails', { entryId: entry.id })}
           style={styles.details}
         >
           <View

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useGetRestaurantQuery } from '../../api/restaurantApi';
 import { useAppSelector, useAppStore } from '../../store/hooks';
-import { getSnapshot, selectEntry } from '../../store/selectors/restaurantSnapshot';
+import { getSnapshot, selectSnapshot } from '../../store/selectors/restaurantSnapshot';
 import { selectIsOffline } from '../../store/slices/deviceSlice';
 import { selectEntries } from '../../store/slices/listsSlice';
 import { findEntry, type RestaurantKey } from '../../utils/lists/entryList';
@@ -37,8 +37,8 @@ export function useLatestRestaurant(
 ): LatestRestaurant {
   const store = useAppStore();
   const [initialSnapshot] = useState(() => getSnapshot(store.getState(), key));
-  const entry = useAppSelector(state => selectEntry(state, key));
-  const snapshot = useLastDefined(entry) ?? initialSnapshot;
+  const storedSnapshot = useAppSelector(state => selectSnapshot(state, key));
+  const snapshot = useLastDefined(storedSnapshot) ?? initialSnapshot;
   const providerId = snapshot.source === 'found' ? snapshot.providerId : null;
   const savedEntry = useAppSelector(state =>
     findEntry(selectEntries(state), providerId === null ? key : { providerId }),
