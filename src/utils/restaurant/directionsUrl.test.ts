@@ -44,7 +44,7 @@ it('keeps any name and address inside one parameter', () => {
 it.each([
   ['ios', '26.0', 'https://maps.apple.com/search?query=Mac%20%26%2F%20Co&center=34.07,-118.4'],
   ['ios', '17.5', 'https://maps.apple.com/?q=Mac%20%26%2F%20Co&sll=34.07,-118.4'],
-  ['android', 36, 'https://www.google.com/maps/search/Mac%20%26%2F%20Co/@34.07,-118.4,17z'],
+  ['android', 36, 'geo:34.07,-118.4?q=Mac%20%26%2F%20Co'],
 ])('searches for the name around the coordinates on %s %s', (OS, Version, expectedUrl) => {
   const destination = { name: 'Mac &/ Co', address: null, latitude: 34.07, longitude: -118.4 };
 

@@ -17,9 +17,8 @@ interface MapsUrlPrefixes {
 const GOOGLE_MAPS: MapsUrlPrefixes = {
   directions: 'https://www.google.com/maps/dir/?api=1&destination=',
   search: 'https://www.google.com/maps/search/?api=1&query=',
-  // The `api=1` form has no parameter for the center.
-  createNearbySearchUrl: (query, center) =>
-    `https://www.google.com/maps/search/${query}/@${center},17z`,
+  // The `api=1` form has no parameter for the center, but Android's maps intent has.
+  createNearbySearchUrl: (query, center) => `geo:${center}?q=${query}`,
 };
 const APPLE_MAPS: MapsUrlPrefixes = {
   directions: 'https://maps.apple.com/directions?destination=',
