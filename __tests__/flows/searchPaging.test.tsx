@@ -48,6 +48,16 @@ it('says so when every match is listed', async () => {
   expect(screen.getByText("That's every match within 5 mi as of 9:40 PM.")).toBeVisible();
 });
 
+it('says that every match is listed when the tenth page is not full', async () => {
+  await openSearch();
+  await loadMorePages(8);
+  rewriteResponses('/search', body => ({ ...body, results: body.results.slice(0, 5) }));
+
+  await pressButton('Load more');
+
+  expect(screen.getByText(/^That's every match/)).toBeVisible();
+});
+
 it('leaves no gap when restaurants open between two pages', async () => {
   jest.setSystemTime(Date.parse('2027-01-08T10:58:00-08:00'));
   const expectedResults = await openSearchAndGetTwoPages();

@@ -1,9 +1,4 @@
-import {
-  MAX_RESULT_COUNT,
-  PAGE_SIZE,
-  type SearchFilters,
-  type SearchResult,
-} from '@noshwheel/contract';
+import { type SearchFilters, type SearchResult } from '@noshwheel/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
@@ -14,6 +9,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/deviceSlice';
 import { getOriginName, type SearchArea } from '../../utils/search/searchRequest';
 import {
+  hasReachedLimit,
   isStale,
   mergePages,
   type ReceivedSearchResponse,
@@ -70,7 +66,7 @@ export function useRestaurantSearch(
     if (pages === undefined || query.hasNextPage) {
       return null;
     }
-    return pages.length * PAGE_SIZE < MAX_RESULT_COUNT ? 'noMoreMatches' : 'limitReached';
+    return hasReachedLimit(pages) ? 'limitReached' : 'noMoreMatches';
   }
 
   async function refreshSearch(): Promise<void> {

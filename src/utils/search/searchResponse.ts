@@ -45,6 +45,11 @@ export function isStale(response: ReceivedSearchResponse, now: number): boolean 
   return now - response.receivedAt > STALE_AFTER_MS;
 }
 
+/** Whether the last page that the API serves is full. Its `hasMore` is false either way. */
+export function hasReachedLimit(pages: ReceivedSearchResponse[]): boolean {
+  return pages[MAX_RESULT_COUNT / PAGE_SIZE - 1]?.results.length === PAGE_SIZE;
+}
+
 export interface PageCursor {
   offset: number;
   /** The first page's time. Without it, restaurants that open or close would shift the offsets. */
