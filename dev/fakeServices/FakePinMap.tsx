@@ -36,10 +36,10 @@ export function FakePinMap({
   const [movableRegion, setRegion] = useState(initialRegion ?? stillRegion);
   const [{ width, height }, setSize] = useState({ width: 390, height: 600 });
   const region = isStill ? stillRegion : movableRegion;
-  const margin = isStill ? 0 : 2 * PIN_CLEARANCE.top;
+  const clearance = isStill ? { top: 0, left: 0 } : PIN_CLEARANCE;
   const pointsPerDegree = Math.min(
-    Math.max(height - top - bottom - margin, 1) / region.latitudeDelta,
-    (width - margin) / region.longitudeDelta,
+    Math.max(height - top - bottom - 2 * clearance.top, 1) / region.latitudeDelta,
+    (width - 2 * clearance.left) / region.longitudeDelta,
   );
 
   useImperativeHandle(ref, () => ({ showRegion: setRegion }));

@@ -7,8 +7,8 @@ const MIN_DELTA_DEGREES = 0.004;
 /** Leaves room for a whole pin above the northern point of a map that is 130 pt high. */
 const STILL_MAP_SCALE = 3;
 
-/** In points. A pin is drawn above its coordinates. */
-export const PIN_CLEARANCE = { top: 48, right: 28, bottom: 16, left: 28 };
+/** In points. Opposite edges are equal, or showing a region would not center the map on it. */
+export const PIN_CLEARANCE = { top: 16, right: 28, bottom: 16, left: 28 };
 
 export function getStillRegion(pins: Coordinates[], userPosition?: Coordinates | null): MapRegion {
   const points = userPosition ? [...pins, userPosition] : pins;

@@ -28,6 +28,9 @@ import type { CenterChoice } from '../../utils/search/areaChoice';
 import { createRegionAround, UNITED_STATES_REGION } from '../../utils/search/mapRegion';
 import { AppText } from '../UI/AppText';
 
+/** Includes room for the northernmost pin, which is drawn above its coordinates. */
+const MAP_TOP_PADDING = MAP_CONTROLS_HEIGHT + 32;
+
 export interface MapSearchHandle {
   /** Moves the map there and searches. */
   goToCenter: (choice: CenterChoice) => void;
@@ -93,7 +96,7 @@ export function MapSearch({
         }
         pins={pins}
         userPosition={userPosition}
-        padding={{ top: MAP_CONTROLS_HEIGHT, bottom: Math.round(mapHeight * sheetShare) }}
+        padding={{ top: MAP_TOP_PADDING, bottom: Math.round(mapHeight * sheetShare) }}
         onCenterChange={setVisibleCenter}
         onPinPress={providerId => setSelectedPin({ providerId, requestKey })}
       />

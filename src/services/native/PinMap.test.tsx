@@ -138,6 +138,16 @@ describe('camera requests', () => {
     ]);
   });
 
+  it('center the map on the region', () => {
+    const { ref, mapView } = renderPinMap();
+    emitMapEvents('layout', 'mapReady');
+
+    act(() => ref.current.showRegion(REGION));
+
+    const { edgePadding } = mapView.fitToCoordinates.mock.lastCall[1];
+    expect(edgePadding).toMatchObject({ top: edgePadding.bottom, left: edgePadding.right });
+  });
+
   it('move the map again for the same region', () => {
     const { ref, mapView } = renderPinMap();
     emitMapEvents('layout', 'mapReady');
