@@ -66,3 +66,23 @@ for (const phone of [REGULAR_PHONE, SMALL_PHONE]) {
     }
   });
 }
+
+for (const [fontScale, buttonName] of [
+  [1, 'Food: any'],
+  [2, 'Filters'],
+] as const) {
+  test(`every active filter is in view on a small phone at font scale ${fontScale}`, async ({
+    app,
+    page,
+  }) => {
+    await app.emulatePhone(SMALL_PHONE);
+    await app.openSearch({ fontScale });
+    await app.pressButton(buttonName);
+    await app.tapElement(page.getByRole('checkbox', { name: 'Vegetarian' }));
+    await app.tapElement(page.getByRole('switch', { name: 'no listed hours' }));
+
+    await app.pressButton('Show places');
+
+    await expect(page.getByText('Unlisted hours too')).toBeInViewport({ ratio: 1 });
+  });
+}

@@ -12,20 +12,23 @@ async function openZipCodeSearch(app, text) {
   await app.fillField('Zip code', text);
 }
 
+async function openFilters(app) {
+  await app.openSearch();
+  await app.pressButton(/^(Food: any|Filters)$/);
+}
+
 testScreenStates({
   async 'search-results'(app) {
     await app.openSearch();
     await app.checkSearchResults(3);
   },
   async 'search-filters'(app) {
-    await app.openSearch();
-    await app.pressButton('Food: any');
+    await openFilters(app);
     await app.tapElement(app.page.getByRole('checkbox', { name: 'Pizza' }));
     await app.tapElement(app.page.getByRole('checkbox', { name: 'Thai' }));
   },
   async 'search-many-filters'(app) {
-    await app.openSearch();
-    await app.pressButton('Food: any');
+    await openFilters(app);
     await app.tapElement(app.page.getByRole('checkbox', { name: 'Vegetarian' }));
     await app.tapElement(app.page.getByRole('checkbox', { name: 'A meal' }));
     await app.tapElement(app.page.getByRole('switch', { name: 'No chains' }));

@@ -4,6 +4,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FilterBar } from '../components/Search/FilterBar';
+import { FilterSummary } from '../components/Search/FilterSummary';
 import { MapSearch, type MapSearchHandle } from '../components/Search/MapSearch';
 import { NearbySearch } from '../components/Search/NearbySearch';
 import { SearchFooter } from '../components/Search/SearchFooter';
@@ -14,6 +15,7 @@ import { FilterSheet } from '../components/Sheets/FilterSheet';
 import { Screen } from '../components/UI/Screen';
 import { ScreenHeader } from '../components/UI/ScreenHeader';
 import { SegmentedControl, type SegmentOption } from '../components/UI/SegmentedControl';
+import { useSourceInfo } from '../hooks/search/useSourceInfo';
 import { useHasLargeText } from '../hooks/useHasLargeText';
 import type { RouteProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -34,6 +36,7 @@ export function RestaurantSearchScreen({
   const dispatch = useAppDispatch();
   const searchMode = useAppSelector(selectSearchMode);
   const filters = useAppSelector(selectActiveFilters);
+  const sourceInfo = useSourceInfo();
   const hasLargeText = useHasLargeText();
   const [sheetName, setSheetName] = useState<'filters' | 'city' | null>(null);
   const mapSearch = useRef<MapSearchHandle>(null);
@@ -80,11 +83,16 @@ export function RestaurantSearchScreen({
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         />
       </View>
-      <FilterBar
-        filters={filters}
-        onChange={changeFilters}
-        onEditFilters={modeProps.onEditFilters}
-      />
+      {hasLargeText ? (
+        <FilterSummary filters={filters} onEditFilters={modeProps.onEditFilters} />
+      ) : (
+        <FilterBar
+          sourceInfo={sourceInfo}
+          filters={filters}
+          onChange={changeFilters}
+          onEditFilters={modeProps.onEditFilters}
+        />
+      )}
       {searchMode === 'near' && <NearbySearch {...modeProps} />}
       {searchMode === 'map' && (
         <MapSearch ref={mapSearch} {...modeProps} onChooseCity={() => setSheetName('city')} />

@@ -1,15 +1,19 @@
-import { type FilterName, getActiveFilterNames, type SearchFilters } from '@noshwheel/contract';
+import {
+  type FilterName,
+  getActiveFilterNames,
+  type SearchFilters,
+  type SourceInfo,
+} from '@noshwheel/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useSourceInfo } from '../../hooks/search/useSourceInfo';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnit } from '../../store/slices/settingsSlice';
 import { SPACING } from '../../theme';
 import { FILTER_DEFINITIONS } from '../../utils/search/filterDefinitions';
 import {
+  abbreviateFilter,
   getControlRole,
   getFilterOptions,
   getSupportedFilterNames,
@@ -18,27 +22,24 @@ import { AppText } from '../UI/AppText';
 import { Chip } from '../UI/Chip';
 import { Icon } from '../UI/Icon';
 
-/** The chips that are in view on one line, beside "Open now". */
-const VISIBLE_CHIP_COUNT = 2;
-
 interface FilterBarProps {
+  sourceInfo: SourceInfo | null;
   filters: SearchFilters;
   onChange: (filters: SearchFilters) => void;
   onEditFilters: () => void;
 }
 
-/** Returns, for example, "Pizza +1". */
-function abbreviateLabels([firstLabel, ...otherLabels]: string[]): string | undefined {
-  return otherLabels.length > 0 ? `${firstLabel} +${otherLabels.length}` : firstLabel;
-}
-
 /** Keeps the active filters in view: they come first, and wrap when there are several. */
-export function FilterBar({ filters, onChange, onEditFilters }: FilterBarProps): ReactElement {
+export function FilterBar({
+  sourceInfo,
+  filters,
+  onChange,
+  onEditFilters,
+}: FilterBarProps): ReactElement {
   const unit = useAppSelector(selectUnit);
-  const supportedNames = getSupportedFilterNames(useSourceInfo());
+  const supportedNames = getSupportedFilterNames(sourceInfo);
   const activeNames = getActiveFilterNames(filters);
-  // Wrapped chips of large text would fill the screen.
-  const isWrapped = !useHasLargeText() && activeNames.length > VISIBLE_CHIP_COUNT;
+  const isWrapped = activeNames.length > 1;
   const otherNames: FilterName[] = isWrapped ? ['categories'] : supportedNames;
   const names = new Set([...activeNames, ...otherNames]);
   const scrollView = useRef<ScrollView>(null);
@@ -61,7 +62,7 @@ export function FilterBar({ filters, onChange, onEditFilters }: FilterBarProps):
       <Chip
         key={name}
         role="button"
-        label={abbreviateLabels(options.map(option => option.label)) ?? title}
+        label={abbreviateFilter(name, filters, unit)}
         accessibilityLabel={`${title}: ${description}`}
         isSelected={activeNames.includes(name)}
         onPress={onEditFilters}

@@ -72,12 +72,29 @@ export function getFilterOptions(
   });
 }
 
-/** Lists one filter's selected options, such as "Pizza, Thai". Empty when there is none. */
-export function formatFilter(name: FilterName, filters: SearchFilters, unit: DistanceUnit): string {
+function getSelectedLabels(name: FilterName, filters: SearchFilters, unit: DistanceUnit): string[] {
   return getFilterOptions(name, filters, unit)
     .filter(option => option.isSelected)
-    .map(option => option.label)
-    .join(', ');
+    .map(option => option.label);
+}
+
+/** Lists one filter's selected options, such as "Pizza, Thai". Empty when there is none. */
+export function formatFilter(name: FilterName, filters: SearchFilters, unit: DistanceUnit): string {
+  return getSelectedLabels(name, filters, unit).join(', ');
+}
+
+/** Returns, for example, "Pizza +1", or the filter's title when no option is selected. */
+export function abbreviateFilter(
+  name: FilterName,
+  filters: SearchFilters,
+  unit: DistanceUnit,
+): string {
+  const [label = FILTER_DEFINITIONS[name].title, ...otherLabels] = getSelectedLabels(
+    name,
+    filters,
+    unit,
+  );
+  return otherLabels.length > 0 ? `${label} +${otherLabels.length}` : label;
 }
 
 /** Lists the active filters and the distance, such as "A meal · No chains · within 5 mi". */
