@@ -135,7 +135,7 @@ it('omits a restaurant below the minimum rating', async () => {
   expect(getRowNames()).not.toContain(restaurant.name);
 });
 
-it('shows a chip for an active filter that otherwise has none', async () => {
+it('names the selected kind on its chip', async () => {
   await openSearch();
 
   await applyFilters('Coffee');

@@ -40,10 +40,15 @@ it('leaves a saved entry unchanged by a later search', async () => {
   expect(getStoredState('wheel').lists).toEqual(storedLists);
 });
 
-it("shows the source's attribution", async () => {
+it.each([
+  ['the first credit above', '© First'],
+  ['every credit below', '© First, Second'],
+])('shows %s the results', async (_name, expectedText) => {
+  rewriteResponses('/source', body => ({ ...body, attributionText: '© First, Second' }));
+
   await openSearch();
 
-  expect(screen.getByText('Sample data')).toBeVisible();
+  expect(screen.getByText(expectedText)).toBeVisible();
 });
 
 it('announces the result count to a screen reader', async () => {

@@ -85,7 +85,7 @@ export function FindByNameScreen({ navigation }: RouteProps<'FindByName'>): Reac
               style={styles.control}
             />
           )}
-          <View style={styles.attribution}>{typedName !== null && <SourceAttribution />}</View>
+          {typedName !== null && <SourceAttribution />}
         </ScrollView>
       </KeyboardAvoidingView>
       <SearchFooter />
@@ -98,5 +98,4 @@ const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   content: { paddingHorizontal: SPACING.lg },
   control: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: SPACING.xs },
-  attribution: { alignSelf: 'center', maxWidth: '100%' },
 });

@@ -70,7 +70,7 @@ export function RestaurantDetailsScreen({
           <FeatureBadges restaurant={restaurant} />
           <RestaurantTiles restaurant={restaurant} savedEntry={savedEntry} />
           <DetailRows restaurant={restaurant} savedEntry={savedEntry} visitTime={visitTime} />
-          {restaurant.source === 'found' && <SourceAttribution isCentered />}
+          {restaurant.source === 'found' && <SourceAttribution />}
         </View>
       </RestaurantPage>
     </Screen>

@@ -52,7 +52,7 @@ function SpinResult({ entryId, pickKind }: RouteParams['SpinResult']): ReactElem
         </SpinResultHeader>
         <View style={styles.body}>
           <SpinResultCard restaurant={restaurant} savedEntry={savedEntry} visitTime={visitTime} />
-          {restaurant.source === 'found' && <SourceAttribution isCentered />}
+          {restaurant.source === 'found' && <SourceAttribution />}
           {isTemporary && pick.canReject && <SaveWheelButton />}
         </View>
       </RestaurantPage>

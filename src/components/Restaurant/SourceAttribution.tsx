@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useSourceInfo } from '../../hooks/search/useSourceInfo';
 import { useLinking } from '../../hooks/useLinking';
@@ -8,11 +8,12 @@ import { AppText } from '../UI/AppText';
 import { TouchTarget } from '../UI/TouchTarget';
 
 interface SourceAttributionProps {
-  isCentered?: boolean;
+  /** Shows only the first of the comma-separated credits. The screen must also show them all. */
+  isAbbreviated?: boolean;
 }
 
 export function SourceAttribution({
-  isCentered = false,
+  isAbbreviated = false,
 }: SourceAttributionProps): ReactElement | null {
   const sourceInfo = useSourceInfo();
   const { openUrl } = useLinking();
@@ -22,24 +23,20 @@ export function SourceAttribution({
 
   const { attributionText, attributionUrl } = sourceInfo;
   const text = (
-    <AppText
-      variant="caption"
-      color="mutedText"
-      isCentered={isCentered}
-      style={attributionUrl !== null && styles.linkText}
-    >
-      {attributionText}
+    <AppText variant="caption" color="mutedText" isCentered style={styles.text}>
+      {isAbbreviated ? attributionText.split(',')[0] : attributionText}
     </AppText>
   );
   if (attributionUrl === null) {
-    return <View style={isCentered && styles.centered}>{text}</View>;
+    return text;
   }
+
   return (
     <TouchTarget
       role="link"
       aria-label={attributionText}
       onPress={() => openUrl(attributionUrl, "Couldn't open the link")}
-      style={[styles.link, isCentered && styles.centered]}
+      style={styles.link}
     >
       {text}
     </TouchTarget>
@@ -47,7 +44,6 @@ export function SourceAttribution({
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start', maxWidth: '100%' },
-  centered: { alignSelf: 'center', paddingVertical: SPACING.sm },
-  linkText: { textDecorationLine: 'underline' },
+  link: { alignSelf: 'center', maxWidth: '100%' },
+  text: { paddingVertical: SPACING.sm },
 });

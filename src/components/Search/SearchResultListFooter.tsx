@@ -8,6 +8,7 @@ import { selectUnit } from '../../store/slices/settingsSlice';
 import { SPACING } from '../../theme';
 import { formatTimeOfDay, parseLocalTime } from '../../utils/hours/localTime';
 import { type DistanceUnit, formatRadius } from '../../utils/restaurant/distance';
+import { SourceAttribution } from '../Restaurant/SourceAttribution';
 import { AppText } from '../UI/AppText';
 import { Button } from '../UI/Button';
 
@@ -47,6 +48,7 @@ export function SearchResultListFooter({ search }: SearchResultListFooterProps):
           {endNote}
         </AppText>
       )}
+      {search.openResults.length > 0 && <SourceAttribution />}
     </View>
   );
 }

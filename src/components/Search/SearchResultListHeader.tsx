@@ -6,7 +6,8 @@ import { ApiFailureNotice } from './ApiFailureNotice';
 import type { RestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { SPACING } from '../../theme';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme';
 import { formatDuration } from '../../utils/hours/duration';
 import { isStale } from '../../utils/search/searchResponse';
 import { formatPlaceCount } from '../../utils/text/countText';
@@ -27,6 +28,7 @@ export function SearchResultListHeader({
   onRefresh,
 }: SearchResultListHeaderProps): ReactElement | null {
   const hasLargeText = useHasLargeText();
+  const isWindowShort = useIsWindowShort();
   const hasResults = openResults.length > 0;
   useAnnouncement(hasResults && !failure ? `${formatPlaceCount(openResults.length)} found` : null);
 
@@ -46,13 +48,16 @@ export function SearchResultListHeader({
         />
       )}
       {hasResults && (
-        <View style={!hasLargeText && styles.caption}>
-          <AppText variant="caption" color="mutedText" style={!hasLargeText && styles.origin}>
+        <View style={styles.caption}>
+          <AppText
+            variant="caption"
+            color="mutedText"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.origin}
+          >
             {failure ? `Earlier results near ${originLabel}` : `Nearest to ${originLabel}`}
           </AppText>
-          <View style={styles.attribution}>
-            <SourceAttribution />
-          </View>
+          {!hasLargeText && !isWindowShort && <SourceAttribution isAbbreviated />}
         </View>
       )}
     </>
@@ -60,12 +65,6 @@ export function SearchResultListHeader({
 }
 
 const styles = StyleSheet.create({
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.lg,
-  },
-  origin: { flexShrink: 0, maxWidth: '45%' },
-  attribution: { flexShrink: 1 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  origin: { flex: 1 },
 });
