@@ -3,17 +3,26 @@ WITH inside_outline AS MATERIALIZED (
   FROM terminals
   JOIN match_keys ON is_target AND position <@ outline AND NOT position <@ ANY (holes)
 ),
--- Where a file lacks the outline, a restaurant whose tags name the terminal stands in for it.
+-- Files without any outline were filtered by tag. In those, the restaurants whose tags name a
+-- terminal mark its position.
 markers AS MATERIALIZED (
   SELECT match_keys.*
   FROM records
   JOIN match_keys USING (provider_id)
-  WHERE mentions_terminal AND provider_id NOT IN (TABLE inside_outline)
+  WHERE mentions_terminal AND records.dataset = 'osm' AND NOT EXISTS (TABLE terminals)
+),
+-- A single marker can be a downtown branch with the website of the airport's branch.
+confirmed_markers AS MATERIALIZED (
+  SELECT *
+  FROM markers AS marker
+  WHERE EXISTS (
+    SELECT FROM markers WHERE provider_id <> marker.provider_id AND location <-> marker.location <= 1000
+  )
 ),
 -- A neighbor with a house number of its own is in another building.
 near_marker AS (
   SELECT neighbor.provider_id
-  FROM markers AS marker
+  FROM confirmed_markers AS marker
   CROSS JOIN LATERAL (SELECT marker.degrees_per_meter * point(400, 0) AS margin) AS margins
   JOIN match_keys AS neighbor
     ON neighbor.position <@ box(marker.position - margin, marker.position + margin)
