@@ -1,5 +1,4 @@
 import { findEntry, type RestaurantKey } from '../../utils/lists/entryList';
-import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { selectEntries } from '../slices/listsSlice';
 import { selectQuickSpinEntries } from '../slices/quickSpinSlice';
