@@ -1,16 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../src/utils/hours/duration';
-import {
-  createTestCustomEntries,
-  createTestCustomEntry,
-  createTestList,
-} from '../support/fixtures';
+import { createTestCustomEntry, createTestList } from '../support/fixtures';
 import { renderAppWithLists } from '../support/listActions';
 import { advanceTime, restartApp } from '../support/testApp';
 import {
   fillField,
-  finishSpin,
   getButton,
   getStoredState,
   getWheelNames,
@@ -133,20 +128,4 @@ it('creates one list for two taps on Save', async () => {
   await pressButton('Save');
 
   expect(getStoredState('wheel').lists).toHaveLength(2);
-});
-
-it('shows the pick when Undo restores another list during the spin', async () => {
-  await openListsSheet([
-    createTestList('Lunch', []),
-    createTestList('Dinner', createTestCustomEntries(2)),
-  ]);
-  await pressButton('Delete Lunch');
-  await pressButton('Delete');
-  await pressButton('Close');
-  await pressButton('Spin');
-
-  await pressButton('Undo');
-  await finishSpin();
-
-  expect(screen.getByText('The wheel says')).toBeVisible();
 });

@@ -8,7 +8,6 @@ import { useWheelAnimation, type WheelMotion } from './useWheelAnimation';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { selectEligibility } from '../../store/selectors/eligibility';
-import { activateList, selectActiveList } from '../../store/slices/listsSlice';
 import { selectSettings } from '../../store/slices/settingsSlice';
 import {
   clearSpinRequest,
@@ -25,8 +24,6 @@ import { normalizeAngle } from '../../utils/wheel/wheelGeometry';
 
 export interface Spin {
   wheelKind: WheelKind;
-  /** The list that was active at the start. */
-  listId: string;
   /** Frozen at the start, so a change to the list cannot alter the spin. */
   entryStates: EntryState[];
   selectedIndex: number;
@@ -69,10 +66,6 @@ export function useWheelSpin(): WheelSpin {
     if (settings.haptics) {
       haptics.triggerSuccess();
     }
-    if (endedSpin.wheelKind === 'saved') {
-      // A toast's action can activate another list during the spin.
-      dispatch(activateList(endedSpin.listId));
-    }
     showPick(endedSpin.wheelKind, entry, 'spin');
     setSpin({ ...endedSpin, hasEnded: true });
     dispatch(
@@ -98,7 +91,6 @@ export function useWheelSpin(): WheelSpin {
     const plan = createSpinPlan(entryStates, restingAngle, getRandomBytes);
     const startedSpin = {
       wheelKind,
-      listId: selectActiveList(getState()).id,
       entryStates,
       selectedIndex: plan.selectedIndex,
       hasEnded: false,
