@@ -104,6 +104,30 @@ describe('after the active list is deleted', () => {
   });
 });
 
+describe('Undo of a deleted list leaves the next list active', () => {
+  beforeEach(async () => {
+    await openListsSheet([LUNCH, createTestList('Brunch', createTestCustomEntries(2))]);
+    await pressButton('Delete Lunch');
+    await pressButton('Delete');
+    await pressButton('Close');
+    await pressButton('Spin');
+  });
+
+  it('during its spin', async () => {
+    await pressButton('Undo');
+    await finishSpin();
+
+    expect(screen.getByText('The wheel says')).toBeVisible();
+  });
+
+  it('on its result', async () => {
+    await finishSpin();
+    await pressButton('Undo');
+
+    expect(screen.getByText('The wheel says')).toBeVisible();
+  });
+});
+
 it('does not offer to delete the only list', async () => {
   await openListsSheet([LUNCH]);
 

@@ -37,14 +37,14 @@ it('stores the origin of the distance', async () => {
   expect(entry.searchDistance.originName).toBe('94110');
 });
 
-it('turns the wheel into a list that the toast opens', async () => {
+it('turns the wheel into a list that one more tap opens', async () => {
   await renderApp();
   await pressButton(QUICK_SPIN_BUTTON);
   const segmentNames = getWheelNames();
   await finishSpin();
 
   await pressButton('Save wheel as a list');
-  await pressButton('Open');
+  await pressButton('Open Nearby picks');
 
   expect(getButton('Nearby picks · 8 places')).toBeVisible();
   expect(getWheelNames()).toEqual(segmentNames);
@@ -53,8 +53,7 @@ it('turns the wheel into a list that the toast opens', async () => {
 it('treats a pick from that list as a saved one', async () => {
   await openQuickSpinResult();
   await pressButton('Save wheel as a list');
-  await pressButton('Close');
-  await pressButton('Open');
+  await pressButton('Open Nearby picks');
 
   await spinWheel();
 

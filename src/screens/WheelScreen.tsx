@@ -12,6 +12,7 @@ import { WheelActions } from '../components/Wheel/WheelActions';
 import { WheelHeader } from '../components/Wheel/WheelHeader';
 import { WheelLayout } from '../components/Wheel/WheelLayout';
 import { WheelNotices } from '../components/Wheel/WheelNotices';
+import { useActiveListGuard } from '../hooks/lists/useActiveListGuard';
 import { useAutomaticRefresh } from '../hooks/lists/useAutomaticRefresh';
 import { useQuickSpin } from '../hooks/wheel/useQuickSpin';
 import { useSpinNavigation } from '../hooks/wheel/useSpinNavigation';
@@ -43,6 +44,7 @@ export function WheelScreen(): ReactElement {
   const quickSpin = useQuickSpin();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
+  useActiveListGuard(isSpinning);
   useAutomaticRefresh(list.id, visitTime.plannedTime);
 
   function spinActiveList(): void {

@@ -7,37 +7,35 @@ import { showToast } from '../../services/toast';
 import { useAppDispatch } from '../../store/hooks';
 import { activateList } from '../../store/slices/listsSlice';
 import { saveTemporaryWheel } from '../../store/thunks/additions';
+import type { EntryList } from '../../utils/lists/entryList';
 import { shortenName } from '../../utils/lists/shortName';
 import { Button } from '../UI/Button';
 
-/** Saves the temporary wheel as a new list. */
+/** Saves the temporary wheel as a new list, and then offers to open that list. */
 export function SaveWheelButton(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const [isSaved, setIsSaved] = useState(false);
+  const [savedList, setSavedList] = useState<EntryList | null>(null);
 
-  function openList(listId: string): void {
-    dispatch(activateList(listId));
+  function openList({ id }: EntryList): void {
+    dispatch(activateList(id));
     navigation.popTo('Wheel');
   }
 
   function saveWheel(): void {
     const list = dispatch(saveTemporaryWheel());
     if (list) {
-      setIsSaved(true);
-      showToast(`Saved as ${shortenName(list.name)}`, {
-        action: { label: 'Open', onPress: () => openList(list.id) },
-      });
+      setSavedList(list);
+      showToast(`Saved as ${shortenName(list.name)}`);
     }
   }
 
   return (
     <Button
-      label={isSaved ? 'Wheel saved' : 'Save wheel as a list'}
-      icon={isSaved ? ListCheck : ListPlus}
+      label={savedList ? `Open ${shortenName(savedList.name)}` : 'Save wheel as a list'}
+      icon={savedList ? ListCheck : ListPlus}
       variant="text"
-      isDisabled={isSaved}
-      onPress={saveWheel}
+      onPress={savedList ? () => openList(savedList) : saveWheel}
     />
   );
 }

@@ -15,11 +15,17 @@ export const removalsSlice = createSlice({
     discardRemovals(state, { payload: itemIds }: PayloadAction<string[]>) {
       return state.filter(({ item }) => !itemIds.includes(item.id));
     },
+    /** From here on, restoring a list no longer makes it the active one. */
+    keepActiveList(state) {
+      for (const listRemoval of state.filter(removal => removal.kind === 'list')) {
+        listRemoval.shouldActivate = false;
+      }
+    },
   },
   selectors: {
     selectRemovals: state => state,
   },
 });
 
-export const { recordRemovals, discardRemovals } = removalsSlice.actions;
+export const { recordRemovals, discardRemovals, keepActiveList } = removalsSlice.actions;
 export const { selectRemovals } = removalsSlice.selectors;

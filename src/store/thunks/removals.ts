@@ -32,11 +32,11 @@ function getLatestSeries(removals: Removal[]): Removal[] {
   return series;
 }
 
-function restoreList({ item: list, index, wasActive }: ListRemoval): AppThunk<void> {
+function restoreList({ item: list, index, shouldActivate }: ListRemoval): AppThunk<void> {
   return (dispatch, getState) => {
     const name = findFreeListName(selectLists(getState()), list.name);
     dispatch(addList({ list: { ...list, name }, index }));
-    if (wasActive) {
+    if (shouldActivate) {
       dispatch(activateList(list.id));
     }
   };
@@ -92,9 +92,9 @@ export function deleteListWithUndo({ id: listId }: EntryList): AppThunk<void> {
     const index = lists.findIndex(({ id }) => id === listId);
     const item = lists[index];
     if (item) {
-      const wasActive = item === selectActiveList(getState());
+      const shouldActivate = item === selectActiveList(getState());
       dispatch(deleteList(listId));
-      dispatch(offerUndo([{ kind: 'list', item, index, wasActive, removedAt: Date.now() }]));
+      dispatch(offerUndo([{ kind: 'list', item, index, shouldActivate, removedAt: Date.now() }]));
     }
   };
 }

@@ -16,7 +16,7 @@ export interface ListRemoval {
   kind: 'list';
   item: EntryList;
   index: number;
-  wasActive: boolean;
+  shouldActivate: boolean;
   /** Epoch milliseconds. */
   removedAt: number;
 }
