@@ -1,8 +1,11 @@
+import { fireEvent } from '@testing-library/react-native';
+
 import { DAY_MS } from '../../src/utils/hours/duration';
 import { createTestCustomEntries, createTestCustomEntry } from '../support/fixtures';
 import { runRowAction } from '../support/listActions';
-import { restartApp, services } from '../support/testApp';
+import { restartApp, runEvent, services } from '../support/testApp';
 import {
+  finishSpin,
   getButton,
   getHeadingText,
   getWheelNames,
@@ -112,6 +115,32 @@ describe('with "Take turns" on', () => {
     await pressButton('Close');
 
     expect(getWheelNames()).toEqual(['Place 1', 'Place 3']);
+  });
+
+  it('a pick that is replaced after a reverted skip keeps its turn', async () => {
+    await renderAppTakingTurns(3);
+    await spinWheel();
+    await pressButton('Close');
+    await skipAndUnskipEntry('Place 3');
+    await pressButton(/^Last pick/);
+
+    await pressButton('Spin again');
+
+    expect(getWheelNames()).toEqual(['Place 1', 'Place 2', 'Place 3']);
+  });
+
+  it('two taps on Spin pick the last place of a round once', async () => {
+    await renderAppTakingTurns(3);
+    await spinWeekly(2);
+    const spinButton = getButton('Spin');
+
+    await runEvent(() => {
+      fireEvent.press(spinButton);
+      fireEvent.press(spinButton);
+    });
+    await finishSpin();
+
+    expect(getHeadingText()).toBe('Place 3');
   });
 
   it('"Bring back" at the start of a round puts every place on the wheel', async () => {

@@ -27,6 +27,10 @@ export function useSpinNavigation(): SpinNavigation {
   }
 
   function spinWheel(wheelKind: WheelKind, soleEntryKind: PickKind = 'lastEntry'): void {
+    // The second of two quick taps, whose first has already opened Result.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const now = Date.now();
     if (wheelKind === 'temporary') {
       dispatch(dropClosedCandidates(selectVisitTime(getState(), now)));

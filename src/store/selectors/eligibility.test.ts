@@ -21,6 +21,7 @@ import { setPlannedTime, spinsSlice } from '../slices/spinsSlice';
 const reducer = combineSlices(listsSlice, spinsSlice);
 const LUNCH_INTERVAL = createTestInterval('09T11:00', '09T14:00');
 const PLAN_LUNCH = setPlannedTime('2027-01-09T12:30:00-08:00');
+const PLAN_NIGHT = setPlannedTime('2027-01-09T03:00:00-08:00');
 
 function createEntry(id, overrides) {
   return { ...createTestFoundEntry({ name: id, ...overrides }), id };
@@ -113,6 +114,12 @@ describe('on a list that takes turns', () => {
       'the only viable entry can repeat',
       [skipForToday('B'), skipForToday('C'), ...recordPicks('A')],
       ['A'],
+    ],
+    ['a time when all are closed does not end a round', [...recordPicks('A'), PLAN_NIGHT], ['B', 'C']],
+    [
+      'a round that begins while all are closed omits the latest pick',
+      [...recordPicks('A', 'B', 'C'), PLAN_NIGHT],
+      ['A', 'B'],
     ],
     ['the last pick can be brought back', [...recordPicks('A', 'B'), endSkips(['B'])], ['B', 'C']],
     [

@@ -15,7 +15,7 @@ import {
 } from '../../utils/lists/entryList';
 import type { EntryRemoval } from '../../utils/lists/removal';
 import { createClosedSkip, type Skip } from '../../utils/lists/skip';
-import { clearTurns, commitTurn } from '../../utils/lists/turns';
+import { clearTurns, commitTurn, withdrawTurn } from '../../utils/lists/turns';
 import {
   type CustomEntryInput,
   isFoundEntry,
@@ -118,7 +118,8 @@ export const listsSlice = createSlice({
       list.lastPick = { ...pick, isCommitted: false };
     },
     withdrawLastPick(state) {
-      getActiveList(state).lastPick = null;
+      const list = getActiveList(state);
+      Object.assign(list, withdrawTurn(list));
     },
     setTakesTurns(state, { payload: takesTurns }: PayloadAction<boolean>) {
       const list = getActiveList(state);

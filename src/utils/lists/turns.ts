@@ -29,3 +29,13 @@ export function commitTurn(list: EntryList): EntryList {
     lastPick: { ...lastPick, isCommitted: true },
   };
 }
+
+/** Removes the last pick, and its turn if that has been committed. */
+export function withdrawTurn(list: EntryList): EntryList {
+  const entries = list.entries.map(entry =>
+    entry.skip?.reason === 'hadTurn' && entry.skip.pickedAt === list.lastPick?.pickedAt
+      ? { ...entry, skip: null }
+      : entry,
+  );
+  return { ...list, entries, lastPick: null };
+}

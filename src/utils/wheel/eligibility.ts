@@ -72,8 +72,12 @@ function getEntryState(entry: WheelEntry, visitTime: VisitTime): EntryState {
   return { entry, availability, opensAt, skip };
 }
 
-function hasViableEntry(states: EntryState[]): boolean {
-  return states.some(state => state.skip === null && !isUnavailable(state));
+function isEligible({ skip }: EntryState): boolean {
+  return skip === null;
+}
+
+function isViable(state: EntryState): boolean {
+  return isEligible(state) && !isUnavailable(state);
 }
 
 function endTurnsBefore(states: EntryState[], instant: number): EntryState[] {
@@ -84,20 +88,26 @@ function endTurnsBefore(states: EntryState[], instant: number): EntryState[] {
   );
 }
 
-/** The latest pick does not begin the round, unless no other entry is viable. */
-function beginRound(states: EntryState[]): EntryState[] {
+/**
+ * Begins a new round once the current one has no viable entry left. The latest pick returns only
+ * when no other entry is viable. While every entry is closed, a closed one continues the round.
+ */
+function applyRound(states: EntryState[]): EntryState[] {
   const latestPickedAt = Math.max(
     ...states.map(({ skip }) => (skip?.reason === 'hadTurn' ? Date.parse(skip.pickedAt) : 0)),
   );
-  const withoutLatestPick = endTurnsBefore(states, latestPickedAt);
-  return hasViableEntry(withoutLatestPick) ? withoutLatestPick : endTurnsBefore(states, Infinity);
+  const rounds = [states, endTurnsBefore(states, latestPickedAt), endTurnsBefore(states, Infinity)];
+  return (
+    rounds.find(round => round.some(isViable)) ??
+    rounds.find(round => round.some(isEligible)) ??
+    states
+  );
 }
 
 /** Decides which of `entries` may spin at `visitTime`, and why the others may not. */
 export function getEligibility(entries: WheelEntry[], visitTime: VisitTime): Eligibility {
-  const states = entries.map(entry => getEntryState(entry, visitTime));
-  const entryStates = hasViableEntry(states) ? states : beginRound(states);
-  const eligibleStates = entryStates.filter(state => state.skip === null);
+  const entryStates = applyRound(entries.map(entry => getEntryState(entry, visitTime)));
+  const eligibleStates = entryStates.filter(isEligible);
   return {
     entryStates,
     eligibleStates,
