@@ -7,7 +7,11 @@ import { MINUTE_MS } from '../utils/hours/duration';
 export function useCurrentTime({ isPaused = false }: { isPaused?: boolean } = {}): number {
   const [now, setNow] = useState(Date.now);
 
-  useAppForeground(() => setNow(Date.now()));
+  useAppForeground(() => {
+    if (!isPaused) {
+      setNow(Date.now());
+    }
+  });
 
   useEffect(() => {
     if (isPaused) {

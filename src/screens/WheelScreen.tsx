@@ -34,10 +34,10 @@ function formatListLabel({ name, entries }: EntryList, eligibleCount: number): s
 
 export function WheelScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const { spin, motion } = useWheelSpin();
+  const { spin, isAnimating, motion } = useWheelSpin();
   const { spinWheel } = useSpinNavigation();
   const isSpinning = spin !== null;
-  const content = useWheelContent({ isPaused: isSpinning && !spin.hasEnded });
+  const content = useWheelContent({ isPaused: isAnimating });
   const { list, eligibility, visitTime } = content;
   const { canSpin, eligibleStates } = eligibility;
   const isQuickSpinFirst = !hasEnoughToSpin(list.entries);

@@ -16,6 +16,16 @@ export interface Toast {
 /** At most one without an action, followed by at most one with an action. */
 let toasts: Toast[] = [];
 const listeners = new Set<() => void>();
+/** Null unless the toasts are paused. */
+let deferredChanges: (() => void)[] | null = null;
+
+function scheduleChange(change: () => void): void {
+  if (deferredChanges) {
+    deferredChanges.push(change);
+  } else {
+    change();
+  }
+}
 
 function setToasts(nextToasts: Toast[]): void {
   toasts = nextToasts;
@@ -32,16 +42,30 @@ export function subscribeToToasts(listener: () => void): () => void {
 }
 
 /** Replaces only the toast of the same kind, so a plain message never displaces an Undo. */
-export function showToast(message: string, { action }: { action?: ToastAction } = {}): void {
-  const toast = { message, action };
+function addToast(toast: Toast): void {
   // The keyboard would cover the toast.
   Keyboard.dismiss();
   setToasts(
-    action
+    toast.action
       ? [...toasts.filter(other => !other.action), toast]
       : [toast, ...toasts.filter(other => other.action)],
   );
-  setTimeout(() => hideToast(toast), action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS);
+  const visibleMs = toast.action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS;
+  setTimeout(() => scheduleChange(() => hideToast(toast)), visibleMs);
+}
+
+export function showToast(message: string, { action }: { action?: ToastAction } = {}): void {
+  scheduleChange(() => addToast({ message, action }));
+}
+
+/** No toast appears or times out until the returned function is called. */
+export function pauseToasts(): () => void {
+  const changes: (() => void)[] = [];
+  deferredChanges = changes;
+  return function resumeToasts() {
+    deferredChanges = null;
+    changes.forEach(change => change());
+  };
 }
 
 export function hideToast(toast: Toast): void {

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Moon from 'lucide-react-native/icons/moon';
-import { type ReactElement, useTransition } from 'react';
+import type { ReactElement } from 'react';
 
 import { useAppDispatch } from '../../store/hooks';
 import { refreshAllEntries } from '../../store/thunks/refreshEntries';
@@ -14,20 +14,21 @@ import { Notice } from '../UI/Notice';
 interface EligibilityNoticeProps {
   eligibility: Eligibility;
   visitTime: VisitTime;
+  isRefreshing: boolean;
 }
 
 /** Names what is closed or sitting out, with the action that changes it. */
 export function EligibilityNotice({
   eligibility,
   visitTime,
+  isRefreshing,
 }: EligibilityNoticeProps): ReactElement | null {
   const dispatch = useAppDispatch();
-  const [isRefreshing, startTransition] = useTransition();
   const notice = getWheelNotice(eligibility, visitTime);
   if (notice === null) {
     return null;
   }
-  if (isRefreshing) {
+  if (notice.kind === 'expired' && isRefreshing) {
     return <Notice icon={Clock} message="Refreshing hours…" />;
   }
 
@@ -37,10 +38,7 @@ export function EligibilityNotice({
     label: eligibility.unavailableStates.length === 1 ? 'Skip it' : 'Skip them',
     onPress: () => dispatch(skipUnavailableEntries()),
   };
-  const refreshAction = {
-    label: 'Refresh',
-    onPress: () => startTransition(() => dispatch(refreshAllEntries())),
-  };
+  const refreshAction = { label: 'Refresh', onPress: () => dispatch(refreshAllEntries()) };
   const { icon, action } = {
     nothingOpen: { icon: Moon, action: skippedIds.length > 0 ? unskipAction : undefined },
     unavailable: { icon: Moon, action: skipAction },

@@ -18,12 +18,17 @@ export function WheelNotices({
   list,
   eligibility,
   visitTime,
+  isRefreshing,
   isHidden,
 }: WheelNoticesProps): ReactElement {
   return (
     <View aria-hidden={isHidden} style={[styles.notices, isHidden && styles.hidden]}>
       {hasEnoughToSpin(list.entries) ? (
-        <EligibilityNotice eligibility={eligibility} visitTime={visitTime} />
+        <EligibilityNotice
+          eligibility={eligibility}
+          visitTime={visitTime}
+          isRefreshing={isRefreshing}
+        />
       ) : (
         <AppText variant="lead" color="onSecondary" isCentered>
           Add at least two restaurants to spin

@@ -1,5 +1,6 @@
 import { useAppSelector } from '../../store/hooks';
 import { selectEligibility, selectVisitTime } from '../../store/selectors/eligibility';
+import { selectIsRefreshing } from '../../store/selectors/refreshStatus';
 import { selectActiveList } from '../../store/slices/listsSlice';
 import type { VisitTime } from '../../utils/hours/visitTime';
 import type { EntryList } from '../../utils/lists/entryList';
@@ -10,6 +11,7 @@ export interface WheelContent {
   list: EntryList;
   eligibility: Eligibility;
   visitTime: VisitTime;
+  isRefreshing: boolean;
 }
 
 /** While `isPaused`, neither the clock nor a refresh of the list causes a render. */
@@ -27,5 +29,6 @@ export function useWheelContent({ isPaused = false }: { isPaused?: boolean } = {
       isEqual,
     ),
     visitTime: useAppSelector(state => selectVisitTime(state, now)),
+    isRefreshing: useAppSelector(selectIsRefreshing, isEqual),
   };
 }

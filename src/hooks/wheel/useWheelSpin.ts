@@ -6,6 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { useSpinNavigation } from './useSpinNavigation';
 import { useWheelAnimation, type WheelMotion } from './useWheelAnimation';
 import { useServices } from '../../services/ServicesContext';
+import { pauseToasts } from '../../services/toast';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { selectEligibility } from '../../store/selectors/eligibility';
 import { selectSettings } from '../../store/slices/settingsSlice';
@@ -33,6 +34,8 @@ export interface Spin {
 interface WheelSpin {
   /** Null while the wheel is idle. */
   spin: Spin | null;
+  /** Nothing may cause a React commit while this is true. */
+  isAnimating: boolean;
   motion: WheelMotion;
 }
 
@@ -52,8 +55,10 @@ export function useWheelSpin(): WheelSpin {
   // A second tap can arrive before the state is rendered.
   const isSpinning = useRef(false);
   const stopSound = useRef<(() => void) | null>(null);
+  const isAnimating = spin?.hasEnded === false;
 
   useEffect(() => () => stopSound.current?.(), []);
+  useEffect(() => (isAnimating ? pauseToasts() : undefined), [isAnimating]);
 
   // An ended spin stays drawn while the Result screen fades in over it.
   if (spin?.hasEnded && isFocused) {
@@ -113,5 +118,5 @@ export function useWheelSpin(): WheelSpin {
     }
   }, [requestedWheel, isFocused]);
 
-  return { spin, motion };
+  return { spin, isAnimating, motion };
 }
