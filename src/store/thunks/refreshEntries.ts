@@ -12,9 +12,6 @@ import type { AppThunk } from '../store';
 const REFRESH_LEAD_MS = 2 * DAY_MS;
 
 function isRefreshDue(entry: FoundEntry, visitTime: VisitTime): boolean {
-  if (entry.openIntervals === null || entry.isUnlisted) {
-    return false;
-  }
   const visitInstant = getVisitInstant(visitTime, entry.openIntervals);
   return getHoursExpiry(entry) <= Math.max(visitTime.now + REFRESH_LEAD_MS, visitInstant);
 }
@@ -38,7 +35,11 @@ export function refreshDueEntries(): AppThunk<void> {
   return (dispatch, getState) => {
     const visitTime = selectVisitTime(getState(), Date.now());
     const entries = selectEntries(getState()).filter(isFoundEntry);
-    dispatch(requestEntries(entries.filter(entry => isRefreshDue(entry, visitTime))));
+    const dueEntries = entries.filter(entry => isRefreshDue(entry, visitTime));
+    // An unlisted entry stays due, so by itself it would cost a request on every return.
+    if (dueEntries.some(entry => !entry.isUnlisted)) {
+      dispatch(requestEntries(dueEntries));
+    }
   };
 }
 
