@@ -8,7 +8,9 @@ import {
   checkSearchResults,
   getButton,
   getEntryNames,
+  openFirstResult,
   openList,
+  openSearch,
   pressButton,
   queryButton,
   renderAppWithResults,
@@ -109,4 +111,16 @@ it('does not offer to restore a restaurant that was added again', async () => {
 
   expect(getEntryNames()).toHaveLength(1);
   expect(queryButton(/^Restore/)).toBeNull();
+});
+
+it('counts a restaurant that is removed, added and removed again once', async () => {
+  await openSearch();
+  const { name } = await openFirstResult();
+  await pressButton('Add to wheel');
+  await pressButton('Remove from wheel');
+  await pressButton('Add to wheel');
+
+  await pressButton('Remove from wheel');
+
+  expect(screen.getByText(`${name} removed`)).toBeOnTheScreen();
 });

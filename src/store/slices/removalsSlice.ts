@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Removal } from '../../utils/lists/removal';
+import { isSameRestaurant, type Removal } from '../../utils/lists/removal';
 
 /** Oldest first. Not stored, so a removal can be undone until the app is closed. */
 const initialState: Removal[] = [];
@@ -9,8 +9,12 @@ export const removalsSlice = createSlice({
   name: 'removals',
   initialState,
   reducers: {
+    /** Replaces an earlier removal of a restaurant that was added again since. */
     recordRemovals(state, { payload: removals }: PayloadAction<Removal[]>) {
-      state.push(...removals);
+      const others = state.filter(
+        other => !removals.some(removal => isSameRestaurant(removal, other)),
+      );
+      return [...others, ...removals];
     },
     discardRemovals(state, { payload: itemIds }: PayloadAction<string[]>) {
       return state.filter(({ item }) => !itemIds.includes(item.id));

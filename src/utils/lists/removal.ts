@@ -1,4 +1,4 @@
-import type { EntryList } from './entryList';
+import { type EntryList, findEntry, getRestaurantKey } from './entryList';
 import { shortenName } from './shortName';
 import type { WheelEntry } from './wheelEntry';
 import { formatPlaceCount } from '../text/countText';
@@ -23,6 +23,16 @@ export interface ListRemoval {
 
 /** A removed entry or list, with what is needed to put it back. */
 export type Removal = EntryRemoval | ListRemoval;
+
+/** Whether both removed the same restaurant from the same list. */
+export function isSameRestaurant(first: Removal, second: Removal): boolean {
+  return (
+    first.kind === 'entry' &&
+    second.kind === 'entry' &&
+    first.listId === second.listId &&
+    findEntry([first.item], getRestaurantKey(second.item)) !== undefined
+  );
+}
 
 function formatGroup(removals: Removal[], formatCount: (count: number) => string): string | null {
   const [firstRemoval] = removals;
