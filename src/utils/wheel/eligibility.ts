@@ -13,7 +13,7 @@ export type Availability = 'open' | 'closed' | 'unlisted' | 'unknown' | 'expired
 export interface EntryState {
   entry: WheelEntry;
   availability: Availability;
-  /** The next opening of a closed entry, when it is known. */
+  /** The next time at which a closed entry is not known to be closed, if there is one. */
   opensAt: string | null;
   /** Why the entry has no segment. Null when it may spin, which a closed entry may until skipped. */
   skip: Skip | null;

@@ -1,6 +1,6 @@
 import { getEligibility } from './eligibility';
 import { getWheelNotice } from './wheelNotice';
-import { createTestFoundEntry, START_TIME } from '../../../__tests__/support/fixtures';
+import { createTestFoundEntry, createTestPeriod, START_TIME } from '../../../__tests__/support/fixtures';
 import {
   createTestClosedEntry,
   createTestExpiredEntry,
@@ -51,4 +51,10 @@ it.each([
 
 it('names what is closed at the planned time', () => {
   expect(getMessage([DELI, BISTRO], '2027-01-09T12:30:00-08:00')).toBe('Bistro is closed then');
+});
+
+it('does not name the start of unknown hours as an opening', () => {
+  const bistro = { ...BISTRO, unknownPeriods: [createTestPeriod('09T00:00', '09T17:00')] };
+
+  expect(getMessage([bistro, DELI])).toBe('Nothing is open now. Deli opens first, at 11 AM');
 });

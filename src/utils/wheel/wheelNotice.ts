@@ -30,10 +30,18 @@ function formatUnavailable(states: EntryState[], timeAdverb: string): string {
   return `${formatSubject(states)} ${[...new Set(reasons)].join(' or ')}`;
 }
 
+/** The state's `opensAt` can be the start of unknown hours, which is no opening. */
+function findOpenings({ entry, opensAt }: EntryState): string[] {
+  const intervals = entry.source === 'found' ? (entry.openIntervals ?? []) : [];
+  return intervals
+    .map(interval => interval.opensAt)
+    .filter(opening => opensAt !== null && Date.parse(opening) >= Date.parse(opensAt));
+}
+
 /** Returns a sentence that names the next opening, or an empty string when none is known. */
 function formatFirstOpening(states: EntryState[], now: number): string {
   const [first] = states
-    .flatMap(state => (state.opensAt ? [{ name: formatName(state), opensAt: state.opensAt }] : []))
+    .flatMap(state => findOpenings(state).map(opensAt => ({ name: formatName(state), opensAt })))
     .sort((a, b) => Date.parse(a.opensAt) - Date.parse(b.opensAt));
   if (first === undefined) {
     return '';
