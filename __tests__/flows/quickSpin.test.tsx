@@ -120,12 +120,12 @@ describe('rejecting the pick', () => {
     expect(getWheelNames().sort()).toEqual(expectedNames);
   });
 
-  it('says so when the rest of the pool has closed', async () => {
+  it('leads to another search when the rest of the pool has closed', async () => {
     setCandidates(createTestCandidates(4));
     await openQuickSpinResult();
     await advanceTime(2 * HOUR_MS);
 
-    await pressButton('Spin again');
+    await pressButton('Find more places');
 
     expect(screen.getByText('No open places left on this wheel')).toBeVisible();
   });

@@ -20,7 +20,7 @@ import { useWheelContent } from '../hooks/wheel/useWheelContent';
 import { useWheelSpin } from '../hooks/wheel/useWheelSpin';
 import { useAppDispatch } from '../store/hooks';
 import { dismissQuickSpin } from '../store/slices/quickSpinSlice';
-import { type EntryList, hasEnoughToSpin } from '../utils/lists/entryList';
+import type { EntryList } from '../utils/lists/entryList';
 import { formatAreaChoice } from '../utils/search/areaChoice';
 import { formatPlaceCount } from '../utils/text/countText';
 
@@ -40,7 +40,7 @@ export function WheelScreen(): ReactElement {
   const content = useWheelContent({ isPaused: isAnimating });
   const { list, eligibility, visitTime } = content;
   const { canSpin, eligibleStates } = eligibility;
-  const isQuickSpinFirst = !hasEnoughToSpin(list.entries);
+  const isQuickSpinFirst = !eligibility.hasEnoughEntries;
   const quickSpin = useQuickSpin();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
@@ -49,7 +49,6 @@ export function WheelScreen(): ReactElement {
 
   function spinActiveList(): void {
     if (canSpin && !isSpinning) {
-      dispatch(dismissQuickSpin());
       spinWheel('saved');
     }
   }

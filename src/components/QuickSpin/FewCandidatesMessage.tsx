@@ -4,12 +4,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
 import { useSourceInfo } from '../../hooks/search/useSourceInfo';
+import { useEligibility } from '../../hooks/wheel/useEligibility';
 import { useSpinNavigation } from '../../hooks/wheel/useSpinNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectQuickSpinRequestLabel } from '../../store/selectors/quickSpinLabels';
 import {
   retryQuickSpin,
-  selectQuickSpinEntries,
   selectQuickSpinRequest,
   startQuickSpin,
 } from '../../store/slices/quickSpinSlice';
@@ -44,7 +44,7 @@ export function FewCandidatesMessage({
   const { spinWheel } = useSpinNavigation();
   const request = useAppSelector(selectQuickSpinRequest);
   const requestLabel = useAppSelector(selectQuickSpinRequestLabel);
-  const candidateCount = useAppSelector(selectQuickSpinEntries).length;
+  const candidateCount = useEligibility({ wheelKind: 'temporary', now }).eligibleEntries.length;
   const relaxations = getFilterRelaxations(request, useSourceInfo(), useAppSelector(selectUnit));
   const hasRejections = request.rejectedProviderIds.length > 0;
   const timeLabel = plannedTime === null ? 'now' : `at ${formatPlannedTime(plannedTime, now)}`;

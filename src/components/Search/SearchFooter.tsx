@@ -17,8 +17,10 @@ export function SearchFooter(): ReactElement {
   const navigation = useAppNavigation();
   const list = useAppSelector(selectActiveList);
   const { spinWheel } = useSpinNavigation();
-  const { canSpin, eligibleEntries, unavailableStates, skippedStates } =
-    useEligibility(useCurrentTime());
+  const { canSpin, eligibleEntries, unavailableStates, skippedStates } = useEligibility({
+    wheelKind: 'saved',
+    now: useCurrentTime(),
+  });
   const skippedCount = skippedStates.length;
 
   function requestSpin(): void {

@@ -5,7 +5,6 @@ import { EligibilityNotice } from './EligibilityNotice';
 import { LastPickLink } from './LastPickLink';
 import type { WheelContent } from '../../hooks/wheel/useWheelContent';
 import { SPACING } from '../../theme';
-import { hasEnoughToSpin } from '../../utils/lists/entryList';
 import { AppText } from '../UI/AppText';
 
 interface WheelNoticesProps extends WheelContent {
@@ -23,7 +22,7 @@ export function WheelNotices({
 }: WheelNoticesProps): ReactElement {
   return (
     <View aria-hidden={isHidden} style={[styles.notices, isHidden && styles.hidden]}>
-      {hasEnoughToSpin(list.entries) ? (
+      {eligibility.hasEnoughEntries ? (
         <EligibilityNotice
           eligibility={eligibility}
           visitTime={visitTime}

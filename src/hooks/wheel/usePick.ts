@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { useEligibility } from './useEligibility';
 import { useSpinNavigation } from './useSpinNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectEligibility } from '../../store/selectors/eligibility';
 import { selectActiveList, withdrawLastPick } from '../../store/slices/listsSlice';
-import { rejectCandidate, selectQuickSpinEntries } from '../../store/slices/quickSpinSlice';
+import { rejectCandidate, selectCandidatePool } from '../../store/slices/quickSpinSlice';
 import { skipUnavailableEntries } from '../../store/thunks/skips';
 import { formatRelativeDay } from '../../utils/lists/relativeDay';
 import type { WheelKind } from '../../utils/wheel/eligibility';
@@ -31,14 +31,12 @@ export interface ShownPick extends PickAlternatives {
 export function usePick(entryId: string, pickKind: PickKind | undefined, now: number): ShownPick {
   const dispatch = useAppDispatch();
   const { spinWheel } = useSpinNavigation();
-  const isTemporary = useAppSelector(selectQuickSpinEntries).some(({ id }) => id === entryId);
+  const isTemporary = useAppSelector(selectCandidatePool).some(({ id }) => id === entryId);
   const [wheelKind] = useState<WheelKind>(isTemporary ? 'temporary' : 'saved');
   const { lastPick } = useAppSelector(selectActiveList);
   const replacesLastPick =
     wheelKind === 'saved' && lastPick !== null && isPickReplaceable(lastPick.pickedAt, now);
-  const eligibility = useAppSelector(state =>
-    selectEligibility(state, { wheelKind, now, replacesLastPick }),
-  );
+  const eligibility = useEligibility({ wheelKind, now, replacesLastPick });
   const alternatives = getPickAlternatives(eligibility, entryId);
   const isOnWheel = eligibility.entryStates.some(({ entry }) => entry.id === entryId);
 
@@ -69,8 +67,8 @@ export function usePick(entryId: string, pickKind: PickKind | undefined, now: nu
     spinWheel(wheelKind);
   }
 
-  function dropUnavailableEntries(): void {
-    // A temporary wheel drops them before every spin.
+  function skipClosedEntries(): void {
+    // A temporary wheel skips them by itself.
     if (wheelKind === 'saved') {
       dispatch(skipUnavailableEntries());
     }
@@ -83,6 +81,6 @@ export function usePick(entryId: string, pickKind: PickKind | undefined, now: nu
     isOnWheel,
     label: formatLabel(),
     spinAgain,
-    spinWithoutClosed: () => spinAgain(dropUnavailableEntries),
+    spinWithoutClosed: () => spinAgain(skipClosedEntries),
   };
 }

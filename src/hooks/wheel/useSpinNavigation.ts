@@ -1,8 +1,8 @@
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppStore } from '../../store/hooks';
-import { selectEligibility, selectVisitTime } from '../../store/selectors/eligibility';
+import { selectEligibility } from '../../store/selectors/eligibility';
 import { recordPick } from '../../store/slices/listsSlice';
-import { dropClosedCandidates } from '../../store/slices/quickSpinSlice';
+import { dismissQuickSpin, reportExhaustedPool } from '../../store/slices/quickSpinSlice';
 import { requestSpin } from '../../store/slices/spinsSlice';
 import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import type { WheelKind } from '../../utils/wheel/eligibility';
@@ -31,16 +31,14 @@ export function useSpinNavigation(): SpinNavigation {
     if (!navigation.isFocused()) {
       return;
     }
-    const now = Date.now();
-    if (wheelKind === 'temporary') {
-      dispatch(dropClosedCandidates(selectVisitTime(getState(), now)));
-    }
-    const { eligibleEntries } = selectEligibility(getState(), { wheelKind, now });
+    const { eligibleEntries } = selectEligibility(getState(), { wheelKind, now: Date.now() });
     const [firstEntry] = eligibleEntries;
+    const isPoolExhausted = wheelKind === 'temporary' && firstEntry === undefined;
+    dispatch(dismissQuickSpin());
     if (firstEntry && eligibleEntries.length === 1) {
       showPick(wheelKind, firstEntry, soleEntryKind);
     } else {
-      dispatch(requestSpin(wheelKind));
+      dispatch(isPoolExhausted ? reportExhaustedPool() : requestSpin(wheelKind));
       navigation.popTo('Wheel');
     }
   }

@@ -1,7 +1,7 @@
 import { findEntry, type RestaurantKey } from '../../utils/lists/entryList';
 import type { RestaurantSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { selectEntries } from '../slices/listsSlice';
-import { selectQuickSpinEntries } from '../slices/quickSpinSlice';
+import { selectCandidatePool } from '../slices/quickSpinSlice';
 import { selectOpenedSnapshot } from '../slices/searchSlice';
 import type { RootState } from '../store';
 

@@ -1,18 +1,11 @@
 import { DEFAULT_FILTERS, type SearchFilters } from '@noshwheel/contract';
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ApiFailure } from '../../api/apiFailure';
-import type { VisitTime } from '../../utils/hours/visitTime';
 import type { FoundEntry } from '../../utils/lists/wheelEntry';
 import { type AreaChoice, NEAR_ME } from '../../utils/search/areaChoice';
-import {
-  isStillCandidate,
-  type QuickSpinOptions,
-  type QuickSpinRequest,
-} from '../../utils/wheel/quickSpin';
+import type { QuickSpinOptions, QuickSpinRequest } from '../../utils/wheel/quickSpin';
 import type { LocationFailure } from '../thunks/locateDevice';
-
-const MAX_SEGMENT_COUNT = 8;
 
 /** Why a quick spin needs a decision from the user. */
 export type QuickSpinFailure =
@@ -95,10 +88,8 @@ export const quickSpinSlice = createSlice({
         state.pool = state.pool.filter(entry => entry.id !== entryId);
       }
     },
-    dropClosedCandidates(state, { payload: visitTime }: PayloadAction<VisitTime>) {
-      const { filters } = state.request;
-      state.pool = state.pool.filter(entry => isStillCandidate(entry, filters, visitTime));
-      state.failure = state.pool.length === 0 ? { kind: 'poolExhausted' } : null;
+    reportExhaustedPool(state) {
+      state.failure = { kind: 'poolExhausted' };
     },
   },
   selectors: {
@@ -108,10 +99,7 @@ export const quickSpinSlice = createSlice({
     selectIsSearchingCandidates: state => state.isSearching,
     selectQuickSpinFailure: state => state.failure,
     selectQuickSpinLocationFailure: state => state.locationFailure,
-    /** The temporary wheel. */
-    selectQuickSpinEntries: createSelector([(state: QuickSpinState) => state.pool], pool =>
-      pool.slice(0, MAX_SEGMENT_COUNT),
-    ),
+    selectCandidatePool: state => state.pool,
   },
 });
 
@@ -124,7 +112,7 @@ export const {
   dismissQuickSpin,
   endCandidateSearch,
   rejectCandidate,
-  dropClosedCandidates,
+  reportExhaustedPool,
 } = quickSpinSlice.actions;
 
 export const {
@@ -134,5 +122,5 @@ export const {
   selectIsSearchingCandidates,
   selectQuickSpinFailure,
   selectQuickSpinLocationFailure,
-  selectQuickSpinEntries,
+  selectCandidatePool,
 } = quickSpinSlice.selectors;

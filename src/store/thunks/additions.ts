@@ -14,6 +14,7 @@ import { createFoundEntry, type WheelEntry } from '../../utils/lists/wheelEntry'
 import type { FoundSnapshot } from '../../utils/restaurant/restaurantSnapshot';
 import { formatQuickSpinListName } from '../../utils/wheel/quickSpin';
 import { createId } from '../../utils/wheel/random';
+import { selectEligibility } from '../selectors/eligibility';
 import {
   addEntries,
   addList,
@@ -22,7 +23,7 @@ import {
   selectEntries,
   selectLists,
 } from '../slices/listsSlice';
-import { selectQuickSpinEntries, selectQuickSpinRequest } from '../slices/quickSpinSlice';
+import { selectQuickSpinRequest } from '../slices/quickSpinSlice';
 import type { AppThunk } from '../store';
 
 /** Returns false, after showing the reason, when the active list rejects the entry. */
@@ -84,9 +85,11 @@ export function addListWithEntries(
 export function saveTemporaryWheel(): AppThunk<EntryList | null> {
   return (dispatch, getState, { getRandomBytes }) => {
     const { areaChoice } = selectQuickSpinRequest(getState());
-    const entries = selectQuickSpinEntries(getState()).map(entry =>
-      createFoundEntry(entry, getRandomBytes),
-    );
+    const { eligibleEntries } = selectEligibility(getState(), {
+      wheelKind: 'temporary',
+      now: Date.now(),
+    });
+    const entries = eligibleEntries.map(entry => ({ ...entry, id: createId(getRandomBytes) }));
     return dispatch(addListWithEntries(formatQuickSpinListName(areaChoice), entries));
   };
 }

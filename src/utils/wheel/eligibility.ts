@@ -1,8 +1,12 @@
-import { getOpenStatus } from '../hours/openStatus';
+import type { SearchFilters } from '@noshwheel/contract';
+
+import { getOpenStatus, getVisitOpenStatus } from '../hours/openStatus';
 import { getVisitInstant, type VisitTime } from '../hours/visitTime';
-import { hasEnoughToSpin } from '../lists/entryList';
-import type { Skip } from '../lists/skip';
-import type { WheelEntry } from '../lists/wheelEntry';
+import { hasEnoughToSpin, MAX_ENTRY_COUNT } from '../lists/entryList';
+import { createClosedSkip, type Skip } from '../lists/skip';
+import type { FoundEntry, WheelEntry } from '../lists/wheelEntry';
+
+const MAX_POOL_SEGMENT_COUNT = 8;
 
 /** `saved` is the active list; `temporary` is the wheel of a quick spin. */
 export type WheelKind = 'saved' | 'temporary';
@@ -28,6 +32,8 @@ export interface Eligibility {
   /** The entries that have a segment although they are closed or no longer listed. */
   unavailableStates: EntryState[];
   skippedStates: EntryState[];
+  /** Skipped entries count too. */
+  hasEnoughEntries: boolean;
   /** Also true when skips leave one entry of several, which is then picked without a spin. */
   canSpin: boolean;
 }
@@ -104,16 +110,37 @@ function applyRound(states: EntryState[]): EntryState[] {
   );
 }
 
-/** Decides which of `entries` may spin at `visitTime`, and why the others may not. */
-export function getEligibility(entries: WheelEntry[], visitTime: VisitTime): Eligibility {
-  const entryStates = applyRound(entries.map(entry => getEntryState(entry, visitTime)));
-  const eligibleStates = entryStates.filter(isEligible);
+function createEligibility(entryStates: EntryState[], maxSegmentCount: number): Eligibility {
+  const eligibleStates = entryStates.filter(isEligible).slice(0, maxSegmentCount);
+  const hasEnoughEntries = hasEnoughToSpin(entryStates);
   return {
     entryStates,
     eligibleStates,
     eligibleEntries: eligibleStates.map(state => state.entry),
     unavailableStates: eligibleStates.filter(isUnavailable),
-    skippedStates: entryStates.filter(state => state.skip !== null),
-    canSpin: hasEnoughToSpin(entries) && eligibleStates.length > 0,
+    skippedStates: entryStates.filter(state => !isEligible(state)),
+    hasEnoughEntries,
+    canSpin: hasEnoughEntries && eligibleStates.length > 0,
   };
+}
+
+/** Decides which of a list's `entries` may spin at `visitTime`, and why the others may not. */
+export function getEligibility(entries: WheelEntry[], visitTime: VisitTime): Eligibility {
+  const states = entries.map(entry => getEntryState(entry, visitTime));
+  return createEligibility(applyRound(states), MAX_ENTRY_COUNT);
+}
+
+/** The same for a quick spin, which skips a candidate that has closed or is about to. */
+export function getPoolEligibility(
+  pool: FoundEntry[],
+  { includeUnknownHours }: SearchFilters,
+  visitTime: VisitTime,
+): Eligibility {
+  const states = pool.map(entry => {
+    const { kind } = getVisitOpenStatus(entry, visitTime);
+    const isCandidate = kind === 'open' || (kind === 'unknown' && includeUnknownHours);
+    const state = getEntryState(entry, visitTime);
+    return isCandidate ? state : { ...state, skip: createClosedSkip(state.opensAt) };
+  });
+  return createEligibility(states, MAX_POOL_SEGMENT_COUNT);
 }

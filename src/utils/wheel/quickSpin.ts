@@ -6,8 +6,6 @@ import {
 } from '@noshwheel/contract';
 import { z } from 'zod';
 
-import { getVisitOpenStatus, type OpeningHours } from '../hours/openStatus';
-import type { VisitTime } from '../hours/visitTime';
 import { type DistanceUnit, formatRadius } from '../restaurant/distance';
 import { type AreaChoice, areaChoiceSchema, formatAreaChoice } from '../search/areaChoice';
 import { RADIUS_OPTIONS_METERS } from '../search/filterDefinitions';
@@ -27,16 +25,6 @@ export interface QuickSpinRequest extends QuickSpinOptions {
 interface FilterRelaxation {
   label: string;
   filters: SearchFilters;
-}
-
-/** False once the restaurant has closed or is about to, or its hours no longer say. */
-export function isStillCandidate(
-  hours: OpeningHours,
-  { includeUnknownHours }: SearchFilters,
-  visitTime: VisitTime,
-): boolean {
-  const { kind } = getVisitOpenStatus(hours, visitTime);
-  return kind === 'open' || (kind === 'unknown' && includeUnknownHours);
 }
 
 /** Returns the changes that can add candidates without changing the food. */
