@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '../../src/utils/hours/duration';
-import { createTestFoundEntry, createTestInterval } from '../support/fixtures';
+import { createTestCustomEntries, createTestFoundEntry, createTestInterval } from '../support/fixtures';
 import {
   chooseZipCode,
   getLastCandidatesParameters,
@@ -112,6 +112,17 @@ it("marks a saved wheel's closed restaurants at the planned time, also offline",
   await selectOption('Dinner');
 
   expect(screen.getByText('Lunch Counter is closed then')).toBeVisible();
+});
+
+it('names the planned day on the button that skips a pick through it', async () => {
+  setDeviceTime('09T15:00');
+  await renderAppWithEntries(createTestCustomEntries(2));
+  await pressButton('Now');
+  await selectOption('Lunch tomorrow');
+
+  await spinWheel();
+
+  expect(getButton('Skip through tomorrow and spin again')).toBeVisible();
 });
 
 describe('in another time zone', () => {

@@ -74,7 +74,7 @@ export function SpinResultActions({
         )}
       </ActionRow>
       {pick.wheelKind === 'saved' && savedEntry && (
-        <SavedWheelActions pick={pick} entry={savedEntry} />
+        <SavedWheelActions pick={pick} entry={savedEntry} visitTime={visitTime} />
       )}
       {pick.wheelKind === 'temporary' && restaurant.source === 'found' && (
         <QuickSpinActions pick={pick} restaurant={restaurant} />

@@ -26,14 +26,17 @@ export function createClosedSkip(opensAt: string | null): Skip {
   return { reason: 'closed', endsAt: opensAt };
 }
 
+/** Returns "today", or text such as "through Monday" when `lastDay` is later. */
+export function formatSkipPeriod(lastDay: dayjs.ConfigType, now: number): string {
+  return dayjs(lastDay).isAfter(now, 'day')
+    ? `through ${formatRelativeDay(lastDay, now)}`
+    : 'today';
+}
+
 export function formatSkip(skip: Skip, now: number): string {
   switch (skip.reason) {
-    case 'user': {
-      const lastDay = dayjs(skip.endsAt).subtract(1, 'day');
-      return lastDay.isAfter(now, 'day')
-        ? `Skipped through ${formatRelativeDay(lastDay, now)}`
-        : 'Skipped today';
-    }
+    case 'user':
+      return `Skipped ${formatSkipPeriod(dayjs(skip.endsAt).subtract(1, 'day'), now)}`;
     case 'closed':
       return 'Skipped until it opens';
     case 'hadTurn':
