@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useAppDispatch } from '../../store/hooks';
 import { undoRemovals } from '../../store/thunks/removals';
-import { formatRemovals, type Removal } from '../../utils/lists/removal';
+import { formatRemovals, getItemIds, type Removal } from '../../utils/lists/removal';
 import { Button } from '../UI/Button';
 
 interface RestoreButtonProps {
@@ -21,7 +21,7 @@ export function RestoreButton({ removals }: RestoreButtonProps): ReactElement | 
       label={`Restore ${formatRemovals(removals)}`}
       icon={Undo2}
       variant="text"
-      onPress={() => dispatch(undoRemovals(removals))}
+      onPress={() => dispatch(undoRemovals(getItemIds(removals)))}
     />
   );
 }

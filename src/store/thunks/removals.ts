@@ -5,7 +5,12 @@ import {
   LIST_FULL_MESSAGE,
   LIST_LIMIT_MESSAGE,
 } from '../../utils/lists/entryList';
-import { formatRemovals, type ListRemoval, type Removal } from '../../utils/lists/removal';
+import {
+  formatRemovals,
+  getItemIds,
+  type ListRemoval,
+  type Removal,
+} from '../../utils/lists/removal';
 import type { WheelEntry } from '../../utils/lists/wheelEntry';
 import { selectUndoableRemovals } from '../selectors/removals';
 import {
@@ -43,18 +48,21 @@ function restoreList({ item: list, index, shouldActivate }: ListRemoval): AppThu
 }
 
 /** An item for which there is no room stays restorable, and a toast names the limit. */
-export function undoRemovals(removals: Removal[]): AppThunk<void> {
+export function undoRemovals(itemIds: string[]): AppThunk<void> {
   return (dispatch, getState) => {
+    function getPendingRemovals(): Removal[] {
+      return selectUndoableRemovals(getState()).filter(({ item }) => itemIds.includes(item.id));
+    }
+
+    const removals = getPendingRemovals();
     for (const listRemoval of removals.filter(removal => removal.kind === 'list').reverse()) {
       dispatch(restoreList(listRemoval));
     }
     dispatch(restoreEntries(removals.filter(removal => removal.kind === 'entry')));
 
-    const failedRemovals = selectUndoableRemovals(getState()).filter(removal =>
-      removals.includes(removal),
-    );
+    const failedRemovals = getPendingRemovals();
     const undoneRemovals = removals.filter(removal => !failedRemovals.includes(removal));
-    dispatch(discardRemovals(undoneRemovals.map(({ item }) => item.id)));
+    dispatch(discardRemovals(getItemIds(undoneRemovals)));
     if (failedRemovals.length > 0) {
       const hasFailedList = failedRemovals.some(({ kind }) => kind === 'list');
       showToast(hasFailedList ? LIST_LIMIT_MESSAGE : LIST_FULL_MESSAGE);
@@ -67,7 +75,7 @@ function offerUndo(removals: Removal[]): AppThunk<void> {
     dispatch(recordRemovals(removals));
     const series = getLatestSeries(selectUndoableRemovals(getState()));
     showToast(`${formatRemovals(series)} removed`, {
-      action: { label: 'Undo', onPress: () => dispatch(undoRemovals(series)) },
+      action: { label: 'Undo', onPress: () => dispatch(undoRemovals(getItemIds(series))) },
     });
   };
 }

@@ -34,6 +34,10 @@ export function isSameRestaurant(first: Removal, second: Removal): boolean {
   );
 }
 
+export function getItemIds(removals: Removal[]): string[] {
+  return removals.map(({ item }) => item.id);
+}
+
 function formatGroup(removals: Removal[], formatCount: (count: number) => string): string | null {
   const [firstRemoval] = removals;
   if (firstRemoval === undefined) {
