@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '../../src/utils/hours/duration';
-import { createTestCustomEntries, createTestFoundEntry, createTestInterval } from '../support/fixtures';
+import {
+  createTestCustomEntries,
+  createTestFoundEntry,
+  createTestInterval,
+} from '../support/fixtures';
 import {
   chooseZipCode,
   getLastCandidatesParameters,

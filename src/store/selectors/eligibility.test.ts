@@ -115,7 +115,11 @@ describe('on a list that takes turns', () => {
       [skipForToday('B'), skipForToday('C'), ...recordPicks('A')],
       ['A'],
     ],
-    ['a time when all are closed does not end a round', [...recordPicks('A'), PLAN_NIGHT], ['B', 'C']],
+    [
+      'a time when all are closed does not end a round',
+      [...recordPicks('A'), PLAN_NIGHT],
+      ['B', 'C'],
+    ],
     [
       'a round that begins while all are closed omits the latest pick',
       [...recordPicks('A', 'B', 'C'), PLAN_NIGHT],

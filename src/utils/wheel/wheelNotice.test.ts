@@ -1,6 +1,10 @@
 import { getEligibility } from './eligibility';
 import { getWheelNotice } from './wheelNotice';
-import { createTestFoundEntry, createTestPeriod, START_TIME } from '../../../__tests__/support/fixtures';
+import {
+  createTestFoundEntry,
+  createTestPeriod,
+  START_TIME,
+} from '../../../__tests__/support/fixtures';
 import {
   createTestClosedEntry,
   createTestExpiredEntry,
