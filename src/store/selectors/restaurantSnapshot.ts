@@ -11,7 +11,7 @@ export function selectSnapshot(
   key: RestaurantKey,
 ): RestaurantSnapshot | undefined {
   return 'entryId' in key
-    ? (findEntry(selectEntries(state), key) ?? findEntry(selectQuickSpinEntries(state), key))
+    ? (findEntry(selectEntries(state), key) ?? findEntry(selectCandidatePool(state), key))
     : (selectOpenedSnapshot(state) ?? undefined);
 }
 
