@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { Config } from 'react-native-config';
 
 import { isMapAvailable, PinMap } from './PinMap';
+import { PIN_CLEARANCE } from '../mapBounds';
 
 jest.mock('react-native-config', () => ({ Config: {} }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
@@ -101,7 +102,18 @@ it('reports the center even when isGesture is false, as it always is on Apple Ma
 it('passes padding with all four edges', () => {
   renderPinMap({ padding: { bottom: 200 } });
 
+  emitMapEvents('layout');
+
   expect(getMapView()).toHaveProp('mapPadding', { top: 0, right: 0, bottom: 200, left: 0 });
+});
+
+it('reduces padding that would cover the whole map', () => {
+  renderPinMap({ padding: { top: 100, bottom: 400 } });
+
+  emitMapEvents('layout');
+
+  const { top, bottom } = getMapView().props.mapPadding;
+  expect(top + bottom + PIN_CLEARANCE.top + PIN_CLEARANCE.bottom).toBeLessThan(500);
 });
 
 it('centers a still map between its pin and the user', () => {
@@ -124,6 +136,19 @@ describe('camera requests', () => {
     act(() => ref.current.showRegion(REGION));
 
     expect(mapView.fitToCoordinates).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['ios', true],
+    ['android', false],
+  ])('on %s pass animated as %s', (platform, expectedAnimated) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const { ref, mapView } = renderPinMap();
+    emitMapEvents('layout', 'mapReady');
+
+    act(() => ref.current.showRegion(REGION));
+
+    expect(mapView.fitToCoordinates.mock.lastCall[1].animated).toBe(expectedAnimated);
   });
 
   it('are reduced to the last one, which is applied when the map is ready', () => {

@@ -2,7 +2,7 @@ import type { Coordinates } from '@noshwheel/contract';
 import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Config } from 'react-native-config';
-import MapView, { Marker } from 'react-native-maps';
+import MapView, { type EdgePadding, Marker } from 'react-native-maps';
 
 import { USER_DOT_STYLE } from '../../theme';
 import type { MapRegion } from '../../utils/search/mapRegion';
@@ -10,6 +10,8 @@ import { getStillRegion, PIN_CLEARANCE } from '../mapBounds';
 import type { PinMapProps } from '../PlatformComponents';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+/** In points. Android throws when it fits a region into a map that its padding covers. */
+const MIN_UNPADDED_HEIGHT = PIN_CLEARANCE.top + PIN_CLEARANCE.bottom + 16;
 
 /** Google Maps crashes the Android app when it mounts without a key. iOS uses Apple Maps. */
 export function isMapAvailable(): boolean {
@@ -23,11 +25,16 @@ function getCorners(region: MapRegion): Coordinates[] {
   }));
 }
 
+function getMapPadding({ top = 0, bottom = 0 }: Partial<EdgePadding>, height: number): EdgePadding {
+  const maxBottom = Math.max(height - top - MIN_UNPADDED_HEIGHT, 0);
+  return { top, right: 0, bottom: Math.min(bottom, maxBottom), left: 0 };
+}
+
 export function PinMap({
   initialRegion,
   pins,
   userPosition,
-  padding,
+  padding = {},
   isStill = false,
   onCenterChange,
   onPinPress,
@@ -35,8 +42,9 @@ export function PinMap({
 }: PinMapProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
-  const [hasSize, setHasSize] = useState(false);
+  const [height, setHeight] = useState(0);
   const [requestedRegion, setRequestedRegion] = useState<MapRegion | null>(null);
+  const hasSize = height > 0;
 
   useImperativeHandle(ref, () => ({
     // The copy makes a repeated request move the map again.
@@ -46,7 +54,11 @@ export function PinMap({
   // Android drops a camera command before the map is ready, and throws on one while it has no size.
   useEffect(() => {
     if (isReady && hasSize && requestedRegion) {
-      mapRef.current?.fitToCoordinates(getCorners(requestedRegion), { edgePadding: PIN_CLEARANCE });
+      mapRef.current?.fitToCoordinates(getCorners(requestedRegion), {
+        edgePadding: PIN_CLEARANCE,
+        // On Android, a change of `padding` would stop the animation short of the region.
+        animated: Platform.OS === 'ios',
+      });
     }
   }, [isReady, hasSize, requestedRegion]);
 
@@ -58,8 +70,8 @@ export function PinMap({
         initialRegion={initialRegion}
         region={isStill ? getStillRegion(pins, userPosition) : undefined}
         // Also keeps the provider's logo and legal link visible, as its terms require.
-        mapPadding={{ top: 0, right: 0, bottom: 0, left: 0, ...padding }}
-        onLayout={event => setHasSize(event.nativeEvent.layout.height > 0)}
+        mapPadding={getMapPadding(padding, height)}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
         onMapReady={() => setIsReady(true)}
         onRegionChangeComplete={({ latitude, longitude }) =>
           onCenterChange?.({ latitude, longitude })
