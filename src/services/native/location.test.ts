@@ -98,6 +98,28 @@ describe('getCurrentPosition', () => {
     expect(await result).toEqual(createSuccess(createFix(0)));
   });
 
+  it('makes one native request for concurrent calls', async () => {
+    checkPermission.mockResolvedValue('precise');
+    const service = createLocationService();
+
+    service.getCurrentPosition();
+    service.getCurrentPosition();
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(Geolocation.getCurrentPosition).toHaveBeenCalledTimes(1);
+  });
+
+  it('makes a new native request after a timeout', async () => {
+    checkPermission.mockResolvedValue('precise');
+    const service = createLocationService();
+    service.getCurrentPosition();
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    setLastFix(createFix(0));
+
+    expect(await service.getCurrentPosition()).toEqual(createSuccess(createFix(0)));
+  });
+
   it('on iOS stops watching at the timeout', async () => {
     getPosition('ios');
 

@@ -100,10 +100,22 @@ export function createLocationService(): LocationService {
     locationProvider: 'android',
   });
 
+  let pendingRequest: Promise<PositionResult> | null = null;
+
+  // Concurrent callers share one request, since on iOS a second one ends the watch of the first.
+  function getCurrentPosition(): Promise<PositionResult> {
+    pendingRequest ??= getMaximumAgeMs()
+      .then(requestPosition)
+      .finally(() => {
+        pendingRequest = null;
+      });
+    return pendingRequest;
+  }
+
   return {
     checkPermission,
     requestPermission,
-    getCurrentPosition: async () => requestPosition(await getMaximumAgeMs()),
+    getCurrentPosition,
     openPermissionSettings: () => Linking.openSettings(),
     openLocationSettings,
   };
