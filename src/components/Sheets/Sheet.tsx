@@ -4,6 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useColors } from '../../hooks/useColors';
@@ -69,6 +70,7 @@ export function Sheet({
               {headerAction && <Button variant="text" {...headerAction} />}
             </View>
             {children}
+            {isFullHeight && <KeyboardSpacer />}
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
@@ -81,6 +83,13 @@ export function Sheet({
       )}
     </Overlay>
   );
+}
+
+/** Lets the content before it scroll above the keyboard, which does not resize the sheet. */
+function KeyboardSpacer(): ReactElement {
+  const height = useKeyboardState(keyboard => keyboard.height);
+
+  return <View testID="keyboard-spacer" style={{ height }} />;
 }
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
