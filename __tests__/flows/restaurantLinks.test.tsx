@@ -7,7 +7,7 @@ import {
   serializeLists,
 } from '../support/fixtures';
 import { openEntryDetails } from '../support/restaurantActions';
-import { device, renderApp } from '../support/testApp';
+import { device, renderApp, services } from '../support/testApp';
 import { getButton, pressButton, pressElement, queryButton } from '../support/userActions';
 
 const WEBSITE_URL = 'https://www.slice.example/';
@@ -80,6 +80,15 @@ it('keeps the website of an entry from storage format 1 while offline', async ()
   await pressElement(screen.getByTestId('entry-row'));
 
   expect(getButton('Website: slice.example')).toBeVisible();
+});
+
+it('labels the spinner of a loading page for screen readers', async () => {
+  services.components.WebPage = () => null;
+  await openCatalogDetails({ websiteUrl: WEBSITE_URL });
+
+  await pressButton('Website: slice.example');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading page' })).toBeVisible();
 });
 
 it('loads the review page again after an error', async () => {

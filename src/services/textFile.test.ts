@@ -2,6 +2,9 @@ import { decodeTextFile } from './textFile';
 
 const TEXT = 'Joe’s Café';
 
+// The library would use Node's TextDecoder, which a phone can lack.
+delete globalThis.TextDecoder;
+
 it.each([
   ['UTF-8', Buffer.from(TEXT)],
   ['UTF-8 with a byte order mark', Buffer.from(`\uFEFF${TEXT}`)],
