@@ -6,5 +6,5 @@ export const COMMON_WORDS = [
   ...`american asian chinese greek indian italian japanese korean mediterranean mexican thai vietnamese
   bbq burger burgers chicken dim donut donuts noodle ramen sandwich sandwiches seafood sum sushi taco
   tacos tea wine
-  by club express food garden golden gourmet great little market new on`.split(/\s+/),
+  artisan by club express food garden golden gourmet great little market new on`.split(/\s+/),
 ];

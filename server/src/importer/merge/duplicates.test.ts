@@ -28,6 +28,7 @@ describe('two OpenStreetMap records', () => {
     ['the same name and one address', AT_5_ELM, {}, 50],
     ['two spellings', { name: "Mike and Patty's" }, { name: 'Mike & Patty’s' }, 50],
     ['a shortened name', {}, { name: 'Tartine Restaurant' }, 20],
+    ['a name without its common words', {}, { name: 'Tartine Artisan Pizza' }, 70],
   ])('are one restaurant with %s', async (_title, firstTags, secondTags, distanceMeters) => {
     expect(await countRestaurants(firstTags, secondTags, distanceMeters)).toBe(1);
   });
@@ -41,6 +42,7 @@ describe('two OpenStreetMap records', () => {
       20,
     ],
     ['the same name a block apart', {}, {}, 150],
+    ['the name of a second restaurant', {}, { name: 'Tartine Too' }, 50],
     ['two names at one address', AT_5_ELM, { ...AT_5_ELM, name: 'Delfina' }, 0],
     ['a shared cuisine in their names', { name: 'Sushi' }, { name: 'Ebi Sushi' }, 20],
     ['names of only symbols', { name: '🌮' }, { name: '🍕' }, 10],

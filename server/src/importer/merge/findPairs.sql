@@ -19,6 +19,8 @@ WITH comparisons AS (
     -- "Tartine" and "Tartine Bakery".
     (record.words <@ target.words OR record.words @> target.words)
       AND record.distinctive_words && target.distinctive_words AS has_shortened_name,
+    -- "Kohi Coffee" and "Kohi Coffee Company", but not "Cheddar Box" and "Cheddar Box Too".
+    record.distinctive_words = target.distinctive_words AS has_same_distinctive_words,
     -- "Tartine Cafe" and "Tartine Bakery".
     record.distinctive_words <@ target.distinctive_words
       OR record.distinctive_words @> target.distinctive_words
@@ -51,7 +53,8 @@ SELECT
       WHEN has_same_name THEN distance_meters <= 60 OR NOT is_chain
       WHEN NOT has_same_phone THEN false
       WHEN distance_meters <= 10 THEN has_close_spelling OR has_related_name AND has_shared_kind
-      ELSE has_shortened_name AND has_shared_kind AND distance_meters <= 40
+      ELSE has_shortened_name AND has_shared_kind
+        AND (distance_meters <= 40 OR has_same_distinctive_words AND NOT is_chain)
     END
     WHEN has_same_number AND has_same_phone AND (has_shared_word OR has_same_name) THEN true
     WHEN distance_meters > 100 THEN false
