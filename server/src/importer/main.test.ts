@@ -1,3 +1,6 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
 import { createListing } from '../../test/catalogFixtures';
 import { runImporter } from '../../test/importerProcess';
 import { createImportFixture } from '../../test/importFixture';
@@ -67,5 +70,13 @@ describe('catalog:import', () => {
       { PATH: fixture.directory },
       'install the package osmium-tool',
     );
+  });
+
+  it('names memory as the cause when the system kills osmium', async () => {
+    const binDirectory = path.join(fixture.directory, 'bin');
+    await mkdir(binDirectory);
+    await writeFile(path.join(binDirectory, 'osmium'), '#!/bin/sh\nkill -9 $$', { mode: 0o755 });
+
+    await expectFailure(['--replace', 'extract.osm.pbf'], { PATH: binDirectory }, 'lack of memory');
   });
 });

@@ -6,6 +6,7 @@ import { text } from 'node:stream/consumers';
 import split from 'split2';
 
 const NOT_INSTALLED_MESSAGE = 'osmium is not on the PATH; install the package osmium-tool';
+const KILLED_MESSAGE = 'osmium was killed, probably for lack of memory; it needs up to 2.3 GB';
 
 /** Runs osmium and yields the nonempty lines of its output, or throws with osmium's message. */
 export async function* readOsmiumLines(args: string[]): AsyncGenerator<string> {
@@ -19,6 +20,9 @@ export async function* readOsmiumLines(args: string[]): AsyncGenerator<string> {
     // Unlike readline in newer versions of Node, this does not end a line at a U+2028 in a tag.
     yield* osmium.stdout.pipe(split(line => line || undefined));
     const [message, [exitCode, signal]] = await closing;
+    if (signal === 'SIGKILL') {
+      throw new Error(KILLED_MESSAGE);
+    }
     if (exitCode !== 0) {
       throw new Error(`osmium failed: ${signal ?? message.trim()}`);
     }
