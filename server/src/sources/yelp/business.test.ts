@@ -85,6 +85,8 @@ describe('parseBusiness', () => {
       ['meal', 'coffee'],
     ],
     [['coffee', 'convenience'], ['coffee']],
+    [['cafes', 'bookstores'], ['coffee']],
+    [['desserts', 'chocolate', 'catering'], ['dessert']],
     [[], ['meal']],
   ])('gives a business in the Yelp categories %j the kinds %j', (aliases, expectedKinds) => {
     const categories = aliases.map(alias => ({ alias, title: 'Title' }));
