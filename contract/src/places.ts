@@ -7,7 +7,6 @@ import { restaurantSchema } from './restaurant';
 export const placesQuerySchema = z.object({
   providerIds: z.preprocess(parseList, z.array(z.string()).min(1).max(MAX_BATCH_SIZE)),
 });
-export type PlacesQuery = z.infer<typeof placesQuerySchema>;
 
 /** An id that is in neither list could not be refreshed now. */
 export const placesResponseSchema = z.object({

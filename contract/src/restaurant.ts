@@ -39,7 +39,6 @@ export type OpenInterval = z.infer<typeof openIntervalSchema>;
 
 /** Both timestamps carry the restaurant's own UTC offset. `endsAt` is exclusive. */
 export const periodSchema = z.object({ startsAt: timestampSchema, endsAt: timestampSchema });
-export type Period = z.infer<typeof periodSchema>;
 
 export const restaurantSchema = z.object({
   providerId: z.string().min(1),

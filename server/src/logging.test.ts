@@ -49,6 +49,18 @@ describe('logging', () => {
     expect(api.logLines).toEqual([]);
   });
 
+  it.each([
+    ['is not JSON', '{"items": [{"name": Tatte}]}'],
+    ['is invalid', '{"center": "Tatte"}'],
+  ])('logs no name from a body that %s', async (_case, payload) => {
+    const headers = { 'content-type': 'application/json' };
+
+    await api.server.inject({ method: 'POST', url: '/matches', headers, payload });
+
+    expect(getLogEntries()).toMatchObject([{ res: { statusCode: 400 } }]);
+    expect(api.logLines.join()).not.toContain('Tatte');
+  });
+
   it('logs why the source is unavailable', async () => {
     source.searchRestaurants.mockRejectedValue(new SourceUnavailableError('no connection'));
 

@@ -20,11 +20,11 @@ export async function startDatabaseProxy(targetUrl: string): Promise<DatabasePro
     pipeline(socket, connect(Number(target.port || 5432), target.hostname), socket, () => {});
   });
 
-  async function listen(port: number): Promise<void> {
+  async function startListening(port: number): Promise<void> {
     await once(server.listen(port, '127.0.0.1'), 'listening');
   }
 
-  await listen(0);
+  await startListening(0);
   const { port } = server.address() as AddressInfo;
 
   return {
@@ -33,7 +33,7 @@ export async function startDatabaseProxy(targetUrl: string): Promise<DatabasePro
       sockets.forEach(socket => socket.destroy());
       await new Promise(resolve => server.close(resolve));
     },
-    restart: () => listen(port),
+    restart: () => startListening(port),
     stall: () => sockets.forEach(socket => socket.unpipe()),
   };
 }

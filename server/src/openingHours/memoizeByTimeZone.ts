@@ -7,10 +7,10 @@ const MAX_ENTRY_COUNT_PER_TIME_ZONE = 4_000;
  * Caches a pure function of a time zone and a minute. Intl takes microseconds for one UTC offset,
  * and a page of results holds hundreds of times, most of them shared between restaurants.
  */
-export function memoizeByTimeZone<Result extends number | string>(
-  calculate: (timeZone: string, minute: number) => Result,
-): (timeZone: string, minute: number) => Result {
-  const cachesByTimeZone = new Map<string, LRUCache<number, Result>>();
+export function memoizeByTimeZone<Value extends number | string>(
+  calculate: (timeZone: string, minute: number) => Value,
+): (timeZone: string, minute: number) => Value {
+  const cachesByTimeZone = new Map<string, LRUCache<number, Value>>();
 
   return (timeZone, minute) => {
     let cache = cachesByTimeZone.get(timeZone);

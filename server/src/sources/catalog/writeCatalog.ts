@@ -2,7 +2,6 @@ import type { Client } from 'pg';
 
 import { migrateDatabase } from './migrateDatabase';
 import { runWithClient } from './runWithClient';
-import { rebuildSearchTables } from './searchTables';
 
 export interface CatalogTarget {
   databaseUrl: string;
@@ -38,7 +37,7 @@ export function writeCatalog<Value>(
     await client.query('BEGIN; LOCK TABLE restaurants IN EXCLUSIVE MODE');
     await checkReplacement(client, target);
     const value = await replaceRows(client);
-    await rebuildSearchTables(client);
+    await client.query('CALL rebuild_search_tables()');
     await client.query('COMMIT');
     return value;
   });

@@ -69,8 +69,9 @@ describe('the number of Yelp calls', () => {
   });
 
   it.each(['/health', '/source', '/localities?name=Boston'])('is 0 for %s', async url => {
-    await api.server.inject(url);
+    const response = await api.server.inject(url);
 
+    expect(response.statusCode).toBe(200);
     expect(api.yelp.requestUrls).toHaveLength(0);
   });
 });
