@@ -15,6 +15,7 @@ import {
   openList,
   pressButton,
   pullToRefresh,
+  queryButton,
   renderAppWithEntries,
   renderAppWithResults,
   spinWheel,
@@ -97,6 +98,18 @@ it('says which restaurant opens first when none is open', async () => {
   ]);
 
   expect(screen.getByText('Nothing is open now. Diner opens first, at 6:30 AM')).toBeVisible();
+});
+
+it('does not offer to end a round when nothing is open', async () => {
+  const skip = { reason: 'hadTurn', pickedAt: new Date().toISOString() };
+
+  await renderAppWithEntries([
+    { ...createTestClosedEntry('Deli'), skip },
+    createTestClosedEntry('Diner'),
+  ]);
+
+  expect(getWheelNames()).toEqual(['Diner']);
+  expect(queryButton('Bring back')).toBeNull();
 });
 
 it('ends an open-ended skip for good when a refresh shows the restaurant open', async () => {

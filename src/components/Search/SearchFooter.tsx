@@ -45,7 +45,7 @@ export function SearchFooter(): ReactElement {
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
-            {joinParts([list.name, skippedCount > 0 && `${skippedCount} skipped`], ' · ')}
+            {joinParts([list.name, skippedCount > 0 && `${skippedCount} sitting out`], ' · ')}
           </AppText>
         </View>
         <Button label="Spin" isDisabled={!canSpin} onPress={requestSpin} style={styles.button} />

@@ -32,7 +32,10 @@ export function EligibilityNotice({
     return <Notice icon={Clock} message="Refreshing hours…" />;
   }
 
-  const skippedIds = eligibility.skippedStates.map(({ entry }) => entry.id);
+  // While nothing is open, ending the round would bring back only closed entries.
+  const skippedIds = eligibility.skippedStates
+    .filter(({ skip }) => notice.kind !== 'nothingOpen' || skip?.reason !== 'hadTurn')
+    .map(({ entry }) => entry.id);
   const unskipAction = { label: 'Bring back', onPress: () => dispatch(unskipEntries(skippedIds)) };
   const skipAction = {
     label: eligibility.unavailableStates.length === 1 ? 'Skip it' : 'Skip them',

@@ -125,6 +125,11 @@ describe('on a list that takes turns', () => {
       [...recordPicks('A', 'B', 'C'), PLAN_NIGHT],
       ['A', 'B'],
     ],
+    [
+      'a skip of the last pick outlasts the round',
+      [...recordPicks('A'), ...['A', 'B', 'C'].map(skipForToday)],
+      [],
+    ],
     ['the last pick can be brought back', [...recordPicks('A', 'B'), endSkips(['B'])], ['B', 'C']],
     [
       'turning it off ends the round',

@@ -43,6 +43,12 @@ function getActiveList(state: ListsState): EntryList {
   return findList(state, state.activeListId) ?? state.lists[0];
 }
 
+/** Precedes each change to a skip, which the last pick's turn would otherwise overwrite. */
+function commitActiveTurn(state: ListsState): EntryList {
+  const list = getActiveList(state);
+  return Object.assign(list, commitTurn(list));
+}
+
 /** Search results are not applied: Yelp's lack the holiday hours that its details have. */
 function applyRefresh(state: ListsState, { results, unlistedIds }: PlacesResponse): void {
   for (const entry of state.lists.flatMap(list => list.entries).filter(isFoundEntry)) {
@@ -101,20 +107,19 @@ export const listsSlice = createSlice({
       }
     },
     skipEntries(state, { payload: skips }: PayloadAction<{ entryId: string; skip: Skip }[]>) {
-      for (const entry of getActiveList(state).entries) {
+      const list = commitActiveTurn(state);
+      for (const entry of list.entries) {
         entry.skip = skips.find(({ entryId }) => entryId === entry.id)?.skip ?? entry.skip;
       }
     },
     endSkips(state, { payload: entryIds }: PayloadAction<string[]>) {
-      const list = getActiveList(state);
-      Object.assign(list, commitTurn(list));
+      const list = commitActiveTurn(state);
       for (const entry of list.entries.filter(({ id }) => entryIds.includes(id))) {
         entry.skip = null;
       }
     },
     recordPick(state, { payload: pick }: PayloadAction<{ entryId: string; pickedAt: string }>) {
-      const list = getActiveList(state);
-      Object.assign(list, commitTurn(list));
+      const list = commitActiveTurn(state);
       list.lastPick = { ...pick, isCommitted: false };
     },
     withdrawLastPick(state) {

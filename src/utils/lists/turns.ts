@@ -11,7 +11,7 @@ export function clearTurns(entries: WheelEntry[]): WheelEntry[] {
 
 /**
  * Counts the last pick as its entry's turn. A second turn for an entry begins a new round. The
- * store does this only at the next pick, so "Spin again" can withdraw a pick without a trace.
+ * store does this only at the next pick or skip, so a withdrawn pick begins no round.
  */
 export function commitTurn(list: EntryList): EntryList {
   const { takesTurns, lastPick } = list;
