@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createTestCustomEntries } from '../support/fixtures';
-import { device, renderApp, waitForIdle } from '../support/testApp';
+import { device, renderApp, runEvent, waitForIdle } from '../support/testApp';
 import { getButton, getEntryNames, openList, pressButton } from '../support/userActions';
 
 /** Event times count from the device's start, so they never go back between tests. */
@@ -67,4 +69,16 @@ it('accepts quick taps on a control that has not changed', async () => {
   await tapElement(getButton(/^Share/), { afterMs: 150 });
 
   expect(device.sharedTexts).toHaveLength(2);
+});
+
+it('ignores the second tap on a wheel whose first tap opened Result', async () => {
+  await openList(createTestCustomEntries(2));
+  await pressButton('Skip Place 1');
+  await pressButton('Back');
+  const events = [{ state: State.ACTIVE, absoluteX: 200, absoluteY: 400 }];
+  await runEvent(() => fireGestureHandler(getByGestureTestId('wheel-tap'), events));
+
+  await tapElement(getButton('Close'), { afterMs: 150, pageY: 400 });
+
+  expect(screen.getByText('Last one left')).toBeVisible();
 });

@@ -14,12 +14,12 @@ interface Point {
 interface Tap extends Point {
   /** Identifies the control and the meaning that it had. */
   targetKey: string;
-  /** The time of the touch itself, which a busy JavaScript thread does not delay. */
-  eventTimeMs: number;
+  /** The touch's own time, which a busy JavaScript thread does not delay. Null for a gesture. */
+  eventTimeMs: number | null;
   epochTimeMs: number;
 }
 
-let lastTap: Tap = { targetKey: '', eventTimeMs: -Infinity, epochTimeMs: -Infinity, x: 0, y: 0 };
+let lastTap: Tap = { targetKey: '', eventTimeMs: null, epochTimeMs: -Infinity, x: 0, y: 0 };
 
 function repeatsLastTap({ x, y }: Point, elapsedMs: number): boolean {
   return (
@@ -41,7 +41,10 @@ export function useDoubleTapGuard(meaning: string): (event?: GestureResponderEve
       return true;
     }
     const { pageX: x, pageY: y } = event.nativeEvent;
-    const elapsedMs = event.timeStamp - lastTap.eventTimeMs;
+    const elapsedMs =
+      lastTap.eventTimeMs === null
+        ? Date.now() - lastTap.epochTimeMs
+        : event.timeStamp - lastTap.eventTimeMs;
     if (targetKey !== lastTap.targetKey && repeatsLastTap({ x, y }, elapsedMs)) {
       return false;
     }
@@ -51,6 +54,10 @@ export function useDoubleTapGuard(meaning: string): (event?: GestureResponderEve
 }
 
 /** The same guard for a tap gesture, whose event has no time. `point` is in window coordinates. */
-export function isGestureTapAccepted(point: Point): boolean {
-  return !repeatsLastTap(point, Date.now() - lastTap.epochTimeMs);
+export function acceptGestureTap(point: Point): boolean {
+  if (repeatsLastTap(point, Date.now() - lastTap.epochTimeMs)) {
+    return false;
+  }
+  lastTap = { targetKey: 'gesture', eventTimeMs: null, epochTimeMs: Date.now(), ...point };
+  return true;
 }

@@ -10,7 +10,7 @@ import { WheelFace } from './WheelFace';
 import { CanScrollContext } from './WheelLayout';
 import { WheelPointer } from './WheelPointer';
 import { useColors } from '../../hooks/useColors';
-import { isGestureTapAccepted } from '../../hooks/useDoubleTapGuard';
+import { acceptGestureTap } from '../../hooks/useDoubleTapGuard';
 import type { WheelMotion } from '../../hooks/wheel/useWheelAnimation';
 import { useWheelSize } from '../../hooks/wheel/useWheelSize';
 import { RADII, SPACING } from '../../theme';
@@ -53,10 +53,11 @@ export function Wheel({
   const highlightStyle = useAnimatedStyle(() => ({ opacity: highlightOpacity.get() }));
 
   const tap = Gesture.Tap()
+    .withTestId('wheel-tap')
     .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
     .onStart(({ absoluteX, absoluteY }) => {
-      if (isGestureTapAccepted({ x: absoluteX, y: absoluteY })) {
+      if (acceptGestureTap({ x: absoluteX, y: absoluteY })) {
         onSpinGesture();
       }
     });
