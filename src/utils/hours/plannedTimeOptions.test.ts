@@ -26,3 +26,7 @@ it('starts the slots at the next half hour', () => {
 it('ends the slots within 7 days on the clock of any US time zone', () => {
   expect(getAllSlotLabels('2027-01-08T00:10').at(-1)).toBe('Thu 18:00');
 });
+
+it('offers the same weekday of the next week while that is within 7 days', () => {
+  expect(getAllSlotLabels('2027-01-08T21:10').at(-1)).toBe('Fri 15:00');
+});

@@ -11,7 +11,8 @@ const MEALS = [
   { name: 'Dinner', hour: 19, minute: 0 },
 ];
 
-const PLANNABLE_DAY_COUNT = 7;
+/** Today and the 7 days after it. */
+const PLANNABLE_DAY_COUNT = 8;
 const SLOT_INTERVAL_MS = 30 * MINUTE_MS;
 /** From the Atlantic coast to Hawaii. The server applies its limit on the area's clock. */
 const MAX_TIME_ZONE_DIFFERENCE_MS = 6 * HOUR_MS;
@@ -44,11 +45,11 @@ export function getTimeSlots(day: Dayjs, now: number): Dayjs[] {
   return [...slotsByTime.values()];
 }
 
-/** Returns the start of each day of the coming week. Today is omitted after its last slot. */
+/** Returns the start of each day of the coming week that has a slot. */
 export function getPlannableDays(now: number): Dayjs[] {
   const today = dayjs(now).startOf('day');
   const days = Array.from({ length: PLANNABLE_DAY_COUNT }, (_, index) => today.add(index, 'day'));
-  return getTimeSlots(today, now).length > 0 ? days : days.slice(1);
+  return days.filter(day => getTimeSlots(day, now).length > 0);
 }
 
 /** Ignores the UTC offsets, since a plan applies on each restaurant's own clock. */
