@@ -1,4 +1,6 @@
 import { expect, test } from './support/fixtures';
+import { REGULAR_PHONE } from './support/phones';
+import { createTestMixedList } from '../__tests__/support/listFixtures';
 
 test('the second click of a double click does not close the dialog that the first one opened', async ({
   app,
@@ -44,4 +46,19 @@ test('the end of a toast moves neither the wheel nor Spin', async ({ app, page }
 
   await expect(page.getByTestId('toast')).toBeHidden();
   expect(await getBoxes()).toEqual(boxesWithToast);
+});
+
+test("a toast leaves the wheel's notices in view", async ({ app, page }) => {
+  await app.emulatePhone(REGULAR_PHONE);
+  await app.openAppWithLists([createTestMixedList()]);
+  await app.pressButton('Settings');
+  await app.pauseClock();
+
+  await app.pressButton('Clear search cache');
+  await app.pressButton('Back');
+  await app.finishAnimations();
+
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await expect(app.getButton('Skip them')).toBeInViewport({ ratio: 1 });
+  await expect(app.getButton(/^Last pick/)).toBeInViewport();
 });

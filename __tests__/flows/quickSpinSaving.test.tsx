@@ -44,7 +44,7 @@ it('turns the wheel into a list that one more tap opens', async () => {
   await finishSpin();
 
   await pressButton('Save wheel as a list');
-  await pressButton('Open Nearby picks');
+  await pressButton('Saved · Open Nearby picks');
 
   expect(getButton('Nearby picks · 8 places')).toBeVisible();
   expect(getWheelNames()).toEqual(segmentNames);
@@ -53,7 +53,7 @@ it('turns the wheel into a list that one more tap opens', async () => {
 it('treats a pick from that list as a saved one', async () => {
   await openQuickSpinResult();
   await pressButton('Save wheel as a list');
-  await pressButton('Open Nearby picks');
+  await pressButton('Saved · Open Nearby picks');
 
   await spinWheel();
 

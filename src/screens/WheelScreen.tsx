@@ -89,6 +89,7 @@ export function WheelScreen(): ReactElement {
     }
   }
 
+  const notices = <WheelNotices {...content} isHidden={isSpinning} />;
   const actions = (
     <WheelActions
       quickSpinButton={
@@ -108,7 +109,7 @@ export function WheelScreen(): ReactElement {
 
   return (
     <Screen backgroundColor="secondary" overlay={renderSheet()}>
-      <WheelLayout isSpinning={isSpinning} actions={actions}>
+      <WheelLayout isSpinning={isSpinning} notices={notices} actions={actions}>
         <WheelHeader
           listLabel={
             spin?.wheelKind === 'temporary'
@@ -133,7 +134,6 @@ export function WheelScreen(): ReactElement {
           motion={motion}
           onSpinGesture={spinActiveList}
         />
-        <WheelNotices {...content} isHidden={isSpinning} />
       </WheelLayout>
     </Screen>
   );

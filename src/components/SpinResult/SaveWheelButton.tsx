@@ -2,8 +2,8 @@ import ListCheck from 'lucide-react-native/icons/list-check';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactElement, useState } from 'react';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../navigation/routes';
-import { showToast } from '../../services/toast';
 import { useAppDispatch } from '../../store/hooks';
 import { activateList } from '../../store/slices/listsSlice';
 import { saveTemporaryWheel } from '../../store/thunks/additions';
@@ -16,26 +16,21 @@ export function SaveWheelButton(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [savedList, setSavedList] = useState<EntryList | null>(null);
+  useAnnouncement(savedList && `Saved as ${savedList.name}`);
 
   function openList({ id }: EntryList): void {
     dispatch(activateList(id));
     navigation.popTo('Wheel');
   }
 
-  function saveWheel(): void {
-    const list = dispatch(saveTemporaryWheel());
-    if (list) {
-      setSavedList(list);
-      showToast(`Saved as ${shortenName(list.name)}`);
-    }
-  }
-
   return (
     <Button
-      label={savedList ? `Open ${shortenName(savedList.name)}` : 'Save wheel as a list'}
+      label={savedList ? `Saved · Open ${shortenName(savedList.name)}` : 'Save wheel as a list'}
       icon={savedList ? ListCheck : ListPlus}
       variant="text"
-      onPress={savedList ? () => openList(savedList) : saveWheel}
+      onPress={
+        savedList ? () => openList(savedList) : () => setSavedList(dispatch(saveTemporaryWheel()))
+      }
     />
   );
 }

@@ -6,7 +6,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useWheelSize } from '../../hooks/wheel/useWheelSize';
 import { ToastSlot } from '../UI/Toast';
@@ -16,12 +16,18 @@ export const CanScrollContext = createContext(false);
 
 interface WheelLayoutProps {
   isSpinning: boolean;
+  notices: ReactNode;
   /** Fixed at the bottom, unless they would then hide the notices. */
   actions: ReactNode;
   children: ReactNode;
 }
 
-export function WheelLayout({ isSpinning, actions, children }: WheelLayoutProps): ReactElement {
+export function WheelLayout({
+  isSpinning,
+  notices,
+  actions,
+  children,
+}: WheelLayoutProps): ReactElement {
   const { fitsWindow } = useWheelSize();
   const scrollView = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -42,14 +48,17 @@ export function WheelLayout({ isSpinning, actions, children }: WheelLayoutProps)
         contentContainerStyle={styles.content}
       >
         {children}
+        <View style={styles.notices}>
+          {notices}
+          {fitsWindow && (
+            <View style={[styles.toasts, isSpinning && styles.toastsDuringSpin]}>
+              <ToastSlot />
+            </View>
+          )}
+        </View>
         {!fitsWindow && actions}
       </ScrollView>
-      {fitsWindow && (
-        <>
-          <ToastSlot />
-          {actions}
-        </>
-      )}
+      {fitsWindow && actions}
     </CanScrollContext>
   );
 }
@@ -57,4 +66,9 @@ export function WheelLayout({ isSpinning, actions, children }: WheelLayoutProps)
 const styles = StyleSheet.create({
   // The corners of the rotated wheel must not add to the scrollable area.
   content: { flexGrow: 1, overflow: 'hidden' },
+  notices: { marginTop: 'auto' },
+  // Above the notices, which a row of their own would cut off.
+  toasts: { position: 'absolute', bottom: '100%', left: 0, right: 0 },
+  // The notices are hidden then.
+  toastsDuringSpin: { bottom: 0 },
 });

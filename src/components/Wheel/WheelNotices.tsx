@@ -39,6 +39,6 @@ export function WheelNotices({
 }
 
 const styles = StyleSheet.create({
-  notices: { marginTop: 'auto', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  notices: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   hidden: { opacity: 0, pointerEvents: 'none' },
 });
