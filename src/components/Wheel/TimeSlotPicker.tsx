@@ -58,13 +58,15 @@ export function TimeSlotPicker({
           />
         ))}
       </ChipGroup>
-      <SegmentedControl
-        label="Time of day"
-        options={periods.map(period => ({ value: period, label: period }))}
-        selectedValue={shownPeriod}
-        onSelect={setChosenPeriod}
-      />
       <View style={styles.slots}>
+        {periods.length > 1 && (
+          <SegmentedControl
+            label="Time of day"
+            options={periods.map(period => ({ value: period, label: period }))}
+            selectedValue={shownPeriod}
+            onSelect={setChosenPeriod}
+          />
+        )}
         <ChipGroup>
           {slots
             .filter(slot => getDayPeriod(slot) === shownPeriod)
@@ -88,6 +90,6 @@ const styles = StyleSheet.create({
   picker: { gap: SPACING.sm },
   // Four columns, until large text needs more room.
   chip: { minWidth: '22.8%' },
-  // Room for a whole evening, so that a change of day does not move the chips above.
-  slots: { minHeight: 4 * MIN_TOUCH_TARGET },
+  // Room for the periods and a whole evening, so that a change of day moves no chip above.
+  slots: { gap: SPACING.sm, minHeight: 5 * MIN_TOUCH_TARGET + SPACING.md },
 });
