@@ -69,6 +69,12 @@ ALTER TABLE search_entries
   ADD COLUMN is_unconfirmed boolean,
   ADD COLUMN normalized_name text COLLATE "C";
 
+-- A search for one of the two rarer kinds would otherwise scan mostly meals.
+CREATE INDEX search_entries_coffee_index ON search_entries USING gist (group_id, location)
+  WHERE kinds && '{coffee}';
+CREATE INDEX search_entries_dessert_index ON search_entries USING gist (group_id, location)
+  WHERE kinds && '{dessert}';
+
 -- One row for each word of each name, derived from restaurants like the two search tables.
 CREATE TABLE name_entries (
   -- The latitude, rounded down.
