@@ -3,8 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { openSearchMode } from '../support/searchActions';
 import { device, restartApp } from '../support/testApp';
 import {
+  applyFilters,
   checkSearchResults,
   fillField,
+  getField,
   getLastSearchParameters,
   getStoredState,
   pressButton,
@@ -30,6 +32,15 @@ it('reports an unknown zip code', async () => {
   await fillField('Zip code', '00000');
 
   expect(screen.getByText("We couldn't find that zip code")).toBeVisible();
+});
+
+it('keeps an unfinished zip code when a filter changes', async () => {
+  await fillField('Zip code', '02108');
+  await fillField('Zip code', '902');
+
+  await applyFilters('Pizza');
+
+  expect(getField('Zip code')).toHaveDisplayValue('902');
 });
 
 it('remembers the mode and the zip code across a restart', async () => {

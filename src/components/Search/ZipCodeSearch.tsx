@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { SearchModeProps } from './SearchModeProps';
 import { SearchResultList } from './SearchResultList';
@@ -12,6 +12,7 @@ import { INVALID_ZIP_CODE_MESSAGE } from './searchStatusContent';
 import { useRestaurantSearch } from '../../hooks/search/useRestaurantSearch';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLastZipCode, submitZipCode } from '../../store/slices/searchSlice';
+import { SPACING } from '../../theme';
 import { zipCodeFormSchema } from '../../utils/lists/formSchemas';
 import { IconButton } from '../UI/IconButton';
 import { StatusMessage } from '../UI/StatusMessage';
@@ -36,21 +37,25 @@ export function ZipCodeSearch({ filters, onEditFilters }: SearchModeProps): Reac
   }
 
   return (
-    <SearchResultList
-      search={search}
-      originLabel={zip ?? ''}
-      header={<ZipCodeForm initialZipCode={zip ?? ''} onSubmit={searchZipCode} />}
-      placeholder={
-        zip === null && (
-          <StatusMessage
-            icon={MapPin}
-            title="Where do you want to eat?"
-            description="Type a US zip code to see what's open around it."
-          />
-        )
-      }
-      onEditFilters={onEditFilters}
-    />
+    <>
+      <View style={styles.form}>
+        <ZipCodeForm initialZipCode={zip ?? ''} onSubmit={searchZipCode} />
+      </View>
+      <SearchResultList
+        search={search}
+        originLabel={zip ?? ''}
+        placeholder={
+          zip === null && (
+            <StatusMessage
+              icon={MapPin}
+              title="Where do you want to eat?"
+              description="Type a US zip code to see what's open around it."
+            />
+          )
+        }
+        onEditFilters={onEditFilters}
+      />
+    </>
   );
 }
 
@@ -91,3 +96,7 @@ function ZipCodeForm({ initialZipCode, onSubmit }: ZipCodeFormProps): ReactEleme
     />
   );
 }
+
+const styles = StyleSheet.create({
+  form: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+});
