@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../src/utils/hours/duration';
-import { createTestCustomEntry, createTestList } from '../support/fixtures';
+import { createTestCustomEntries, createTestCustomEntry, createTestList } from '../support/fixtures';
 import { renderAppWithLists } from '../support/listActions';
 import { advanceTime, restartApp } from '../support/testApp';
 import {
   fillField,
+  finishSpin,
   getButton,
   getStoredState,
   getWheelNames,
