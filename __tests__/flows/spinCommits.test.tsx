@@ -54,10 +54,13 @@ it('stores a refresh that arrives during a spin without a commit', async () => {
   expect(onCommit).not.toHaveBeenCalled();
 });
 
-it('returns to the foreground during a spin without a commit', async () => {
+it.each([
+  ['a return to the foreground', () => emitAppState('active')],
+  ['a loss of the network', () => device.setOffline(true)],
+])('%s during a spin causes no commit', async (_description, event) => {
   await renderProfiledApp(createTestCustomEntries(2));
 
-  await runEventDuringSpin(() => emitAppState('active'));
+  await runEventDuringSpin(event);
 
   expect(onCommit).not.toHaveBeenCalled();
 });

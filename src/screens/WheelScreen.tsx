@@ -45,7 +45,7 @@ export function WheelScreen(): ReactElement {
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
   useActiveListGuard(isSpinning);
-  useAutomaticRefresh(list.id, visitTime.plannedTime);
+  useAutomaticRefresh(content);
 
   function spinActiveList(): void {
     if (canSpin && !isSpinning) {

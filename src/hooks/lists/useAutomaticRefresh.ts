@@ -1,19 +1,18 @@
 import { useEffect } from 'react';
 
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectIsOffline } from '../../store/slices/deviceSlice';
+import { useAppDispatch } from '../../store/hooks';
 import { refreshDueEntries } from '../../store/thunks/refreshEntries';
 import { useAppForeground } from '../useAppForeground';
+import type { WheelContent } from '../wheel/useWheelContent';
 
-/** Renews expiring hours at launch, on return, on reconnection, and when an argument changes. */
-export function useAutomaticRefresh(activeListId: string, plannedTime: string | null): void {
+/** Renews expiring hours at launch, on return, on reconnection, and for another list or plan. */
+export function useAutomaticRefresh({ list, visitTime, isOffline }: WheelContent): void {
   const dispatch = useAppDispatch();
-  const isOffline = useAppSelector(selectIsOffline);
 
   useAppForeground(() => dispatch(refreshDueEntries()));
   useEffect(() => {
     if (!isOffline) {
       dispatch(refreshDueEntries());
     }
-  }, [dispatch, isOffline, activeListId, plannedTime]);
+  }, [dispatch, isOffline, list.id, visitTime.plannedTime]);
 }

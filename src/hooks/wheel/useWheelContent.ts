@@ -1,6 +1,7 @@
 import { useAppSelector } from '../../store/hooks';
 import { selectEligibility, selectVisitTime } from '../../store/selectors/eligibility';
 import { selectIsRefreshing } from '../../store/selectors/refreshStatus';
+import { selectIsOffline } from '../../store/slices/deviceSlice';
 import { selectActiveList } from '../../store/slices/listsSlice';
 import type { VisitTime } from '../../utils/hours/visitTime';
 import type { EntryList } from '../../utils/lists/entryList';
@@ -12,9 +13,10 @@ export interface WheelContent {
   eligibility: Eligibility;
   visitTime: VisitTime;
   isRefreshing: boolean;
+  isOffline: boolean;
 }
 
-/** While `isPaused`, neither the clock nor a refresh of the list causes a render. */
+/** While `isPaused`, the clock, the network and a refresh of the list cause no render. */
 export function useWheelContent({ isPaused = false }: { isPaused?: boolean } = {}): WheelContent {
   const now = useCurrentTime({ isPaused });
 
@@ -30,5 +32,6 @@ export function useWheelContent({ isPaused = false }: { isPaused?: boolean } = {
     ),
     visitTime: useAppSelector(state => selectVisitTime(state, now)),
     isRefreshing: useAppSelector(selectIsRefreshing, isEqual),
+    isOffline: useAppSelector(selectIsOffline, isEqual),
   };
 }
