@@ -30,16 +30,20 @@ test('the second click of a double click does not spin the wheel under a sheet',
   await expect(app.getButton('Spin')).toBeEnabled();
 });
 
-test('the end of a toast moves neither the wheel nor Spin', async ({ app, page }) => {
-  const elements = [page.getByRole('img', { name: /wheel/i }), app.getButton('Spin')];
-  const getBoxes = () => Promise.all(elements.map(element => element.boundingBox()));
-  await app.openAppWithNames(['Deli', 'Diner']);
+async function showToastOnWheel(app) {
   await app.pressButton('Settings');
   await app.pauseClock();
   await app.pressButton('Clear search cache');
   await app.pressButton('Back');
   await app.finishAnimations();
-  await expect(page.getByTestId('toast')).toBeVisible();
+  await expect(app.page.getByTestId('toast')).toBeVisible();
+}
+
+test('the end of a toast moves neither the wheel nor Spin', async ({ app, page }) => {
+  const elements = [page.getByRole('img', { name: /wheel/i }), app.getButton('Spin')];
+  const getBoxes = () => Promise.all(elements.map(element => element.boundingBox()));
+  await app.openAppWithNames(['Deli', 'Diner']);
+  await showToastOnWheel(app);
   const boxesWithToast = await getBoxes();
 
   await page.clock.runFor(4_000);
@@ -48,17 +52,12 @@ test('the end of a toast moves neither the wheel nor Spin', async ({ app, page }
   expect(await getBoxes()).toEqual(boxesWithToast);
 });
 
-test("a toast leaves the wheel's notices in view", async ({ app, page }) => {
+test("a toast leaves the wheel's notices in view", async ({ app }) => {
   await app.emulatePhone(REGULAR_PHONE);
   await app.openAppWithLists([createTestMixedList()]);
-  await app.pressButton('Settings');
-  await app.pauseClock();
 
-  await app.pressButton('Clear search cache');
-  await app.pressButton('Back');
-  await app.finishAnimations();
+  await showToastOnWheel(app);
 
-  await expect(page.getByTestId('toast')).toBeVisible();
   await expect(app.getButton('Skip them')).toBeInViewport({ ratio: 1 });
   await expect(app.getButton(/^Last pick/)).toBeInViewport();
 });
