@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../src/utils/hours/duration';
-import { createTestCustomEntries, createTestCustomEntry, createTestList } from '../support/fixtures';
+import {
+  createTestCustomEntries,
+  createTestCustomEntry,
+  createTestList,
+} from '../support/fixtures';
 import { renderAppWithLists } from '../support/listActions';
 import { advanceTime, restartApp } from '../support/testApp';
 import {
