@@ -40,7 +40,7 @@ export function FilterBar({
   const supportedNames = getSupportedFilterNames(sourceInfo);
   const activeNames = getActiveFilterNames(filters);
   const isWrapped = activeNames.length > 1;
-  const otherNames: FilterName[] = isWrapped ? ['categories'] : supportedNames;
+  const otherNames: FilterName[] = isWrapped ? ['categories', 'radiusMeters'] : supportedNames;
   const names = new Set([...activeNames, ...otherNames]);
   const scrollView = useRef<ScrollView>(null);
 
