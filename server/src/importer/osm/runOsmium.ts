@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 
@@ -10,7 +11,9 @@ const KILLED_MESSAGE = 'osmium was killed, probably for lack of memory; it needs
 
 /** Runs osmium and yields the nonempty lines of its output, or throws with osmium's message. */
 export async function* readOsmiumLines(args: string[]): AsyncGenerator<string> {
-  const osmium = spawn('osmium', args, { stdio: ['ignore', 'pipe', 'pipe'] });
+  // By default osmium leaves two cores idle.
+  const env = { OSMIUM_POOL_THREADS: String(availableParallelism()), ...process.env };
+  const osmium = spawn('osmium', args, { env, stdio: ['ignore', 'pipe', 'pipe'] });
   await once(osmium, 'spawn').catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'ENOENT' ? new Error(NOT_INSTALLED_MESSAGE) : error;
   });
