@@ -185,13 +185,14 @@ describe('the search cache', () => {
     expect(getWheelNames()).toEqual(STORED_NAMES);
   });
 
-  it('is cut to 10 searches when it holds more', async () => {
+  it('is cut to 10 searches by the next search', async () => {
     await openSearch();
     const cache = getStoredState('searchCache');
     const searches = Array(50).fill(cache.searches[0]);
     device.storedItems.set('persist:searchCache', JSON.stringify({ ...cache, searches }));
-
     await restartApp();
+
+    await pressButton('Find restaurants');
 
     expect(getStoredState('searchCache').searches).toHaveLength(10);
   });

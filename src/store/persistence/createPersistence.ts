@@ -15,6 +15,7 @@ import { readStoredState } from './storedState';
 import type { UserData, UserDataSliceName } from './userData';
 import type { KeyValueStorage } from '../../services/Services';
 import {
+  deleteExpiredSearches,
   restoreSearchCache,
   searchCacheSlice,
   type SearchCacheState,
@@ -87,6 +88,7 @@ export function createPersistence(
       const cache = storedCache.state as SearchCacheState;
       searchCache.markAsStored(cache);
       store.dispatch(restoreSearchCache({ cache, now: Date.now() }));
+      store.dispatch(deleteExpiredSearches(Date.now()));
     }
   }
 

@@ -1,16 +1,10 @@
 import { sourceInfoSchema } from '@noshwheel/contract';
 import { createSlice, current, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 
 import { getSourceInfo, searchRestaurants } from '../../api/restaurantApi';
-import {
-  cachedSearchSchema,
-  insertSearch,
-  isExpired,
-  pruneSearches,
-} from '../../utils/search/searchCache';
+import { cachedSearchSchema, insertSearch, isExpired } from '../../utils/search/searchCache';
 import { mergePages } from '../../utils/search/searchResponse';
 
 export const searchCacheStateSchema = z.object({
@@ -33,10 +27,11 @@ export const searchCacheSlice = createSlice({
     ) {
       const { cache, now } = payload;
       const state = current(draft);
-      const searches = pruneSearches([...state.searches, ...cache.searches], now);
       return {
-        // A new array, even an equal one, would be written to storage.
-        searches: shallowEqual(searches, cache.searches) ? cache.searches : searches,
+        searches: state.searches.reduceRight(
+          (searches, search) => insertSearch(searches, search, now),
+          cache.searches,
+        ),
         sourceInfo: copyWithStructuralSharing(
           cache.sourceInfo,
           state.sourceInfo ?? cache.sourceInfo,
