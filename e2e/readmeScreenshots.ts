@@ -11,7 +11,8 @@ test('write the README picture', async ({ app, page }) => {
   }
 
   await app.emulatePhone({ ...REGULAR_PHONE, insets: { top: 16, bottom: 12 } });
-  await app.openWheelWithResults(8);
+  app.backend.setScenario('thinData');
+  await app.openWheelWithResults(6);
   await takeScreenshot();
 
   await app.spinWheel();

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import storedVersion1 from '../fixtures/storedVersion1.json';
+import storedVersion2 from '../fixtures/storedVersion2.json';
 import { device, renderApp, restartApp, services } from '../support/testApp';
-import { getButton, getStoredState, pressButton } from '../support/userActions';
+import { getButton, getStoredState, pressButton, selectOption } from '../support/userActions';
 
 function storeFixture(fixture) {
   device.storedItems.clear();
@@ -121,5 +122,36 @@ describe('stored version 1', () => {
     await restartApp();
 
     expect(setItem).not.toHaveBeenCalled();
+  });
+});
+
+describe('stored version 2', () => {
+  beforeEach(async () => {
+    storeFixture(storedVersion2);
+    await renderApp();
+  });
+
+  it('keeps every field of every list through the next write', async () => {
+    await pressButton(/^Friday lunch ·/);
+    await selectOption(/^My list/);
+
+    expect(getStoredState('wheel')).toMatchObject({
+      activeListId: 'default',
+      lists: storedVersion2.wheel.lists,
+    });
+  });
+
+  it("opens with the quick spin's options", () => {
+    expect(screen.getByText(/^Coffee · .*no chains/)).toBeVisible();
+  });
+
+  it('opens with the planned time', () => {
+    expect(getButton(/^Pick something for .*7 PM/)).toBeVisible();
+  });
+
+  it('opens Search with the cached results of its zip code and filters', async () => {
+    await pressButton('Find restaurants');
+
+    expect(screen.getByRole('checkbox', { name: 'On wheel: Lazy Acorn Pizzeria' })).toBeChecked();
   });
 });
