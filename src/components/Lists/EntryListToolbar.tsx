@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: SPACING.md,
     minHeight: MIN_TOUCH_TARGET,
