@@ -188,7 +188,9 @@ describe('the search cache', () => {
   it('is cut to 10 searches by the next search', async () => {
     await openSearch();
     const cache = getStoredState('searchCache');
-    const searches = Array(50).fill(cache.searches[0]);
+    const [{ request, response }] = cache.searches;
+    const zipRequest = { ...request, area: { mode: 'zip', zip: '90210' } };
+    const searches = Array(50).fill({ request: zipRequest, response });
     device.storedItems.set('persist:searchCache', JSON.stringify({ ...cache, searches }));
     await restartApp();
 

@@ -142,7 +142,7 @@ describe('stored version 2', () => {
   });
 
   it("opens with the quick spin's options", () => {
-    expect(screen.getByText(/^Coffee · .*no chains/)).toBeVisible();
+    expect(screen.getByText('Coffee · No chains · within 8 km')).toBeVisible();
   });
 
   it('opens with the planned time', () => {
