@@ -13,10 +13,10 @@ import {
 import { listCellsNear } from './grid';
 import { findListing, generateCellListings } from './sampleListings';
 import { type Scenario, simulateFailure } from './scenarios';
-import { CLOSED_SCHEDULE } from './schedules';
 import { createThinListing, THIN_DATA_FILTERS } from './thinData';
 import { decideMatch, getMatchCenter } from '../../server/src/names/decideMatch';
 import { rankSuggestions } from '../../server/src/names/rankSuggestions';
+import { CLOSED_SCHEDULE } from '../../server/src/openingHours/schedule';
 import { selectCandidates } from '../../server/src/sources/candidates';
 import {
   createRestaurant,

@@ -19,7 +19,6 @@ const DINNER: HourRange = [17, 22];
 
 export const ALWAYS_OPEN_SCHEDULE = createSchedule([[0, 24]]);
 export const DAYTIME_SCHEDULE = createSchedule([[6, 21]]);
-export const CLOSED_SCHEDULE = createSchedule([]);
 
 /** At any time, at least one schedule of each group is open. */
 export const SCHEDULE_GROUPS: Schedule[][] = [

@@ -37,3 +37,5 @@ export function createWeeklySchedule(getDayRanges: (weekday: number) => MinuteRa
     datedPeriod: null,
   };
 }
+
+export const CLOSED_SCHEDULE = createWeeklySchedule(() => []);

@@ -43,6 +43,14 @@ function getActiveList(state: ListsState): EntryList {
   return findList(state, state.activeListId) ?? state.lists[0];
 }
 
+/** Does nothing when the array is empty. */
+function replaceLists(state: ListsState, [firstList, ...otherLists]: EntryList[]): void {
+  if (firstList) {
+    state.lists = [firstList, ...otherLists];
+    state.activeListId = getActiveList(state).id;
+  }
+}
+
 /** Precedes each change to a skip, which the last pick's turn would otherwise overwrite. */
 function commitActiveTurn(state: ListsState): EntryList {
   const list = getActiveList(state);
@@ -138,11 +146,8 @@ export const listsSlice = createSlice({
         state.lists.splice(index, 0, list);
       }
     },
-    applyMergedLists(state, { payload: [firstList, ...otherLists] }: PayloadAction<EntryList[]>) {
-      if (firstList) {
-        state.lists = [firstList, ...otherLists];
-        state.activeListId = getActiveList(state).id;
-      }
+    applyMergedLists(state, { payload: lists }: PayloadAction<EntryList[]>) {
+      replaceLists(state, lists);
     },
     renameList(state, { payload }: PayloadAction<{ id: string; name: string }>) {
       const list = findList(state, payload.id);
@@ -157,11 +162,8 @@ export const listsSlice = createSlice({
     },
     /** The only list cannot be deleted. */
     deleteList(state, { payload: listId }: PayloadAction<string>) {
-      const [firstList, ...otherLists] = state.lists.filter(list => list.id !== listId);
-      if (firstList) {
-        state.lists = [firstList, ...otherLists];
-        state.activeListId = getActiveList(state).id;
-      }
+      const otherLists = state.lists.filter(list => list.id !== listId);
+      replaceLists(state, otherLists);
     },
   },
   extraReducers: builder => {

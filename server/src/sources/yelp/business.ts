@@ -12,10 +12,8 @@ import { convertFromYelpAliases, convertToFeatures } from './categories';
 import { createSchedule, specialHoursSchema, weeklyHoursSchema } from './hours';
 import { convertToKinds } from './kinds';
 import { findTimeZone } from '../../openingHours/findTimeZone';
-import { createWeeklySchedule } from '../../openingHours/schedule';
+import { CLOSED_SCHEDULE } from '../../openingHours/schedule';
 import type { Listing } from '../listing';
-
-const CLOSED_SCHEDULE = createWeeklySchedule(() => []);
 
 const textSchema = z.string().trim().min(1);
 
